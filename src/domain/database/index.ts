@@ -1,0 +1,4 @@
+export * from './changeSet';
+export * from './collections';
+export * from './database';
+export * from './outingTable';

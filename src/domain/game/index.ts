@@ -1,0 +1,14 @@
+export * from './appearances';
+export * from './applyGameCommand';
+export * from './battingOrder';
+export * from './entries';
+export * from './gameCommand';
+export * from './gameDraft';
+export * from './gameLifecycle';
+export * from './gameQueries';
+export * from './hitterReferences';
+export * from './plays';
+export * from './replayGame';
+export * from './runners';
+export * from './undo';
+export type { GameState } from './gameState';

@@ -1,0 +1,8 @@
+/** Caches `compute` by the identity of its immutable argument. An entry lives as long as its key. */
+export function memoizeByIdentity<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+    const cache = new WeakMap<Key, Value>();
+    return (key) => {
+        if (!cache.has(key)) cache.set(key, compute(key));
+        return cache.get(key) as Value;
+    };
+}
