@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { SPACING } from '../../styles/metrics';
+import { AppText } from './AppText';
+import { IconAction } from './IconAction';
+import { Overlay } from './Overlay';
+import { Row } from './Row';
+
+export interface SheetProps {
+    title: string;
+    subtitle?: string;
+    onClose: () => void;
+    /** Stays visible below the scrolling content and above the keyboard. */
+    footer?: ReactNode;
+    /** Pass false when `children` hold their own virtualised list. */
+    scrolls?: boolean;
+    testID?: string;
+    children: ReactNode;
+}
+
+/** A bottom sheet on a phone and a centred panel on a tablet. Mount it to open it. */
+export function Sheet({ title, subtitle, onClose, footer, scrolls = true, testID, children }: SheetProps): ReactNode {
+    return (
+        <Overlay label={title} placement={useIsTablet() ? 'center' : 'bottom'} onDismiss={onClose} testID={testID}>
+            <Row style={styles.header}>
+                <View style={styles.heading}>
+                    <AppText variant="headline" role="heading" aria-level={2}>
+                        {title}
+                    </AppText>
+                    {subtitle ? (
+                        <AppText variant="small" tone="muted">
+                            {subtitle}
+                        </AppText>
+                    ) : null}
+                </View>
+                <IconAction icon="close" label="Close" onPress={onClose} testID="sheet-close-button" />
+            </Row>
+            <Divider />
+            {scrolls ? (
+                <ScrollView
+                    tabIndex={0}
+                    keyboardShouldPersistTaps="handled"
+                    style={styles.body}
+                    contentContainerStyle={styles.content}
+                >
+                    {children}
+                </ScrollView>
+            ) : (
+                <View style={[styles.body, styles.content]}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Overlay>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { paddingLeft: SPACING.page, paddingRight: SPACING.inline, paddingVertical: SPACING.inline },
+    heading: { flex: 1 },
+    body: { flexGrow: 0, flexShrink: 1 },
+    content: { padding: SPACING.page, gap: SPACING.list },
+    footer: { paddingHorizontal: SPACING.page, paddingTop: SPACING.inline, paddingBottom: SPACING.list, gap: SPACING.inline },
+});

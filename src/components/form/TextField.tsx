@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { RADIUS } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { FieldFrame } from './FieldFrame';
+
+export interface FieldProps<Values extends FieldValues, Output> {
+    control: Control<Values, unknown, Output>;
+    name: FieldPath<Values>;
+    label: string;
+    hint?: string;
+}
+
+interface TextFieldProps<Values extends FieldValues, Output>
+    extends
+        FieldProps<Values, Output>,
+        Pick<
+            TextInputProps,
+            | 'autoCapitalize'
+            | 'autoCorrect'
+            | 'autoFocus'
+            | 'inputMode'
+            | 'multiline'
+            | 'placeholder'
+            | 'onChangeText'
+            | 'onSubmitEditing'
+            | 'testID'
+        > {
+    style?: StyleProp<ViewStyle>;
+}
+
+/** An outlined input bound to a string field. A numeric field holds its text too, and its schema converts it. */
+export function TextField<Values extends FieldValues, Output>({
+    control,
+    name,
+    label,
+    hint,
+    style,
+    onChangeText,
+    ...inputProps
+}: TextFieldProps<Values, Output>): ReactNode {
+    const { colors } = useAppTheme();
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState,
+    } = useController({ control, name });
+
+    function changeText(text: string): void {
+        onChange(text);
+        onChangeText?.(text);
+    }
+
+    return (
+        <FieldFrame hint={hint} error={fieldState.error?.message} style={style}>
+            <TextInput
+                ref={ref}
+                mode="outlined"
+                label={label}
+                aria-label={label}
+                value={value}
+                onChangeText={changeText}
+                onBlur={onBlur}
+                error={fieldState.invalid}
+                outlineStyle={styles.outline}
+                style={[{ backgroundColor: colors.surface }, inputProps.multiline && styles.multiline]}
+                {...inputProps}
+            />
+        </FieldFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    outline: { borderRadius: RADIUS.control },
+    multiline: { minHeight: 120 },
+});

@@ -1,0 +1,28 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useAppSelector } from '../../hooks/useStore';
+import { darkTheme, lightTheme } from '../../styles/theme';
+
+interface AppThemeProviderProps {
+    children: ReactNode;
+}
+
+export function AppThemeProvider({ children }: AppThemeProviderProps): ReactNode {
+    const preference = useAppSelector((state) => state.settings.theme);
+    const systemScheme = useColorScheme();
+    const theme = (preference === 'system' ? systemScheme : preference) === 'dark' ? darkTheme : lightTheme;
+    const navigationTheme = useMemo(() => {
+        const base = theme.dark ? DarkTheme : DefaultTheme;
+        const { primary, background, surface, onSurface, outlineVariant } = theme.colors;
+        return { ...base, colors: { ...base.colors, primary, background, card: surface, text: onSurface, border: outlineVariant } };
+    }, [theme]);
+    return (
+        <PaperProvider theme={theme}>
+            <StatusBar style="light" />
+            <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+        </PaperProvider>
+    );
+}

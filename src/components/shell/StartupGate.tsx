@@ -1,0 +1,35 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { loadDatabase } from '../../state/persistence/persistenceThunks';
+import { FONT_ASSETS } from '../../styles/fonts';
+import { EmptyState, Screen } from '../common';
+
+interface StartupGateProps {
+    children: ReactNode;
+}
+
+/** Keeps the splash screen up until the fonts and the stored data are loaded. */
+export function StartupGate({ children }: StartupGateProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const loadStatus = useAppSelector((state) => state.persistence.loadStatus);
+    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+    const isLoading = loadStatus === 'loading' || !(areFontsLoaded || fontError);
+    useEffect(() => void dispatch(loadDatabase()), [dispatch]);
+    useEffect(() => {
+        if (!isLoading) hideSplashScreen();
+    }, [isLoading]);
+    if (isLoading) return null;
+    if (loadStatus === 'ready') return children;
+    return (
+        <Screen title="Moundside" isTabRoot>
+            <EmptyState
+                icon="database-alert-outline"
+                title="Your data didn't open"
+                message="Nothing has been changed."
+                action={{ label: 'Try again', onPress: () => dispatch(loadDatabase()) }}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,12 @@
+import { getEntryResult, type ChartedAppearance } from '../../domain/game';
+import { RESULT_COLORS } from '../../styles/palette';
+import type { ZoneMarker } from './ZoneMarkers';
+
+/** Numbers the pitches of `charted` from 1 and colours each by its result. */
+export function listPitchMarkers(charted: ChartedAppearance): ZoneMarker[] {
+    return charted.pitches.map((pitch, index) => ({
+        zone: pitch.zone,
+        label: String(index + 1),
+        colors: RESULT_COLORS[getEntryResult(pitch, charted)],
+    }));
+}

@@ -1,0 +1,32 @@
+import type { Zone } from '../domain/model';
+
+/** A key figure, formatted once for the screen and the PDF. */
+export interface Figure {
+    readonly label: string;
+    readonly value: string;
+    /** The sample behind a rate: "18 of 27". */
+    readonly detail?: string;
+}
+
+export type TableCell = string | { readonly value: string; readonly detail?: string };
+
+/** The first cell of each row is its label. */
+export interface Table {
+    readonly columns: readonly string[];
+    readonly rows: readonly (readonly TableCell[])[];
+}
+
+export interface HeatCell {
+    /** From 0 to 1. */
+    readonly intensity: number;
+    readonly value: string;
+    readonly detail?: string;
+}
+
+/** A zone without a sample has no cell. */
+export type HeatCells = Partial<Record<Zone, HeatCell>>;
+
+/** Returns the step of `scale` for an `intensity` from 0 to 1. */
+export function getHeatStep<Step>(scale: readonly Step[], intensity: number): Step | undefined {
+    return scale[Math.max(0, Math.min(scale.length - 1, Math.floor(intensity * scale.length)))];
+}
