@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import type { Hitter } from '../../domain/model';
+import { formatPlayerName, isSlotName } from '../../domain/players';
+import { createHitterDetailsSchema, hasGeneratedName, listOpponentNames, type HitterDetails } from '../../domain/roster';
+import { useAppDispatch, useDatabase } from '../../hooks/useStore';
+import { saveHitter } from '../../state/roster/rosterThunks';
+import { AppButton, Notice } from '../common';
+import { FormSheet, SegmentedField } from '../form';
+import { BATS_OPTIONS } from './handOptions';
+import { PlayerNameFields } from './PlayerNameFields';
+import { SuggestionField } from './SuggestionField';
+
+interface HitterFormSheetProps {
+    /** The hitter to edit; without it the sheet adds one. */
+    hitter?: Hitter;
+    /** The initial team of a new hitter. */
+    teamName?: string;
+    /** The name stored when neither a name nor a number is entered, such as "Batter 4". */
+    defaultName?: string;
+    /** Called after `onClose`. Without it, the sheet can add several hitters in a row. */
+    onSaved?: (hitterId: string) => void;
+    onClose: () => void;
+}
+
+export function HitterFormSheet({ hitter, teamName = '', defaultName, onSaved, onClose }: HitterFormSheetProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const database = useDatabase();
+    const opponentNames = useMemo(() => listOpponentNames(database), [database]);
+    const [lastAddedName, setLastAddedName] = useState<string | null>(null);
+    const fallbackName = hitter && isSlotName(hitter.name) ? hitter.name : defaultName;
+    const { control, handleSubmit, reset, formState } = useForm<HitterDetails>({
+        resolver: zodResolver(createHitterDetailsSchema(fallbackName)),
+        defaultValues: {
+            jerseyNumber: '',
+            bats: 'R',
+            teamName,
+            ...hitter,
+            name: hitter && !hasGeneratedName(hitter) ? hitter.name : '',
+        },
+    });
+    const saveAndClose = handleSubmit((details) => {
+        const { hitterId } = dispatch(saveHitter({ hitterId: hitter?.id, details }));
+        onClose();
+        onSaved?.(hitterId);
+    });
+    const saveAndContinue = handleSubmit((details) => {
+        dispatch(saveHitter({ details }));
+        setLastAddedName(formatPlayerName(details));
+        reset({ name: '', jerseyNumber: '', bats: 'R', teamName: details.teamName });
+    });
+    const isFinished = !formState.isDirty && lastAddedName !== null;
+
+    return (
+        <FormSheet
+            title={hitter ? 'Edit hitter' : 'New hitter'}
+            isDirty={formState.isDirty}
+            submitLabel={isFinished ? 'Done' : 'Save'}
+            onSubmit={isFinished ? onClose : saveAndClose}
+            onClose={onClose}
+            testID="hitter-form"
+        >
+            {lastAddedName !== null && <Notice tone="success" message={`Added ${lastAddedName}`} />}
+            <PlayerNameFields
+                control={control}
+                hint={fallbackName ? `Blank keeps “${fallbackName}”` : 'A number alone is enough'}
+            />
+            <SegmentedField control={control} name="bats" label="Bats" options={BATS_OPTIONS} />
+            <SuggestionField control={control} name="teamName" label="Team" suggestions={opponentNames} testID="team-input" />
+            {!hitter && !onSaved && (
+                <AppButton label="Save and add another" mode="outlined" onPress={saveAndContinue} testID="save-and-add-button" />
+            )}
+        </FormSheet>
+    );
+}

@@ -1,0 +1,4 @@
+export * from './hitterChanges';
+export * from './lineups';
+export * from './pitcherChanges';
+export * from './teams';

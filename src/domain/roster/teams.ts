@@ -1,0 +1,32 @@
+import uniqBy from 'lodash/uniqBy';
+import { sortNewestFirst } from '../calendar';
+import type { Database } from '../database';
+import type { Hitter } from '../model';
+import { compareNames, normalizeName, sortByName } from '../players';
+
+/** Removes blank names, and keeps the first spelling of names that differ only in case, accents or spacing. */
+export function listDistinctNames(names: readonly string[]): string[] {
+    return uniqBy([...new Set(names)], normalizeName).filter((name) => name.trim() !== '');
+}
+
+/** Returns the spelling of `name` in `knownNames`, or the trimmed `name` when it is new. */
+export function resolveKnownName(knownNames: readonly string[], name: string): string {
+    const nameKey = normalizeName(name);
+    return knownNames.find((knownName) => normalizeName(knownName) === nameKey) ?? name.trim();
+}
+
+/** Lists opponents by their latest game, then the teams of hitters that have not been played. */
+export function listOpponentNames({ games, hitters }: Pick<Database, 'games' | 'hitters'>): string[] {
+    const hitterTeamNames = listDistinctNames(hitters.map(({ teamName }) => teamName)).sort(compareNames);
+    return listDistinctNames([...sortNewestFirst(games).map(({ opponent }) => opponent), ...hitterTeamNames]);
+}
+
+export function listPitcherTeamNames({ pitchers }: Pick<Database, 'pitchers'>): string[] {
+    return listDistinctNames(pitchers.map(({ teamName }) => teamName)).sort(compareNames);
+}
+
+/** Lists the hitters of `teamName` who are not archived, by name. */
+export function listTeamHitters({ hitters }: Pick<Database, 'hitters'>, teamName: string): Hitter[] {
+    const teamKey = normalizeName(teamName);
+    return sortByName(hitters.filter((hitter) => !hitter.archived && normalizeName(hitter.teamName) === teamKey));
+}
