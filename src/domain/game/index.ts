@@ -1,14 +1,16 @@
 export * from './appearances';
 export * from './applyGameCommand';
 export * from './battingOrder';
+export * from './describeStep';
 export * from './entries';
 export * from './gameCommand';
 export * from './gameDraft';
 export * from './gameLifecycle';
 export * from './gameQueries';
+export type { GameState } from './gameState';
 export * from './hitterReferences';
 export * from './plays';
 export * from './replayGame';
+export * from './runnerPlays';
 export * from './runners';
 export * from './undo';
-export type { GameState } from './gameState';
