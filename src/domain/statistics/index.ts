@@ -1,0 +1,6 @@
+export * from './outcomes';
+export * from './pitcherLine';
+export * from './pitchGroups';
+export * from './pitchRates';
+export * from './playerOutings';
+export * from './velocity';

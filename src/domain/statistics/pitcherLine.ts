@@ -1,0 +1,37 @@
+import { countGamePitches, type GameStep } from '../game';
+import type { PlateAppearance } from '../model';
+import { countOutcomes, type OutcomeCounts } from './outcomes';
+
+export const OUTS_PER_INNING = 3;
+
+/** A pitcher's box-score line. `pitchCount` and `outCount` include his work against hitters who were deleted. */
+export interface PitcherLine extends OutcomeCounts {
+    readonly pitchCount: number;
+    readonly outCount: number;
+}
+
+/** An out belongs to the pitcher on the mound, and an outcome to the pitcher whom its appearance charges. */
+export function computePitcherLine(steps: readonly GameStep[], pitcherId: string): PitcherLine {
+    const chargedAppearances: PlateAppearance[] = [];
+    let outCount = 0;
+    for (const { appearance, closesAppearance, before, after } of steps) {
+        if (after.pitcherId === pitcherId) outCount += after.recordedOutCount - before.recordedOutCount;
+        if (closesAppearance && appearance?.pitcherId === pitcherId) chargedAppearances.push(appearance);
+    }
+    // A correction can take back an out that the previous pitcher recorded, which makes the sum negative.
+    return {
+        ...countOutcomes(chargedAppearances),
+        pitchCount: countGamePitches(steps, pitcherId),
+        outCount: Math.max(0, outCount),
+    };
+}
+
+/** Formats 14 outs as "4.2". */
+export function formatInningsPitched(outCount: number): string {
+    return `${Math.floor(outCount / OUTS_PER_INNING)}.${outCount % OUTS_PER_INNING}`;
+}
+
+/** Returns `quantity` per three outs, or null when `outCount` is 0. */
+export function computePerInning(quantity: number, outCount: number): number | null {
+    return outCount === 0 ? null : (quantity * OUTS_PER_INNING) / outCount;
+}
