@@ -1,4 +1,5 @@
 import type { Zone } from '../domain/model';
+import { formatRate, formatSample, type Rate } from '../domain/rate';
 
 /** A key figure, formatted once for the screen and the PDF. */
 export interface Figure {
@@ -29,4 +30,14 @@ export type HeatCells = Partial<Record<Zone, HeatCell>>;
 /** Returns the step of `scale` for an `intensity` from 0 to 1. */
 export function getHeatStep<Step>(scale: readonly Step[], intensity: number): Step | undefined {
     return scale[Math.max(0, Math.min(scale.length - 1, Math.floor(intensity * scale.length)))];
+}
+
+/** "64%" over "18 of 28", or a dash alone for an empty sample. */
+export function createRateFigure(label: string, rate: Rate): Figure {
+    return { label, value: formatRate(rate), detail: rate.total > 0 ? formatSample(rate) : undefined };
+}
+
+/** "64%" over "18/28", or a dash alone for an empty sample. */
+export function createRateCell(rate: Rate): TableCell {
+    return { value: formatRate(rate), detail: rate.total > 0 ? `${rate.count}/${rate.total}` : undefined };
 }
