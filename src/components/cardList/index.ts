@@ -1,0 +1,4 @@
+export * from './ActionCard';
+export * from './ActionMenuButton';
+export * from './CardBadge';
+export * from './CardList';

@@ -1,0 +1,44 @@
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import { format } from 'date-fns/format';
+import { parseCalendarDay, sortNewestFirst } from '../calendar';
+import type { Game } from '../model';
+import { filterByQuery } from './playerLists';
+
+export type GameResult = 'active' | 'win' | 'loss' | 'tie';
+
+export interface MonthGroup {
+    /** "January 2027". */
+    readonly title: string;
+    readonly items: readonly Game[];
+}
+
+export function getGameResult({ status, ourRuns, theirRuns }: Game): GameResult {
+    if (status === 'active') return 'active';
+    if (ourRuns === theirRuns) return 'tie';
+    return ourRuns > theirRuns ? 'win' : 'loss';
+}
+
+/** Formats the wins and losses of the finished `games` as "12-7", or "12-7-1" with ties. */
+export function formatWinLossRecord(games: readonly Game[]): string {
+    const { win = 0, loss = 0, tie = 0 } = countBy(games, getGameResult);
+    return (tie > 0 ? [win, loss, tie] : [win, loss]).join('-');
+}
+
+/** Groups `games` by calendar month, latest first. */
+export function groupGamesByMonth(games: readonly Game[]): MonthGroup[] {
+    return Object.entries(groupBy(sortNewestFirst(games), ({ date }) => date.slice(0, 7))).map(([month, items]) => ({
+        title: format(parseCalendarDay(`${month}-01`), 'MMMM yyyy'),
+        items,
+    }));
+}
+
+/** Searches by opponent, level, month and year, and drops the months without a match. */
+export function searchGames(months: readonly MonthGroup[], query: string): MonthGroup[] {
+    return months
+        .map(({ title, items }) => ({
+            title,
+            items: filterByQuery(items, query, (game) => `${game.opponent} ${game.level} ${title}`),
+        }))
+        .filter(({ items }) => items.length > 0);
+}

@@ -1,0 +1,41 @@
+import groupBy from 'lodash/groupBy';
+import type { Hitter } from '../model';
+import { compareNames, formatPlayerName, normalizeName, sortByName } from '../players';
+
+export type RosterPlayer = Pick<Hitter, 'id' | 'name' | 'jerseyNumber' | 'teamName'>;
+
+export interface TeamGroup<Player> {
+    /** Blank for the players without a team. */
+    readonly teamName: string;
+    readonly players: readonly Player[];
+}
+
+/** Keeps the `items` whose `getSearchText` contains every word of `query`, ignoring case and accents. */
+export function filterByQuery<Item>(items: readonly Item[], query: string, getSearchText: (item: Item) => string): readonly Item[] {
+    const words = normalizeName(query).split(' ').filter(Boolean);
+    if (words.length === 0) return items;
+    return items.filter((item) => {
+        const searchText = normalizeName(getSearchText(item));
+        return words.every((word) => searchText.includes(word));
+    });
+}
+
+/** Searches by name, jersey number and team. */
+export function searchPlayers<Player extends RosterPlayer>(players: readonly Player[], query: string): readonly Player[] {
+    return filterByQuery(players, query, (player) => `${formatPlayerName(player)} ${player.teamName}`);
+}
+
+/** Sorts teams and their players by name. Players without a team come last. */
+export function groupPlayersByTeam<Player extends RosterPlayer>(players: readonly Player[]): TeamGroup<Player>[] {
+    return Object.values(groupBy(players, ({ teamName }) => normalizeName(teamName)))
+        .map((teamPlayers) => ({ teamName: teamPlayers[0]?.teamName.trim() ?? '', players: sortByName(teamPlayers) }))
+        .sort(
+            (first, second) => Number(!first.teamName) - Number(!second.teamName) || compareNames(first.teamName, second.teamName)
+        );
+}
+
+/** Returns the jersey number, or up to two initials when it is unknown. */
+export function formatPlayerBadge({ name, jerseyNumber }: RosterPlayer): string {
+    const initials = name.split(/\s+/, 2).map(([initial = '']) => initial.toUpperCase());
+    return jerseyNumber || initials.join('');
+}
