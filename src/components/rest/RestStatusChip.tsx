@@ -1,0 +1,28 @@
+import { useMemo, type ReactNode } from 'react';
+import { findRecord } from '../../domain/database';
+import type { CalendarDay } from '../../domain/model';
+import { formatRestHeadline, formatShortRestStatus, getRestStatus } from '../../domain/rest';
+import { useDatabase } from '../../hooks/useStore';
+import { useToday } from '../../hooks/useToday';
+import { StatusChip } from '../common';
+import { REST_APPEARANCE } from './restAppearance';
+
+interface RestStatusChipProps {
+    pitcherId: string;
+    /** Defaults to today. */
+    day?: CalendarDay;
+    /** Prints "Back Thu" in place of "Unavailable for 2 days, back Thursday". */
+    isCompact?: boolean;
+}
+
+export function RestStatusChip({ pitcherId, day, isCompact }: RestStatusChipProps): ReactNode {
+    const database = useDatabase();
+    const today = useToday();
+    const status = useMemo(
+        () => findRecord(database.pitchers, pitcherId) && getRestStatus(database, pitcherId, day ?? today),
+        [database, pitcherId, day, today]
+    );
+    if (!status) return null;
+    const label = isCompact ? formatShortRestStatus(status) : formatRestHeadline(status);
+    return <StatusChip label={label} {...REST_APPEARANCE[status.level]} testID="rest-status-chip" />;
+}

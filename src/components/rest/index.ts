@@ -1,0 +1,4 @@
+export * from './PitcherPickerSheet';
+export * from './PitcherSelectField';
+export * from './RestStatusChip';
+export * from './RuleSetSelectField';

@@ -1,0 +1,9 @@
+import type { RestStatus } from '../../domain/rest';
+import type { StatusTone } from '../../styles/theme';
+import type { IconName } from '../common';
+
+export const REST_APPEARANCE: Record<RestStatus['level'], { tone: StatusTone; icon: IconName }> = {
+    available: { tone: 'success', icon: 'check' },
+    limited: { tone: 'warning', icon: 'alert-outline' },
+    resting: { tone: 'error', icon: 'bed-outline' },
+};

@@ -1,0 +1,32 @@
+import { formatPitchQuantity, formatQuantity } from '../labels';
+import { formatInnings, formatNearbyDay } from './restLabels';
+import type { RestStatus } from './restStatus';
+
+/** Formats "Available" or "Unavailable for 2 days, back Thursday". */
+export function formatRestHeadline({ level, day, availableOn, restDayCount, totals, cautions }: RestStatus): string {
+    if (level === 'resting') {
+        return `Unavailable for ${formatQuantity(restDayCount, 'day')}, back ${formatNearbyDay(availableOn, day)}`;
+    }
+    if (availableOn > day) return `Threw ${totals.pitchCount}, no rest day needed`;
+    return ['Available', ...cautions.map((caution) => caution.toLowerCase())].join(', ');
+}
+
+/** A label of at most 11 characters, for the end of a row. */
+export function formatShortRestStatus({ level, day, availableOn, totals }: RestStatus): string {
+    if (level === 'resting') return `Back ${formatNearbyDay(availableOn, day, 'shortWeekday')}`;
+    if (availableOn > day) return `Threw ${totals.pitchCount}`;
+    return level === 'limited' ? 'Third day' : 'Available';
+}
+
+/** The headline, plus the status by game pitches alone where that differs. */
+export function describeRestStatus(status: RestStatus): string {
+    return `${formatRestHeadline(status)}${status.isAvailableByGamePitches ? '. By game pitches alone: available' : ''}`;
+}
+
+/** Says why he is resting, or how much he may throw. */
+export function explainRestStatus({ reason, allowedPitchCount, allowedOutCount }: RestStatus): string {
+    if (reason) return `Resting after ${reason}`;
+    if (allowedPitchCount === 0) return `No ${allowedOutCount === 0 ? 'innings' : 'pitches'} left`;
+    const inningsText = allowedOutCount === null ? '' : `${formatInnings(allowedOutCount)} or `;
+    return `Up to ${inningsText}${formatPitchQuantity(allowedPitchCount)}`;
+}
