@@ -1,0 +1,2 @@
+export { ResumeGameSheet } from './ResumeGameSheet';
+export { useReopenGame } from './useReopenGame';

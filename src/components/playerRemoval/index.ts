@@ -1,0 +1,2 @@
+export { MergeHitterSheet } from './MergeHitterSheet';
+export { useDeleteHitter, useDeletePitcher } from './useDeletePlayer';

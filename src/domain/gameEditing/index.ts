@@ -1,0 +1,3 @@
+export * from './appearanceSpans';
+export * from './reopenGame';
+export * from './velocities';

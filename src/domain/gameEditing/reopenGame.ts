@@ -1,0 +1,62 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { parseISO } from 'date-fns/parseISO';
+import pick from 'lodash/pick';
+import { toCalendarDay } from '../calendar';
+import { getOutingLog, getRecord, type ChangeSet, type Database, type RecordContext } from '../database';
+import {
+    buildOutingLog,
+    createGameEvent,
+    finalizeGame,
+    findActiveGame,
+    getGameScore,
+    listEntries,
+    replayGame,
+    type GameReplay,
+} from '../game';
+import type { CalendarDay, Game, GameEventPayload } from '../model';
+
+interface ReopenInput {
+    readonly gameId: string;
+    /** The day to which new pitches are charged; null leaves it unchanged. */
+    readonly resumeDate: CalendarDay | null;
+}
+
+const SCORE_KEYS = ['ourRuns', 'theirRuns'] as const;
+
+/** Longer than any delay within one game, so that a game that runs past midnight is not treated as suspended. */
+const SUSPENSION_HOURS = 6;
+
+/** Makes a final game active at its final score. Another active game is finished at its current score in the same change. */
+export function reactivateGame(database: Database, { gameId, resumeDate }: ReopenInput, context: RecordContext): ChangeSet {
+    const finalGame = getRecord(database.games, gameId);
+    if (finalGame.status === 'active') return {};
+    const log = getOutingLog(database.outings, gameId);
+    const chartedState = replayGame(finalGame, log).state;
+
+    // Runs that the log does not hold become the score before the first entry, where undo cannot remove them.
+    const game: Game = { ...finalGame, status: 'active' };
+    for (const key of SCORE_KEYS) game[key] = Math.max(0, finalGame[key] - chartedState[key]);
+    const { state } = replayGame(game, log);
+    const correctedKeys = SCORE_KEYS.filter((key) => state[key] !== finalGame[key]);
+    for (const key of correctedKeys) game[key] = 0;
+
+    const payloads: GameEventPayload[] = [];
+    if (correctedKeys.length > 0) payloads.push({ kind: 'stateCorrection', correction: pick(finalGame, correctedKeys) });
+    if (resumeDate) payloads.push({ kind: 'gameResumed', date: resumeDate });
+    const entries = [...listEntries(log), ...payloads.map((payload) => createGameEvent(gameId, payload, context))];
+
+    const activeGame = findActiveGame(database.games);
+    const finishChanges =
+        activeGame && finalizeGame(database, { gameId: activeGame.id, score: getGameScore(database, activeGame) });
+    return {
+        upsert: { games: [...(finishChanges?.upsert?.games ?? []), game] },
+        ...(payloads.length > 0 && { outings: { [gameId]: buildOutingLog(entries, log.plateAppearances) } }),
+    };
+}
+
+/** Whether an active game was left on an earlier day, so that the day of its next pitch is unknown. */
+export function isResumePending({ steps, state }: GameReplay, now: Date): boolean {
+    const lastEntry = steps.at(-1)?.entry;
+    if (!lastEntry || state.date >= toCalendarDay(now)) return false;
+    return differenceInHours(now, parseISO(lastEntry.createdAt)) >= SUSPENSION_HOURS;
+}

@@ -1,0 +1,4 @@
+export * from './mergeCandidates';
+export * from './removalSummary';
+export * from './removeHitter';
+export * from './removePitcher';
