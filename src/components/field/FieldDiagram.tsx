@@ -12,7 +12,7 @@ import {
     getFieldLocationAtPoint,
     projectFieldLocation,
     type FieldMarker,
-} from '../../domain/scouting/fieldGeometry';
+} from '../../domain/scouting';
 import { FONT_FAMILIES } from '../../styles/fonts';
 import { RADIUS } from '../../styles/metrics';
 import { OUTCOME_GROUP_COLORS, WHITE } from '../../styles/palette';

@@ -1,0 +1,71 @@
+import isEqual from 'lodash/isEqual';
+import { getOtherOutingLogs, getOutingLog, getRecord, type Database, type OutingLogs } from '../database';
+import { getBatterSide, getGameReplay, listChartedAppearances, type ChartedAppearance } from '../game';
+import { memoizeByIdentity } from '../memoize';
+import type { Game, Side } from '../model';
+import { listHitterAppearances, type HitterAppearance } from '../statistics';
+import { listHitterNotes } from './notes';
+import { tallyPitches, type PitchTally } from './pitchTallies';
+import { findTendencies, type Tendency } from './tendencies';
+import { formatTendencyBrief } from './tendencyText';
+
+/** What is known of a hitter during a game. It excludes his open appearance, so it does not change while he bats. */
+export interface LiveScouting {
+    /** From other games, oldest first. */
+    readonly pastAppearances: readonly HitterAppearance[];
+    readonly gameAppearances: readonly ChartedAppearance[];
+    readonly tendencies: readonly Tendency[];
+}
+
+export interface HitterBrief {
+    readonly tendencyText: string | null;
+    readonly noteText: string | null;
+}
+
+interface CacheEntry {
+    readonly games: readonly Game[];
+    readonly pastAppearances: readonly HitterAppearance[];
+    readonly pastTallies: readonly PitchTally[];
+    scouting?: LiveScouting;
+}
+
+const getHistoryCache = memoizeByIdentity<OutingLogs, Map<string, CacheEntry>>(() => new Map());
+
+function getCacheEntry(database: Database, hitterId: string, gameId: string): CacheEntry {
+    const cache = getHistoryCache(getOtherOutingLogs(database.outings, gameId));
+    const cachedEntry = cache.get(hitterId);
+    if (cachedEntry?.games === database.games) return cachedEntry;
+    const pastAppearances = listHitterAppearances(database, hitterId).filter(({ game }) => game.id !== gameId);
+    const entry = { games: database.games, pastAppearances, pastTallies: tallyPitches(pastAppearances) };
+    cache.set(hitterId, entry);
+    return entry;
+}
+
+/** The result keeps its identity until one of the hitter's closed appearances changes. */
+export function getLiveScouting(database: Database, hitterId: string, gameId: string): LiveScouting {
+    const { openAppearance } = getGameReplay(database, getRecord(database.games, gameId)).state;
+    const gameAppearances = listChartedAppearances(getOutingLog(database.outings, gameId)).filter(
+        ({ appearance }) => appearance.hitterId === hitterId && appearance !== openAppearance
+    );
+    const entry = getCacheEntry(database, hitterId, gameId);
+    if (!entry.scouting || !isEqual(entry.scouting.gameAppearances, gameAppearances)) {
+        const tendencies = findTendencies([...entry.pastTallies, ...tallyPitches(gameAppearances)]);
+        entry.scouting = { pastAppearances: entry.pastAppearances, gameAppearances, tendencies };
+    }
+    return entry.scouting;
+}
+
+/** Drops the tendencies that a switch hitter shows only from the other side. */
+export function filterTendenciesBySide(tendencies: readonly Tendency[], batterSide: Side): Tendency[] {
+    return tendencies.filter(({ split }) => (split.side ?? batterSide) === batterSide);
+}
+
+/** Returns the top tendency and the latest note of `hitterId`, who is at bat in `gameId`, each on one line. */
+export function getHitterBrief(database: Database, hitterId: string, gameId: string): HitterBrief {
+    const batterSide = getBatterSide(database, getGameReplay(database, getRecord(database.games, gameId)).state);
+    const [tendency] = filterTendenciesBySide(getLiveScouting(database, hitterId, gameId).tendencies, batterSide);
+    return {
+        tendencyText: tendency ? formatTendencyBrief(tendency) : null,
+        noteText: listHitterNotes(database, hitterId)[0]?.text.replace(/\s+/g, ' ').trim() || null,
+    };
+}
