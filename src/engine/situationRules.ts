@@ -1,0 +1,57 @@
+import type { Count } from '../domain/count';
+import { isBaseOccupied } from '../domain/game/runners';
+import type { PitchType, Zone } from '../domain/model';
+import { isFastball } from '../domain/pitches';
+import { isChaseZone } from '../domain/zones';
+import { sortDescending } from './ranking';
+import type { FirstCallRule, ScoredPair, Situation, ZoneRule } from './types';
+
+export const MIDDLE_ZONE = 5;
+const BOUNCE_ZONES: readonly Zone[] = [12, 13];
+
+/** The pitches of one type that are needed before its strike rate can decide the first call with three balls. */
+const MIN_STRIKE_SAMPLE_SIZE = 10;
+const MIN_RELIABLE_STRIKE_RATE = 0.4;
+
+export interface FirstCallFilter {
+    readonly rule: FirstCallRule;
+    readonly isAllowed: (pair: ScoredPair) => boolean;
+}
+
+/** The counts are 0-2, 1-2 and 2-2. */
+export function isChaseCount({ balls, strikes }: Count): boolean {
+    return strikes === 2 && balls < 3;
+}
+
+/** Returns the rule that excludes `zone` at `count`, or null. `isWeakness` permits a chase zone at 0-1. */
+export function findZoneRule(zone: Zone, count: Count, isWeakness: boolean): ZoneRule | null {
+    const { balls, strikes } = count;
+    if (zone === MIDDLE_ZONE) return balls === 3 || (balls === 2 && strikes === 0) ? null : 'middle';
+    if (!isChaseZone(zone)) return null;
+    return isChaseCount(count) || (balls === 0 && strikes === 1 && isWeakness) ? null : 'chase';
+}
+
+/** Returns the type with the best strike rate in all counts. Only a fastball qualifies without a sample. */
+function findBestStrikeType(candidates: readonly ScoredPair[]): PitchType | undefined {
+    const ranked = sortDescending(candidates, ({ terms }) => terms.strike.overallValue);
+    const qualified = ranked.find(
+        ({ type, terms }) => isFastball(type) || terms.strike.overallSample.total >= MIN_STRIKE_SAMPLE_SIZE
+    );
+    return (qualified ?? ranked[0])?.type;
+}
+
+function hasReliableType({ terms }: ScoredPair): boolean {
+    const { count, total } = terms.strike.overallSample;
+    return total < MIN_STRIKE_SAMPLE_SIZE || count / total >= MIN_RELIABLE_STRIKE_RATE;
+}
+
+/** Returns the restriction that `situation` puts on the first call. With three balls no candidate can bounce. */
+export function findFirstCallFilter(situation: Situation, candidates: readonly ScoredPair[]): FirstCallFilter | null {
+    if (situation.balls === 3 && situation.strikes === 0) {
+        const bestStrikeType = findBestStrikeType(candidates);
+        return { rule: 'bestStrikeType', isAllowed: ({ type }) => type === bestStrikeType };
+    }
+    if (situation.balls === 3) return { rule: 'reliableType', isAllowed: hasReliableType };
+    if (isBaseOccupied(situation.runners, 3)) return { rule: 'noBounce', isAllowed: ({ zone }) => !BOUNCE_ZONES.includes(zone) };
+    return null;
+}
