@@ -21,6 +21,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
             | 'autoCapitalize'
             | 'autoCorrect'
             | 'autoFocus'
+            | 'enterKeyHint'
+            | 'submitBehavior'
             | 'inputMode'
             | 'multiline'
             | 'placeholder'
