@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 
 export interface Toast {
     readonly message: string;
+    readonly durationMs?: number;
     readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 

@@ -74,6 +74,7 @@ export const SCOREBOARD_COLORS = {
     background: NAVY[600],
     inset: NAVY[700],
     divider: NAVY[500],
+    emptyDot: NAVY[800],
     text: WHITE,
     mutedText: NAVY[50],
     ball: '#4ade80',

@@ -32,7 +32,10 @@ export function ToastProvider({ children }: ToastProviderProps): ReactNode {
     useEffect(() => {
         if (!toast) return undefined;
         AccessibilityInfo.announceForAccessibility(toast.message);
-        const timer = setTimeout(() => setToast(null), toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+        const timer = setTimeout(
+            () => setToast(null),
+            toast.durationMs ?? (toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS)
+        );
         return () => clearTimeout(timer);
     }, [toast]);
     return (

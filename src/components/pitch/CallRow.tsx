@@ -13,13 +13,15 @@ interface CallRowProps {
     position: number;
     call: PitchCall;
     reason?: string;
+    /** The wristband code. */
+    code?: string | null;
     /** Keeps the call and the reason on one line each, for a row of fixed height. */
     isSingleLine?: boolean;
     trailing?: ReactNode;
 }
 
 /** A numbered pitch call: coloured edge, disc, pitch name, zone tag and reason. Wrap it in `Touchable` to make it pressable. */
-export function CallRow({ position, call, reason, isSingleLine, trailing }: CallRowProps): ReactNode {
+export function CallRow({ position, call, reason, code, isSingleLine, trailing }: CallRowProps): ReactNode {
     const { colors } = useAppTheme();
     const { fill, text } = PITCH_TYPE_COLORS[call.type];
     return (
@@ -41,6 +43,16 @@ export function CallRow({ position, call, reason, isSingleLine, trailing }: Call
                     >
                         {formatZone(call.zone)}
                     </AppText>
+                    {code ? (
+                        <AppText
+                            weight="bold"
+                            color={colors.onPrimary}
+                            style={[styles.code, { backgroundColor: colors.primary }]}
+                            testID="wristband-code"
+                        >
+                            {code}
+                        </AppText>
+                    ) : null}
                 </Row>
                 {reason ? (
                     <AppText variant={isSingleLine ? 'caption' : 'small'} tone="muted" numberOfLines={isSingleLine ? 1 : undefined}>
@@ -58,5 +70,6 @@ const styles = StyleSheet.create({
     disc: { width: 22, height: 22, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },
     text: { flex: 1, gap: 1 },
     heading: { rowGap: 0 },
+    code: { marginLeft: 'auto', paddingHorizontal: 6, borderRadius: 4, overflow: 'hidden' },
     zoneTag: { flexShrink: 1, paddingHorizontal: 6, borderRadius: 4, overflow: 'hidden' },
 });

@@ -1,5 +1,7 @@
 export * from './BaseDiamond';
+export * from './BaseSelector';
 export * from './CallRow';
+export * from './PitchCountChip';
 export * from './PitchTiles';
 export * from './PitchTypeRow';
 export * from './PlayButtons';

@@ -19,12 +19,16 @@ export function getCurrentHitterId({ lineup, lineupIndex }: BattingOrder): strin
     return lineup[lineupIndex] ?? null;
 }
 
+export function fillSlot(order: BattingOrder, slotIndex: number, hitterId: string | null): BattingOrder {
+    if (order.lineup[slotIndex] === hitterId) return order;
+    const lineup = [...order.lineup];
+    lineup[slotIndex] = hitterId;
+    return { ...order, lineup };
+}
+
 /** Puts `hitterId` in the slot at bat, as a pinch hitter. */
 export function fillCurrentSlot(order: BattingOrder, hitterId: string | null): BattingOrder {
-    if (order.lineup[order.lineupIndex] === hitterId) return order;
-    const lineup = [...order.lineup];
-    lineup[order.lineupIndex] = hitterId;
-    return { ...order, lineup };
+    return fillSlot(order, order.lineupIndex, hitterId);
 }
 
 /** Brings `hitterId` to bat: the order moves to his slot, or he takes the current slot if he has none. */
@@ -43,4 +47,17 @@ export function advanceOrder(order: BattingOrder): BattingOrder {
 /** Declares that the hitter now at bat is the leadoff hitter: the order ends at the preceding slot. */
 export function markTopOfOrder({ lineup, lineupIndex }: BattingOrder): BattingOrder {
     return { lineup: lineupIndex === 0 ? lineup : lineup.slice(0, lineupIndex), lineupIndex: 0, isLineupComplete: true };
+}
+
+/** Exchanges the hitters of `slotIndex` and the slot before it. The slot at bat does not change. */
+export function moveSlotUp(order: BattingOrder, slotIndex: number): BattingOrder {
+    const { lineup } = order;
+    return fillSlot(fillSlot(order, slotIndex - 1, lineup[slotIndex] ?? null), slotIndex, lineup[slotIndex - 1] ?? null);
+}
+
+/** Removes `slotIndex` from an order of two or more. The same hitter stays at bat, or the next one if his slot is removed. */
+export function removeSlot(order: BattingOrder, slotIndex: number): BattingOrder {
+    const lineup = order.lineup.filter((_, index) => index !== slotIndex);
+    const lineupIndex = order.lineupIndex - Number(slotIndex < order.lineupIndex);
+    return { ...order, lineup, lineupIndex: order.isLineupComplete ? lineupIndex % lineup.length : lineupIndex };
 }

@@ -24,7 +24,7 @@ export const RUNNER_CAUSE_LABELS: Record<RunnerCause, string> = {
     correction: 'Runners changed',
 };
 
-export function getCurrentHitterName({ hitters }: Players, { order }: GameState): string {
+export function getCurrentHitterName({ hitters }: Players, { order }: Pick<GameState, 'order'>): string {
     const hitter = findRecord(hitters, getCurrentHitterId(order));
     return hitter ? formatPlayerName(hitter) : formatSlotName(order.lineupIndex);
 }

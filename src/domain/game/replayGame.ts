@@ -73,7 +73,7 @@ function applyEvent(state: GameState, event: GameEvent): GameState {
         case 'gameResumed':
             return { ...state, date: event.date };
         case 'removedPitches':
-            return { ...state, pitcherId: event.pitcherId, balls: event.balls, strikes: event.strikes };
+            return { ...state, ...event.situation, pitcherId: event.pitcherId, balls: event.balls, strikes: event.strikes };
         case 'removedAppearance': {
             const order = event.hitterId ? selectHitter(state.order, event.hitterId) : fillCurrentSlot(state.order, null);
             return completeAppearance({ ...state, order, inning: event.inning, outs: event.outsBefore }, event);

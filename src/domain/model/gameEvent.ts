@@ -103,6 +103,8 @@ export const gameEventSchema = z.discriminatedUnion('kind', [
         pitchCount: z.int().min(1),
         /** Whether the first of these pitches was the first of its plate appearance. */
         startsAppearance: z.boolean(),
+        /** Overrides the folded values, as the situation stored on a plate appearance does. */
+        situation: z.object({ inning: inningSchema, outs: outsSchema, runners: runnersSchema }).nullable().optional(),
         balls: ballsSchema,
         strikes: strikesSchema,
     }),

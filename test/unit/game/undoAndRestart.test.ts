@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getOutingLog, getRecord } from '../../../src/domain/database';
 import { getGameReplay, replayGame } from '../../../src/domain/game';
 import { gameEventSchema, pitchSchema, plateAppearanceSchema } from '../../../src/domain/model';
