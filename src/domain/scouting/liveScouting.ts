@@ -2,11 +2,11 @@ import isEqual from 'lodash/isEqual';
 import { getOtherOutingLogs, getOutingLog, getRecord, type Database, type OutingLogs } from '../database';
 import { getBatterSide, getGameReplay, listChartedAppearances, type ChartedAppearance } from '../game';
 import { memoizeByIdentity } from '../memoize';
-import type { Game, Side } from '../model';
+import type { Game } from '../model';
 import { listHitterAppearances, type HitterAppearance } from '../statistics';
 import { listHitterNotes } from './notes';
 import { tallyPitches, type PitchTally } from './pitchTallies';
-import { findTendencies, type Tendency } from './tendencies';
+import { filterTendenciesBySide, findTendencies, type Tendency } from './tendencies';
 import { formatTendencyBrief } from './tendencyText';
 
 /** What is known of a hitter during a game. It excludes his open appearance, so it does not change while he bats. */
@@ -53,11 +53,6 @@ export function getLiveScouting(database: Database, hitterId: string, gameId: st
         entry.scouting = { pastAppearances: entry.pastAppearances, gameAppearances, tendencies };
     }
     return entry.scouting;
-}
-
-/** Drops the tendencies that a switch hitter shows only from the other side. */
-export function filterTendenciesBySide(tendencies: readonly Tendency[], batterSide: Side): Tendency[] {
-    return tendencies.filter(({ split }) => (split.side ?? batterSide) === batterSide);
 }
 
 /** Returns the top tendency and the latest note of `hitterId`, who is at bat in `gameId`, each on one line. */

@@ -1,10 +1,9 @@
 import { PITCH_TYPE_PLURALS } from '../labels';
 import { PITCH_TYPES, ZONES, type PitchType, type Side, type Zone } from '../model';
 import { isFastball } from '../pitches';
-import { CHASE_ZONES, INNER_ZONES, isChaseZone, ZONE_DIRECTIONS } from '../zones';
+import { CHASE_ZONES, formatZone, INNER_ZONES, isChaseZone, ZONE_DIRECTIONS } from '../zones';
+import { MIN_TENDENCY_PITCH_COUNT } from './evidence';
 import type { CountClass, PitchTally } from './pitchTallies';
-
-export const MIN_TENDENCY_PITCH_COUNT = 5;
 
 export interface TypeFilter {
     readonly types: readonly PitchType[];
@@ -14,6 +13,7 @@ export interface TypeFilter {
 
 export interface ZoneFilter {
     readonly zones: readonly Zone[];
+    readonly label: string;
     /** Empty for the whole strike zone and for everything off the plate. */
     readonly direction: string;
     readonly isOffPlate: boolean;
@@ -33,6 +33,8 @@ export interface SplitSample {
     readonly split: Split;
     readonly tallies: readonly PitchTally[];
     readonly pitchCount: number;
+    /** The sample that this one narrows by a count or a side. */
+    readonly unqualifiedSample?: SplitSample;
 }
 
 /** OTHER also stands for an unknown type, so no tendency names it. */
@@ -44,22 +46,27 @@ const TYPE_FILTERS: readonly TypeFilter[] = [
     { types: NAMED_TYPES.filter((type) => !isFastball(type)), label: 'off-speed', shortLabel: 'soft' },
 ];
 
-function createZoneFilter(direction: string, zones: readonly Zone[]): ZoneFilter {
-    return { zones, direction, isOffPlate: zones.every(isChaseZone) };
+/** Zone labels that are ambiguous in a sentence. */
+const SENTENCE_LABELS: Partial<Record<Zone, string>> = { 4: 'inside', 5: 'down the middle' };
+
+function createZoneFilter(zones: readonly Zone[], label: string, direction: string): ZoneFilter {
+    return { zones, label, direction, isOffPlate: zones.every(isChaseZone) };
 }
 
 const ZONE_FILTERS: readonly ZoneFilter[] = [
-    ...ZONES.map((zone) => createZoneFilter(ZONE_DIRECTIONS[zone], [zone])),
-    createZoneFilter('high', [1, 2, 3]),
-    createZoneFilter('low', [7, 8, 9]),
-    createZoneFilter('in', [1, 4, 7]),
-    createZoneFilter('away', [3, 6, 9]),
-    createZoneFilter('high', [10, 11]),
-    createZoneFilter('low', [12, 13]),
-    createZoneFilter('in', [10, 12]),
-    createZoneFilter('away', [11, 13]),
-    createZoneFilter('', INNER_ZONES),
-    createZoneFilter('', CHASE_ZONES),
+    ...ZONES.map((zone) =>
+        createZoneFilter([zone], SENTENCE_LABELS[zone] ?? formatZone(zone), SENTENCE_LABELS[zone] ?? ZONE_DIRECTIONS[zone])
+    ),
+    createZoneFilter([1, 2, 3], 'high in the zone', 'high'),
+    createZoneFilter([7, 8, 9], 'low in the zone', 'low'),
+    createZoneFilter([1, 4, 7], 'on the inner third', 'inside'),
+    createZoneFilter([3, 6, 9], 'on the outer third', 'away'),
+    createZoneFilter([10, 11], 'high off the plate', 'high'),
+    createZoneFilter([12, 13], 'low off the plate', 'low'),
+    createZoneFilter([10, 12], 'inside off the plate', 'inside'),
+    createZoneFilter([11, 13], 'away off the plate', 'away'),
+    createZoneFilter(INNER_ZONES, 'in the zone', ''),
+    createZoneFilter(CHASE_ZONES, 'off the plate', ''),
 ];
 
 const FILTERS_BY_TYPE = new Map(PITCH_TYPES.map((type) => [type, TYPE_FILTERS.filter(({ types }) => types.includes(type))]));
@@ -75,12 +82,8 @@ const FILTER_SELECTORS: { [Dimension in keyof Split]: (tally: PitchTally) => rea
     side: ({ side }) => [side],
 };
 
-/** Returns `sample` and each narrowing of it along `dimension` that has enough pitches and passes `isInformative`. */
-function narrowSample(
-    sample: SplitSample,
-    dimension: keyof Split,
-    isInformative: (pitchCount: number, parent: SplitSample) => boolean
-): SplitSample[] {
+/** Returns each narrowing of `sample` along `dimension` that has enough pitches. */
+function narrowSample(sample: SplitSample, dimension: keyof Split): SplitSample[] {
     const groups = new Map<Split[keyof Split], { tallies: PitchTally[]; pitchCount: number }>();
     for (const tally of sample.tallies) {
         for (const filter of FILTER_SELECTORS[dimension](tally)) {
@@ -90,31 +93,31 @@ function narrowSample(
             group.pitchCount += tally.pitchCount;
         }
     }
-    const samples = [sample];
+    const samples: SplitSample[] = [];
     groups.forEach(({ tallies, pitchCount }, filter) => {
-        if (pitchCount < MIN_TENDENCY_PITCH_COUNT || !isInformative(pitchCount, sample)) return;
+        if (pitchCount < MIN_TENDENCY_PITCH_COUNT) return;
         samples.push({ split: { ...sample.split, [dimension]: filter }, tallies, pitchCount });
     });
     return samples;
 }
 
-/** Lists every split of `tallies`, which hold `totalPitchCount` pitches, that is large enough to support a tendency. */
-export function listSplitSamples(tallies: readonly PitchTally[], totalPitchCount: number): SplitSample[] {
-    const isProperSubset = (pitchCount: number): boolean => pitchCount < totalPitchCount;
+/** A count or side that excludes only a few pitches is skipped: it would merely trim away the contrary evidence. */
+function qualifySample(sample: SplitSample, dimension: 'countClass' | 'side'): SplitSample[] {
+    return narrowSample(sample, dimension)
+        .filter(({ pitchCount }) => pitchCount === sample.pitchCount || sample.pitchCount - pitchCount >= MIN_TENDENCY_PITCH_COUNT)
+        .map((qualifiedSample) => ({ ...qualifiedSample, unqualifiedSample: sample }));
+}
 
-    /** A count or side that excludes only a few pitches would merely trim away the ones that contradict the tendency. */
-    function isValidQualifier(pitchCount: number, parent: SplitSample): boolean {
-        const excludedCount = parent.pitchCount - pitchCount;
-        return excludedCount === 0 || excludedCount >= MIN_TENDENCY_PITCH_COUNT;
+/** Lists every split of `tallies`, which hold `pitchCount` pitches, that is large enough to support a tendency. */
+export function listSplitSamples(tallies: readonly PitchTally[], pitchCount: number): SplitSample[] {
+    let samples: SplitSample[] = [{ split: { type: null, location: null, countClass: null, side: null }, tallies, pitchCount }];
+    for (const dimension of ['type', 'location'] as const) {
+        const narrowedSamples = samples.flatMap((sample) => narrowSample(sample, dimension));
+        samples = samples.concat(narrowedSamples.filter((sample) => sample.pitchCount < pitchCount));
     }
-
-    const split = { type: null, location: null, countClass: null, side: null };
-    let samples = narrowSample({ split, tallies, pitchCount: totalPitchCount }, 'type', isProperSubset).flatMap((sample) =>
-        narrowSample(sample, 'location', isProperSubset)
-    );
     for (const dimension of ['countClass', 'side'] as const) {
         const hasSeveralValues = tallies.some((tally) => tally[dimension] !== tallies[0]?.[dimension]);
-        if (hasSeveralValues) samples = samples.flatMap((sample) => narrowSample(sample, dimension, isValidQualifier));
+        if (hasSeveralValues) samples = samples.concat(samples.flatMap((sample) => qualifySample(sample, dimension)));
     }
     return samples.slice(1);
 }

@@ -1,17 +1,17 @@
 import { HAND_LABELS } from '../labels';
 import { formatRate, formatSample } from '../rate';
 import type { HitterBehavior } from './pitchTallies';
-import type { CountFilter, Split } from './splits';
+import type { CountFilter } from './splits';
 import type { Tendency } from './tendencies';
 
 /** The length of the status line in Live Tracking. */
 export const MAX_BRIEF_LENGTH = 52;
 
 const VERBS: Record<HitterBehavior, { full: string; short: string }> = {
-    whiff: { full: 'Whiffs on', short: 'Whiffs' },
+    whiff: { full: 'Whiffs on', short: 'Misses' },
     weakContact: { full: 'Weak contact on', short: 'Weak on' },
     hit: { full: 'Gets hits on', short: 'Hits' },
-    swing: { full: 'Swings at', short: 'Swings' },
+    swing: { full: 'Swings at', short: 'Swings at' },
     take: { full: 'Takes', short: 'Takes' },
 };
 
@@ -21,9 +21,6 @@ const COUNT_PHRASES: Record<CountFilter, { full: string; short: string }> = {
     twoStrikes: { full: 'with 2 strikes', short: 'at 2 strikes' },
 };
 
-/** Directions that are ambiguous in a sentence. */
-const DIRECTION_PHRASES: Record<string, string> = { in: 'inside', middle: 'down the middle' };
-
 function joinWords(words: readonly (string | false | null | undefined)[]): string {
     return words.filter(Boolean).join(' ');
 }
@@ -32,45 +29,35 @@ function isChase({ behavior, split }: Tendency): boolean {
     return behavior === 'swing' && split.location?.isOffPlate === true;
 }
 
-function describeLocation({ location }: Split, omitsArea: boolean): string {
-    if (!location) return '';
-    const { direction, isOffPlate, zones } = location;
-    const directionPhrase = DIRECTION_PHRASES[direction] ?? direction;
-    if (isOffPlate) return joinWords([directionPhrase, !omitsArea && 'off the plate']);
-    return joinWords([directionPhrase, zones.length > 1 && 'in the zone']);
-}
-
 /** Formats "Whiffs on sliders low-away off the plate" or "Chases low-away with 2 strikes". */
 export function describeTendency(tendency: Tendency): string {
-    const { behavior, split } = tendency;
-    const { type, location, countClass, side } = split;
+    const { type, location, countClass, side } = tendency.split;
     const countPhrase = countClass && COUNT_PHRASES[countClass].full;
     const sidePhrase = side && `batting ${HAND_LABELS[side].toLowerCase()}`;
     if (isChase(tendency)) {
-        const omitsArea = Boolean(type ?? location?.direction);
-        return joinWords(['Chases', type?.label, describeLocation(split, omitsArea), countPhrase, sidePhrase]);
+        return joinWords(['Chases', joinWords([type?.label, location?.direction]) || location?.label, countPhrase, sidePhrase]);
     }
-    const verb = VERBS[behavior].full;
+    const verb = VERBS[tendency.behavior].full;
     if (!type && !location && countClass === 'firstPitch') return joinWords([verb, 'the first pitch', sidePhrase]);
-    return joinWords([verb, type?.label ?? 'pitches', describeLocation(split, false), countPhrase, sidePhrase]);
+    return joinWords([verb, type?.label ?? 'pitches', location?.label, countPhrase, sidePhrase]);
 }
 
-function abbreviateTendency(tendency: Tendency, typeLabel: string | undefined): string {
+function abbreviateTendency(tendency: Tendency, verbLength: 'full' | 'short', typeLabel: string | undefined): string {
     const { location, countClass } = tendency.split;
     const countPhrase = countClass && COUNT_PHRASES[countClass].short;
     if (isChase(tendency)) return joinWords(['Chases', typeLabel, location?.direction, countPhrase]);
-    const area = location?.isOffPlate ? 'off plate' : 'in zone';
-    const locationPhrase = location && (location.direction ? joinWords([location.direction, location.isOffPlate && 'off']) : area);
-    return joinWords([VERBS[tendency.behavior].short, typeLabel, locationPhrase, countPhrase]);
+    const locationPhrase = location?.direction ? joinWords([location.direction, location.isOffPlate && 'off']) : location?.label;
+    return joinWords([VERBS[tendency.behavior][verbLength], typeLabel, locationPhrase, countPhrase]);
 }
 
 /** Formats `tendency` and its evidence in at most `MAX_BRIEF_LENGTH` characters. The side is omitted: the hitter is at bat. */
 export function formatTendencyBrief(tendency: Tendency): string {
     const { split, rate } = tendency;
-    const shortestText = abbreviateTendency(tendency, split.type?.shortLabel);
+    const shortestText = abbreviateTendency(tendency, 'short', split.type?.shortLabel);
     const texts = [
         describeTendency({ ...tendency, split: { ...split, side: null } }),
-        abbreviateTendency(tendency, split.type?.label),
+        abbreviateTendency(tendency, 'full', split.type?.label ?? 'pitches'),
+        abbreviateTendency(tendency, 'short', split.type?.label ?? 'pitches'),
         shortestText,
     ].map((text) => `${text}, ${formatSample(rate)}`);
     return texts.find((text) => text.length <= MAX_BRIEF_LENGTH) ?? `${shortestText}, ${formatRate(rate)}`;
