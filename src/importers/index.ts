@@ -1,0 +1,2 @@
+export type { PitchRow } from './rows/PitchRow';
+export { readPitchRows } from './rows/readPitchRows';

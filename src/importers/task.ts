@@ -1,0 +1,30 @@
+/** Work that can be interrupted. It yields its progress, from 0 to 1, and returns its result. */
+export type Task<Result> = Generator<number, Result, void>;
+
+/** The number of rows that a task processes between two yields. */
+export const ROW_BATCH_SIZE = 500;
+
+/** Runs `task` to its end without interruption. */
+export function runTask<Result>(task: Task<Result>): Result {
+    for (;;) {
+        const step = task.next();
+        if (step.done) return step.value;
+    }
+}
+
+/** Runs `task` as the part of a larger task that spans the progress from `start` to `end`. */
+export function* scaleProgress<Result>(task: Task<Result>, start: number, end: number): Task<Result> {
+    for (;;) {
+        const step = task.next();
+        if (step.done) return step.value;
+        yield start + step.value * (end - start);
+    }
+}
+
+/** Calls `visitItem` with each of `items`, and yields after every `batchSize` calls. */
+export function* visitInBatches<Item>(items: readonly Item[], batchSize: number, visitItem: (item: Item) => void): Task<void> {
+    for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+        for (const item of items.slice(startIndex, startIndex + batchSize)) visitItem(item);
+        yield startIndex / items.length;
+    }
+}
