@@ -39,11 +39,11 @@ export function buildRecommendationSet(
     const filter = findFirstCallFilter(situation, candidates);
     const firstIndex = filter ? Math.max(0, candidates.findIndex(filter.isAllowed)) : 0;
     const firstCallRule = filter && firstIndex > 0 ? filter.rule : null;
-    const selectedPairs = [...candidates.splice(firstIndex, 1), ...candidates].slice(0, CALL_COUNT);
+    const selectedPairs = sortDescending(candidates, (pair) => Number(pair === candidates[firstIndex])).slice(0, CALL_COUNT);
     const count = { balls: situation.balls, strikes: situation.strikes };
     const [firstCall, ...otherCalls] = explainCalls(selectedPairs, { count, evidenceSource, firstCallRule, pairs, getAimValue });
     if (!firstCall) throw new Error(`No candidate exists at count ${formatCount(count)}.`);
-    return { isGeneric, evidenceSource, count, calls: [firstCall, ...otherCalls], firstCallRule, pairs };
+    return { isGeneric, evidenceSource, count, calls: [firstCall, ...otherCalls], firstCallRule, candidates, pairs };
 }
 
 /** Returns the three calls for `situation`, or the generic plan when fewer than `MIN_LOGGED_PITCH_COUNT` pitches are logged. */

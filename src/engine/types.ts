@@ -73,6 +73,8 @@ export interface RecommendationSet {
     readonly calls: readonly [Recommendation, ...Recommendation[]];
     /** The rule that kept the candidate with the highest score from being first. */
     readonly firstCallRule: FirstCallRule | null;
+    /** The elements of `pairs` that competed for the three calls. */
+    readonly candidates: readonly ScoredPair[];
     /** Every recommendable type of the arsenal in every zone. */
     readonly pairs: readonly ScoredPair[];
 }

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { formatCount } from '../../domain/count';
+import { HAND_LABELS } from '../../domain/labels';
+import type { Side } from '../../domain/model';
+import { describeFirstCallRule, type RecommendationSet } from '../../engine';
+import { AppText, Notice, SegmentedChoice, Sheet } from '../common';
+import { CallRow } from '../pitch';
+import { ScoreBreakdown } from './ScoreBreakdown';
+import { formatPoints } from './scoreLines';
+import { ZoneScoreCard } from './ZoneScoreCard';
+
+interface WhyThisCallSheetProps {
+    recommendations: RecommendationSet;
+    /** The call that is shown first. */
+    callIndex: number;
+    batterSide: Side;
+    onClose: () => void;
+}
+
+/** Shows how each of the three calls was scored, and the score of every other type and zone. */
+export function WhyThisCallSheet({ recommendations, callIndex, batterSide, onClose }: WhyThisCallSheetProps): ReactNode {
+    const [selectedIndex, setSelectedIndex] = useState(callIndex);
+    const { calls, count, firstCallRule, isGeneric } = recommendations;
+    const call = calls[selectedIndex] ?? calls[0];
+    const options = calls.map((_, index) => ({ value: index, label: `Call ${index + 1}`, testID: `why-call-${index + 1}` }));
+    return (
+        <Sheet
+            title="Why this call"
+            subtitle={`${formatCount(count)} to a ${HAND_LABELS[batterSide].toLowerCase()}-handed hitter`}
+            onClose={onClose}
+            testID="why-this-call-sheet"
+        >
+            <SegmentedChoice label="Call" options={options} value={selectedIndex} onChange={setSelectedIndex} />
+            <CallRow
+                position={selectedIndex + 1}
+                call={call}
+                reason={call.reason}
+                trailing={<AppText variant="figure">{formatPoints(call.score)}</AppText>}
+            />
+            {isGeneric && <Notice message="Generic plan: these calls follow the count alone until three pitches are charted." />}
+            {firstCallRule && <Notice message={describeFirstCallRule(firstCallRule)} />}
+            <ScoreBreakdown pair={call} recommendations={recommendations} />
+            <ZoneScoreCard key={selectedIndex} recommendations={recommendations} initialType={call.type} batterSide={batterSide} />
+        </Sheet>
+    );
+}
