@@ -1,20 +1,16 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { EmptyState, Screen } from '../../src/components/common';
+import { Screen } from '../../src/components/common';
+import { Dashboard } from '../../src/components/home/Dashboard';
+import { Welcome } from '../../src/components/home/Welcome';
 import { FooterSlot } from '../../src/components/shell/FooterSlot';
+import { useDatabase } from '../../src/hooks/useStore';
 
 export default function HomeRoute(): ReactNode {
-    const router = useRouter();
+    const { pitchers, games } = useDatabase();
     return (
-        <Screen title="Moundside" isTabRoot>
-            <EmptyState
-                icon="baseball"
-                title="Welcome to Moundside"
-                message="Chart a game and get the next pitch suggested."
-                action={{ label: 'Add your first pitcher', onPress: () => router.navigate('/roster/pitchers') }}
-            >
-                <FooterSlot />
-            </EmptyState>
+        <Screen title="Moundside" isTabRoot width="wide">
+            {pitchers.length === 0 && games.length === 0 ? <Welcome /> : <Dashboard />}
+            <FooterSlot />
         </Screen>
     );
 }

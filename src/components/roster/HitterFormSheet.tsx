@@ -6,7 +6,7 @@ import { formatPlayerName, isSlotName } from '../../domain/players';
 import { createHitterDetailsSchema, hasGeneratedName, listOpponentNames, type HitterDetails } from '../../domain/roster';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { saveHitter } from '../../state/roster/rosterThunks';
-import { AppButton, Notice } from '../common';
+import { Notice } from '../common';
 import { FormSheet, SegmentedField } from '../form';
 import { BATS_OPTIONS } from './handOptions';
 import { PlayerNameFields } from './PlayerNameFields';
@@ -50,6 +50,7 @@ export function HitterFormSheet({ hitter, teamName = '', defaultName, onSaved, o
         setLastAddedName(formatPlayerName(details));
         reset({ name: '', jerseyNumber: '', bats: 'R', teamName: details.teamName });
     });
+    const continueAction = { label: 'Save and add another', onPress: saveAndContinue, testID: 'save-and-add-button' };
     const isFinished = !formState.isDirty && lastAddedName !== null;
 
     return (
@@ -58,6 +59,7 @@ export function HitterFormSheet({ hitter, teamName = '', defaultName, onSaved, o
             isDirty={formState.isDirty}
             submitLabel={isFinished ? 'Done' : 'Save'}
             onSubmit={isFinished ? onClose : saveAndClose}
+            secondaryAction={hitter || onSaved ? undefined : continueAction}
             onClose={onClose}
             testID="hitter-form"
         >
@@ -68,9 +70,6 @@ export function HitterFormSheet({ hitter, teamName = '', defaultName, onSaved, o
             />
             <SegmentedField control={control} name="bats" label="Bats" options={BATS_OPTIONS} />
             <SuggestionField control={control} name="teamName" label="Team" suggestions={opponentNames} testID="team-input" />
-            {!hitter && !onSaved && (
-                <AppButton label="Save and add another" mode="outlined" onPress={saveAndContinue} testID="save-and-add-button" />
-            )}
         </FormSheet>
     );
 }

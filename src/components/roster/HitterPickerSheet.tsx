@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { HAND_LABELS } from '../../domain/labels';
 import { formatPlayerName, sortByName } from '../../domain/players';
-import { listTeamHitters } from '../../domain/roster';
+import { describeBats, listTeamHitters } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
 import { AppButton, PickerSheet } from '../common';
 import { HitterFormSheet } from './HitterFormSheet';
@@ -41,9 +40,7 @@ export function HitterPickerSheet({
         .map((hitter) => ({
             id: hitter.id,
             title: formatPlayerName(hitter),
-            description: [`Bats ${HAND_LABELS[hitter.bats].toLowerCase()}`, teamName === undefined && hitter.teamName]
-                .filter(Boolean)
-                .join(' · '),
+            description: [describeBats(hitter.bats), teamName === undefined && hitter.teamName].filter(Boolean).join(' · '),
         }));
     return (
         <PickerSheet

@@ -1,11 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { pitchLimitSchema, type Pitcher } from '../../domain/model';
+import { getRuleSet } from '../../domain/rest';
 import { listPitcherTeamNames, pitcherDetailsSchema } from '../../domain/roster';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { savePitcher } from '../../state/roster/rosterThunks';
+import { Notice } from '../common';
 import { createNumberTextSchema, FormSheet, SegmentedField, TextField } from '../form';
+import { RuleSetSelectField } from '../rest';
 import { THROWS_OPTIONS } from './handOptions';
 import { PitchTypesField } from './PitchTypesField';
 import { PlayerNameFields } from './PlayerNameFields';
@@ -37,6 +40,12 @@ export function PitcherFormSheet({ pitcher, onSaved, onClose }: PitcherFormSheet
             pitchLimit: String(pitcher?.pitchLimit ?? database.settings.defaultPitchLimit),
         },
     });
+    const { field: pitchLimit } = useController({ control, name: 'pitchLimit' });
+    const { field: ruleSetId, fieldState: ruleSetState } = useController({ control, name: 'restRuleSetId' });
+    const { dailyMaxPitches } = getRuleSet(database, ruleSetId.value ?? null);
+    const offeredLimit = pitchLimitSchema.safeParse(dailyMaxPitches).data;
+    const limitExcess = offeredLimit === undefined ? 0 : Number(pitchLimit.value) - offeredLimit;
+    const offersLimit = limitExcess > 0 || (limitExcess < 0 && ruleSetState.isDirty);
     const submitForm = handleSubmit((details) => {
         const { pitcherId } = dispatch(savePitcher({ pitcherId: pitcher?.id, details }));
         onClose();
@@ -54,6 +63,14 @@ export function PitcherFormSheet({ pitcher, onSaved, onClose }: PitcherFormSheet
             <PlayerNameFields control={control} />
             <SegmentedField control={control} name="throws" label="Throws" options={THROWS_OPTIONS} />
             <PitchTypesField control={control} name="arsenal" label="Pitch arsenal" />
+            <RuleSetSelectField value={ruleSetId.value ?? null} onChange={(id) => ruleSetId.onChange(id)} />
+            {offersLimit && (
+                <Notice
+                    tone={limitExcess > 0 ? 'warning' : 'info'}
+                    message={`These rules allow ${offeredLimit} pitches a day. Make that his limit?`}
+                    action={{ label: `Use ${offeredLimit}`, onPress: () => pitchLimit.onChange(String(offeredLimit)) }}
+                />
+            )}
             <TextField control={control} name="pitchLimit" label="Pitch limit" inputMode="numeric" testID="pitch-limit-input" />
             <SuggestionField
                 control={control}

@@ -12,16 +12,16 @@ interface NameValues {
 interface PlayerNameFieldsProps<Values extends NameValues, Output> {
     control: Control<Values, unknown, Output>;
     hint?: string;
-    autoFocus?: boolean;
+    /** Called by the return key, which then leaves the keyboard open. */
     onSubmitEditing?: () => void;
 }
 
 export function PlayerNameFields<Values extends NameValues, Output>({
     control,
     hint,
-    autoFocus,
     onSubmitEditing,
 }: PlayerNameFieldsProps<Values, Output>): ReactNode {
+    const submitProps = onSubmitEditing && ({ onSubmitEditing, submitBehavior: 'submit' } as const);
     return (
         <Row style={styles.row}>
             <TextField
@@ -31,8 +31,7 @@ export function PlayerNameFields<Values extends NameValues, Output>({
                 hint={hint}
                 autoCapitalize="words"
                 autoCorrect={false}
-                autoFocus={autoFocus}
-                onSubmitEditing={onSubmitEditing}
+                {...submitProps}
                 style={styles.name}
                 testID="name-input"
             />
@@ -41,7 +40,7 @@ export function PlayerNameFields<Values extends NameValues, Output>({
                 name={'jerseyNumber' as FieldPath<Values>}
                 label="Number"
                 inputMode="numeric"
-                onSubmitEditing={onSubmitEditing}
+                {...submitProps}
                 style={styles.number}
                 testID="jersey-number-input"
             />

@@ -4,6 +4,7 @@ import { replayGame } from '../game';
 import type { Hitter } from '../model';
 import { normalizeName } from '../players';
 import { hasGeneratedName, type HitterDetails } from './hitterChanges';
+import { groupPlayersByTeam, searchPlayers } from './playerLists';
 import { listTeamHitters } from './teams';
 
 /** A slot of a lineup that is being edited. */
@@ -27,6 +28,14 @@ export function findLastLineup(database: Pick<Database, 'games' | 'hitters' | 'o
         if (hitterIds.length > 0) return hitterIds;
     }
     return [];
+}
+
+/** Lists the hitters of `opponent`. Every team is listed for a `query`, and for an opponent without hitters. */
+export function listLineupCandidates(database: Pick<Database, 'hitters'>, opponent: string, query: string): Hitter[] {
+    const teamHitters = query.trim() === '' && opponent.trim() !== '' ? listTeamHitters(database, opponent) : [];
+    if (teamHitters.length > 0) return teamHitters;
+    const matches = searchPlayers(database.hitters, query).filter(({ archived }) => !archived);
+    return groupPlayersByTeam(matches).flatMap(({ players }) => players);
 }
 
 export function createLineupEntry(hitter: Hitter, opponent: string): LineupEntry {

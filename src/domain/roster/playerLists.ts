@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import type { Hitter } from '../model';
+import { HAND_LABELS } from '../labels';
+import type { Bats, Hitter } from '../model';
 import { compareNames, formatPlayerName, normalizeName, sortByName } from '../players';
 
 export type RosterPlayer = Pick<Hitter, 'id' | 'name' | 'jerseyNumber' | 'teamName'>;
@@ -32,6 +33,10 @@ export function groupPlayersByTeam<Player extends RosterPlayer>(players: readonl
         .sort(
             (first, second) => Number(!first.teamName) - Number(!second.teamName) || compareNames(first.teamName, second.teamName)
         );
+}
+
+export function describeBats(bats: Bats): string {
+    return bats === 'S' ? 'Switch hitter' : `Bats ${HAND_LABELS[bats].toLowerCase()}`;
 }
 
 /** Returns the jersey number, or up to two initials when it is unknown. */

@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useState, type ReactNode } from 'react';
+import { Screen } from '../../../src/components/common';
+import { RosterTabBar } from '../../../src/components/roster/RosterTabBar';
+import { useAddFormParam } from '../../../src/components/roster/useAddFormParam';
+
+export default function RosterLayout(): ReactNode {
+    const router = useRouter();
+    const { openAddForm } = useAddFormParam();
+    const [playerKind, setPlayerKind] = useState<'pitcher' | 'hitter'>('pitcher');
+    return (
+        <Screen
+            title="Roster"
+            isTabRoot
+            scrolls={false}
+            actions={[{ icon: 'file-import-outline', label: 'Import players or games', onPress: () => router.push('/import') }]}
+            fab={{ icon: 'plus', label: `Add ${playerKind}`, onPress: openAddForm, testID: `add-${playerKind}-button` }}
+        >
+            <Tabs
+                backBehavior="none"
+                screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+                tabBar={(tabBarProps) => <RosterTabBar {...tabBarProps} />}
+            >
+                <Tabs.Screen
+                    name="pitchers"
+                    options={{ title: 'My Pitchers' }}
+                    listeners={{ focus: () => setPlayerKind('pitcher') }}
+                />
+                <Tabs.Screen
+                    name="hitters"
+                    options={{ title: 'Opponent Hitters' }}
+                    listeners={{ focus: () => setPlayerKind('hitter') }}
+                />
+            </Tabs>
+        </Screen>
+    );
+}

@@ -1,0 +1,96 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../domain/count';
+import { findRecord } from '../../domain/database';
+import { countGamePitches, getGameReplay } from '../../domain/game';
+import { formatOrdinal, formatQuantity } from '../../domain/labels';
+import type { Game } from '../../domain/model';
+import { useDatabase } from '../../hooks/useStore';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { SCOREBOARD_COLORS } from '../../styles/palette';
+import { AppIcon, AppText, Row, Touchable } from '../common';
+import { SituationStrip } from '../games/SituationStrip';
+
+interface ActiveGameCardProps {
+    game: Game;
+}
+
+const { text: TEXT_COLOR, mutedText: MUTED_COLOR } = SCOREBOARD_COLORS;
+
+export function ActiveGameCard({ game }: ActiveGameCardProps): ReactNode {
+    const router = useRouter();
+    const database = useDatabase();
+    const { state, steps } = getGameReplay(database, game);
+    const pitcher = findRecord(database.pitchers, state.pitcherId);
+    const pitcherText = pitcher?.name ?? 'No pitcher';
+    const workloadText = pitcher
+        ? `${countGamePitches(steps, pitcher.id)} of ${pitcher.pitchLimit} pitches`
+        : 'Choose one to go on';
+    const label = [
+        `Resume game vs ${game.opponent}`,
+        `us ${state.ourRuns}, them ${state.theirRuns}`,
+        `${formatOrdinal(state.inning)} inning`,
+        formatQuantity(state.outs, 'out'),
+        `count ${formatCount(state)}`,
+        pitcherText,
+        workloadText,
+    ];
+    return (
+        <Touchable
+            label={label.join(', ')}
+            onPress={() => router.push(`/game/${game.id}/live`)}
+            style={styles.card}
+            testID="active-game-card"
+        >
+            <Row gap={SPACING.list}>
+                <View style={styles.text}>
+                    <Row gap={6}>
+                        <View style={styles.statusDot} />
+                        <AppText variant="small" weight="medium" color={MUTED_COLOR}>
+                            In progress
+                        </AppText>
+                    </Row>
+                    <AppText variant="headline" color={TEXT_COLOR}>
+                        vs {game.opponent}
+                    </AppText>
+                </View>
+                {Object.entries({ Us: state.ourRuns, Them: state.theirRuns }).map(([team, runs]) => (
+                    <View key={team} style={styles.score}>
+                        <AppText variant="caption" weight="medium" color={MUTED_COLOR}>
+                            {team}
+                        </AppText>
+                        <AppText variant="display" color={TEXT_COLOR}>
+                            {runs}
+                        </AppText>
+                    </View>
+                ))}
+            </Row>
+            <SituationStrip situation={state} />
+            <Row>
+                <View style={styles.text}>
+                    <AppText weight="medium" color={TEXT_COLOR}>
+                        {pitcherText}
+                    </AppText>
+                    <AppText variant="small" color={MUTED_COLOR}>
+                        {workloadText}
+                    </AppText>
+                </View>
+                <Row gap={SPACING.tight} style={styles.resumePill}>
+                    <AppIcon name="play" size={20} color={SCOREBOARD_COLORS.inset} />
+                    <AppText weight="bold" color={SCOREBOARD_COLORS.inset}>
+                        Resume
+                    </AppText>
+                </Row>
+            </Row>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: SPACING.list, padding: SPACING.page, borderRadius: RADIUS.card, backgroundColor: SCOREBOARD_COLORS.background },
+    text: { flex: 1 },
+    statusDot: { width: 8, height: 8, borderRadius: 4, backgroundColor: SCOREBOARD_COLORS.ball },
+    score: { alignItems: 'center', minWidth: 40 },
+    resumePill: { minHeight: 44, paddingLeft: 14, paddingRight: 20, borderRadius: RADIUS.pill, backgroundColor: TEXT_COLOR },
+});
