@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { findRecord, getOutingLog, type Database } from '../domain/database';
-import { listChartedAppearances } from '../domain/game';
-import { pitchSchema, type Pitch } from '../domain/model';
+import { getGameReplay, getGameScore, listChartedAppearances, type GameEntry } from '../domain/game';
+import { pitchSchema, type Game, type Pitch } from '../domain/model';
 import { createFileName } from './fileNames';
 
 /** Some or all pitches of one game or bullpen. */
@@ -28,36 +28,48 @@ const DETAIL_COLUMNS = [
     'outcome',
     'pitcherThrows',
     'batterSide',
-    'outsStart',
+    'outs',
     'runners',
+    'runsOnPlay',
+    'ourRuns',
+    'theirRuns',
     'gameId',
 ] as const;
 
-type DetailedRow = Pitch & Record<(typeof DETAIL_COLUMNS)[number], string | number | undefined>;
+type PitchDetails = Partial<Record<(typeof DETAIL_COLUMNS)[number], string | number>>;
 
-function listDetailedRows(database: Database, { outingId, pitches }: OutingPitches): DetailedRow[] {
+function collectGameDetails(database: Database, game: Game): Map<GameEntry, PitchDetails> {
+    const log = getOutingLog(database.outings, game.id);
+    const lastPitches = new Set<GameEntry | undefined>(listChartedAppearances(log).map(({ pitches }) => pitches.at(-1)));
+    const { ourRuns, theirRuns } = getGameScore(database, game);
+    const detailsByEntry = new Map<GameEntry, PitchDetails>();
+    for (const { entry, appearance, before, after } of getGameReplay(database, game).steps) {
+        detailsByEntry.set(entry, {
+            hitterName: findRecord(database.hitters, appearance?.hitterId)?.name,
+            date: before.date,
+            opponent: game.opponent,
+            inning: before.inning,
+            outcome: lastPitches.has(entry) ? appearance?.outcome : undefined,
+            batterSide: appearance?.batterSide,
+            outs: before.outs,
+            runners: before.runners,
+            runsOnPlay: after.theirRuns - before.theirRuns,
+            ourRuns,
+            theirRuns,
+            gameId: game.id,
+        });
+    }
+    return detailsByEntry;
+}
+
+function listDetailedRows(database: Database, { outingId, pitches }: OutingPitches): (Pitch & PitchDetails)[] {
     const game = findRecord(database.games, outingId);
-    const date = (game ?? findRecord(database.bullpenSessions, outingId))?.date;
-    const chartedAppearances = listChartedAppearances(getOutingLog(database.outings, outingId));
-    const chartedByPaId = new Map(chartedAppearances.map((charted) => [charted.appearance.id, charted]));
+    const session = findRecord(database.bullpenSessions, outingId);
+    const gameDetails = game && collectGameDetails(database, game);
     return pitches.map((pitch) => {
         const pitcher = findRecord(database.pitchers, pitch.pitcherId);
-        const charted = chartedByPaId.get(pitch.paId ?? '');
-        const appearance = charted?.appearance;
-        return {
-            ...pitch,
-            pitcherName: pitcher?.name,
-            hitterName: findRecord(database.hitters, appearance?.hitterId)?.name,
-            date,
-            opponent: game?.opponent,
-            inning: appearance?.inning,
-            outcome: charted?.pitches.at(-1) === pitch ? appearance?.outcome : undefined,
-            pitcherThrows: pitcher?.throws,
-            batterSide: appearance?.batterSide ?? findRecord(database.bullpenSessions, outingId)?.batterSide,
-            outsStart: appearance?.outsStart,
-            runners: appearance?.runners,
-            gameId: game?.id,
-        };
+        const details = gameDetails?.get(pitch) ?? { date: session?.date, batterSide: session?.batterSide };
+        return { ...pitch, ...details, pitcherName: pitcher?.name, pitcherThrows: pitcher?.throws };
     });
 }
 

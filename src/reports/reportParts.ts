@@ -17,6 +17,14 @@ export interface Table {
     readonly rows: readonly (readonly TableCell[])[];
 }
 
+/** A statement drawn from the data, with the figures that support it. */
+export interface Insight {
+    readonly title: string;
+    readonly evidence: string;
+    /** From the pitcher's side. */
+    readonly tone: 'positive' | 'negative' | 'neutral';
+}
+
 export interface HeatCell {
     /** From 0 to 1. */
     readonly intensity: number;

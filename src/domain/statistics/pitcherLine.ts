@@ -1,6 +1,10 @@
-import { countGamePitches, type GameStep } from '../game';
+import sumBy from 'lodash/sumBy';
+import type { OutingLog } from '../database';
+import { countGamePitches, replayGame, type GameStep } from '../game';
+import { memoizeByIdentity } from '../memoize';
 import type { PlateAppearance } from '../model';
 import { countOutcomes, type OutcomeCounts } from './outcomes';
+import type { GameOuting } from './playerOutings';
 
 export const OUTS_PER_INNING = 3;
 
@@ -23,6 +27,28 @@ export function computePitcherLine(steps: readonly GameStep[], pitcherId: string
         ...countOutcomes(chargedAppearances),
         pitchCount: countGamePitches(steps, pitcherId),
         outCount: Math.max(0, outCount),
+    };
+}
+
+const getLineCache = memoizeByIdentity<OutingLog, Map<string, PitcherLine>>(() => new Map());
+
+/** Replays the outing's game once per log and pitcher. */
+export function getOutingLine({ game, log, pitcherId }: GameOuting): PitcherLine {
+    const cache = getLineCache(log);
+    const line = cache.get(pitcherId) ?? computePitcherLine(replayGame(game, log).steps, pitcherId);
+    cache.set(pitcherId, line);
+    return line;
+}
+
+export function sumPitcherLines(lines: readonly PitcherLine[]): PitcherLine {
+    return {
+        pitchCount: sumBy(lines, 'pitchCount'),
+        outCount: sumBy(lines, 'outCount'),
+        completedCount: sumBy(lines, 'completedCount'),
+        hitCount: sumBy(lines, 'hitCount'),
+        walkCount: sumBy(lines, 'walkCount'),
+        strikeoutCount: sumBy(lines, 'strikeoutCount'),
+        hitByPitchCount: sumBy(lines, 'hitByPitchCount'),
     };
 }
 

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import takeWhile from 'lodash/takeWhile';
 import { isDayInRange, UNBOUNDED_RANGE, type DateRange } from '../calendar';
 import { findRecord, getOutingLog, type Database, type OutingLog, type OutingLogs, type OutingTable } from '../database';
 import { listChartedAppearances, type ChartedAppearance } from '../game';
@@ -8,6 +9,7 @@ import type { BullpenSession, CalendarDay, Game, Pitch } from '../model';
 interface OutingBase {
     /** The id of the game or bullpen session. */
     readonly outingId: string;
+    readonly pitcherId: string;
     readonly date: CalendarDay;
     readonly log: OutingLog;
     /** The pitches of `log` that this pitcher threw. */
@@ -51,29 +53,58 @@ function createOutingLookup(
     };
 }
 
-const listPitcherOutingIds = createOutingLookup(({ pitches, plateAppearances, events }) => {
+/** Returns every pitcher who threw a pitch in `log` or is charged with one of its appearances. */
+export function collectPitcherIds({ pitches, plateAppearances, events }: OutingLog): ReadonlySet<string> {
     const pitcherIds = new Set<string>();
     for (const pitch of pitches) pitcherIds.add(pitch.pitcherId);
     for (const appearance of plateAppearances) pitcherIds.add(appearance.pitcherId);
     for (const event of events) if (event.kind === 'removedPitches' && event.pitcherId) pitcherIds.add(event.pitcherId);
     return pitcherIds;
-});
+}
 
+const listPitcherOutingIds = createOutingLookup(collectPitcherIds);
 const listHitterGameIds = createOutingLookup((log) => new Set(log.plateAppearances.map(({ hitterId }) => hitterId)));
+
+/** Keeps the records in `range` and sorts them by date, then by the time of their first pitch. */
+function sortWithinRange<Item extends Game | BullpenSession>(
+    database: Database,
+    records: readonly Item[],
+    range: DateRange
+): Item[] {
+    return sortBy(
+        records.filter(({ date }) => isDayInRange(date, range)),
+        ({ id, date }) => `${date} ${getOutingLog(database.outings, id).pitches[0]?.createdAt}`
+    );
+}
+
+function createOutingBase(database: Database, { id, date }: Game | BullpenSession, pitcherId: string): OutingBase {
+    const log = getOutingLog(database.outings, id);
+    return { outingId: id, pitcherId, date, log, pitches: log.pitches.filter((pitch) => pitch.pitcherId === pitcherId) };
+}
+
+export function createGameOuting(database: Database, game: Game, pitcherId: string): GameOuting {
+    return { ...createOutingBase(database, game, pitcherId), kind: 'game', game };
+}
 
 /** Returns the games and bullpens in `range` in which `pitcherId` pitched, oldest first. */
 export function listPitcherOutings(database: Database, pitcherId: string, range: DateRange = UNBOUNDED_RANGE): PitcherOuting[] {
-    const outings = listPitcherOutingIds(database.outings, pitcherId).flatMap((outingId): PitcherOuting[] => {
-        const game = findRecord(database.games, outingId);
-        const session = findRecord(database.bullpenSessions, outingId);
-        const date = (game ?? session)?.date;
-        if (!date || !isDayInRange(date, range)) return [];
-        const log = getOutingLog(database.outings, outingId);
-        const outing = { outingId, date, log, pitches: log.pitches.filter((pitch) => pitch.pitcherId === pitcherId) };
-        if (game) return [{ ...outing, kind: 'game', game }];
-        return session ? [{ ...outing, kind: 'bullpen', session }] : [];
-    });
-    return sortBy(outings, ['date', ({ log }) => log.pitches[0]?.createdAt]);
+    const records = listPitcherOutingIds(database.outings, pitcherId).flatMap(
+        (outingId) => findRecord(database.games, outingId) ?? findRecord(database.bullpenSessions, outingId) ?? []
+    );
+    return sortWithinRange(database, records, range).map((record) =>
+        'opponent' in record
+            ? createGameOuting(database, record, pitcherId)
+            : { ...createOutingBase(database, record, pitcherId), kind: 'bullpen', session: record }
+    );
+}
+
+/** Returns the same pitcher's last `maxCount` games before `outing`, oldest first. */
+export function listPreviousGameOutings(database: Database, outing: GameOuting, maxCount: number): GameOuting[] {
+    const records = listPitcherOutingIds(database.outings, outing.pitcherId).flatMap((id) => findRecord(database.games, id) ?? []);
+    const games = sortWithinRange(database, records, { from: null, to: outing.date });
+    return takeWhile(games, ({ id }) => id !== outing.outingId)
+        .slice(-maxCount)
+        .map((game) => createGameOuting(database, game, outing.pitcherId));
 }
 
 /** Returns the plate appearances of `hitterId` in `range`, oldest first. */
@@ -82,10 +113,8 @@ export function listHitterAppearances(
     hitterId: string,
     range: DateRange = UNBOUNDED_RANGE
 ): HitterAppearance[] {
-    const games = listHitterGameIds(database.outings, hitterId)
-        .flatMap((gameId) => findRecord(database.games, gameId) ?? [])
-        .filter(({ date }) => isDayInRange(date, range));
-    return sortBy(games, ['date', ({ id }) => getOutingLog(database.outings, id).pitches[0]?.createdAt]).flatMap((game) =>
+    const games = listHitterGameIds(database.outings, hitterId).flatMap((gameId) => findRecord(database.games, gameId) ?? []);
+    return sortWithinRange(database, games, range).flatMap((game) =>
         listChartedAppearances(getOutingLog(database.outings, game.id))
             .filter(({ appearance }) => appearance.hitterId === hitterId)
             .map((charted) => ({ ...charted, game }))

@@ -1,0 +1,21 @@
+import type { Pitch } from '../../../domain/model';
+import type { InningSplit, PitcherLine } from '../../../domain/statistics';
+import type { Insight } from '../../reportParts';
+
+export interface TakeawayInput {
+    readonly pitches: readonly Pitch[];
+    readonly line: PitcherLine;
+    readonly innings: readonly InningSplit[];
+    /** His pitches in recent games before this one. */
+    readonly baselinePitches: readonly Pitch[];
+    /** Names the source of `baselinePitches`: "his previous 5 games". */
+    readonly baselineLabel: string;
+}
+
+export interface Takeaway extends Insight {
+    /** Ranks takeaways, on the scale of a z-score. */
+    readonly weight: number;
+}
+
+/** A takeaway below this weight is shown only to reach the minimum count. */
+export const NOTABLE_WEIGHT = 1;
