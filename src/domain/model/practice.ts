@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { COUNT_BUCKETS } from '../count';
 import { batsSchema } from './players';
 import {
     ballsSchema,
     idSchema,
     inningSchema,
     outsSchema,
+    pitchCallSchema,
     pitchTypeSchema,
     runnersSchema,
     strikesSchema,
@@ -24,6 +26,10 @@ export const practiceScenarioSchema = z.object({
     hitterWeakZones: z.array(zoneSchema),
     hitterWeakTypes: z.array(pitchTypeSchema),
     userCreated: z.boolean(),
+    /** The last pitches to this hitter, oldest first. Repeating one is penalised. */
+    previousPitches: z.array(pitchCallSchema).max(2).default([]),
+    /** Shown after the answer. */
+    note: z.string().default(''),
 });
 export type PracticeScenario = z.infer<typeof practiceScenarioSchema>;
 
@@ -36,5 +42,7 @@ export const practiceAttemptSchema = z.object({
     chosenZone: zoneSchema,
     score: z.number().min(0).max(100),
     createdAt: timestampSchema,
+    /** The scenario's bucket when it was answered. Null selects its current bucket. */
+    countBucket: z.enum(COUNT_BUCKETS).nullable().default(null),
 });
 export type PracticeAttempt = z.infer<typeof practiceAttemptSchema>;
