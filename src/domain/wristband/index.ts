@@ -1,0 +1,4 @@
+export * from './cardQueries';
+export * from './generateCard';
+export * from './insertLayout';
+export * from './windows';
