@@ -37,3 +37,14 @@ export function getAppearanceSpan({ steps }: GameReplay, paId: string | null): A
     if (!span) throw new Error(`No entry has paId "${paId}".`);
     return span;
 }
+
+export function findNextSpan({ steps }: GameReplay, { lastIndex }: AppearanceSpan): AppearanceSpan | undefined {
+    return [...getAppearanceSpans(steps).values()].find(({ firstIndex }) => firstIndex > lastIndex);
+}
+
+export function getStepPosition({ steps }: GameReplay, entryId: string): { step: GameStep; index: number } {
+    const index = steps.findIndex(({ entry }) => entry.id === entryId);
+    const step = steps[index];
+    if (!step) throw new Error(`No entry has id "${entryId}".`);
+    return { step, index };
+}

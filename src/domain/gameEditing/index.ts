@@ -1,3 +1,13 @@
+export { getDefaultBatterSide } from './appearanceEdits';
 export * from './appearanceSpans';
+export * from './applyGameEdits';
+export * from './entryFilters';
+export type { GameEdit, PitchDetails } from './gameEdit';
+export * from './listLogProblems';
+export type { LogProblem, ProblemFix } from './logProblem';
+export { getEndingPlay } from './pitchEdits';
+export { listStintPitches } from './pitcherEdits';
+export { isOutcomeOfEnding } from './recountAppearance';
 export * from './reopenGame';
+export * from './revertGameEdit';
 export * from './velocities';

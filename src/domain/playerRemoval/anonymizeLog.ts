@@ -62,6 +62,7 @@ function createRemovedPitch(pitch: Pitch, { before }: GameStep, { span }: SpanRe
         pitcherId: pitch.pitcherId === player.pitcherId ? null : pitch.pitcherId,
         pitchCount: 1,
         startsAppearance: pitch === span.pitches[0],
+        situation: { inning: before.inning, outs: before.outs, runners: before.runners },
         ...clampCount(advanceCount(pitch, pitch.result)),
     };
 }

@@ -1,0 +1,105 @@
+import { getRecord, type RecordContext } from '../database';
+import { getEntryResult, isGameEvent, listEntries, OPEN_APPEARANCE_FIELDS, type GameDraft, type PlayKind } from '../game';
+import { pitchSchema, type Pitch, type PlateAppearance } from '../model';
+import { listAllowedPitchTypes } from '../pitches';
+import { getDefaultBatterSide } from './appearanceEdits';
+import { findNextSpan, getAppearanceSpan, getStepPosition, type AppearanceSpan } from './appearanceSpans';
+import type { EditOf, GameEdit, LogRevision, PitchDetails } from './gameEdit';
+import { getOwnStartCount } from './recountAppearance';
+
+function applyPitchDetails({ database }: GameDraft, pitch: Pitch, details: Partial<PitchDetails>): Pitch {
+    const { type = pitch.type, result = pitch.result } = details;
+    const { arsenal } = getRecord(database.pitchers, pitch.pitcherId);
+    if (type !== pitch.type && !listAllowedPitchTypes(arsenal).includes(type)) {
+        throw new RangeError(`Pitch type "${type}" is not in arsenal [${arsenal.join(', ')}].`);
+    }
+    return pitchSchema.parse({ ...pitch, ...details, result: result === 'hitByPitch' ? 'ball' : result });
+}
+
+/** `buildOutingLog` assigns the pitch its `seq`, and the recount its count. */
+function createPitch(
+    draft: GameDraft,
+    owner: Pick<Pitch, 'paId' | 'pitcherId'>,
+    details: PitchDetails,
+    context: RecordContext
+): Pitch {
+    const identity = { id: context.createId(), createdAt: context.timestamp, bullpenSessionId: null, ...owner };
+    return applyPitchDetails(
+        draft,
+        { ...details, ...identity, type: 'OTHER', result: 'ball', seq: 1, balls: 0, strikes: 0 },
+        details
+    );
+}
+
+export function getEndingPlay({ result, play }: Partial<PitchDetails>): PlayKind | undefined {
+    return result === 'hitByPitch' ? 'HBP' : play;
+}
+
+function createEndingEdit(entryId: string, play: PlayKind | undefined): GameEdit | undefined {
+    return play && { kind: 'endAppearanceAt', entryId, play };
+}
+
+/**
+ * Returns the revision of `span` after its count changed. `losesEnding` says that the entry which ended it no longer does.
+ * The outcome then stays and is reported as a problem, except for the hitter at bat in a live game, who bats on, and for a
+ * hit batter, whose outcome would otherwise pass to another ball.
+ */
+export function reviseCount(draft: GameDraft, span: AppearanceSpan, losesEnding: boolean): LogRevision {
+    const { appearance } = span;
+    const isLatestAtBat = draft.game.status === 'active' && !findNextSpan(draft, span);
+    const reopens = losesEnding && (isLatestAtBat || appearance.outcome === 'HBP');
+    return {
+        appearances: [reopens ? { ...appearance, ...OPEN_APPEARANCE_FIELDS } : appearance],
+        recounts: { [appearance.id]: getOwnStartCount(span) },
+    };
+}
+
+export function changePitch(draft: GameDraft, { pitchId, details }: EditOf<'changePitch'>): LogRevision {
+    const { step, index } = getStepPosition(draft, pitchId);
+    const pitch = step.entry;
+    if (isGameEvent(pitch)) throw new TypeError(`pitchId "${pitchId}" names an event.`);
+    const span = getAppearanceSpan(draft, pitch.paId);
+    const entries = listEntries(draft.log);
+    entries[index] = applyPitchDetails(draft, pitch, details);
+    const isResultChanged = details.result !== undefined && details.result !== getEntryResult(pitch, span);
+    if (!isResultChanged) return { entries, nextEdit: createEndingEdit(pitchId, details.play) };
+    const nextEdit = createEndingEdit(pitchId, getEndingPlay(details));
+    return { entries, nextEdit, ...reviseCount(draft, span, step.closesAppearance) };
+}
+
+export function insertPitch(
+    draft: GameDraft,
+    { paId, pitchIndex, details }: EditOf<'insertPitch'>,
+    context: RecordContext
+): LogRevision {
+    const span = getAppearanceSpan(draft, paId);
+    const isAppended = pitchIndex >= span.pitches.length;
+    const neighbor = isAppended ? span.pitches.at(-1) : span.pitches[pitchIndex];
+    const pitch = createPitch(draft, { paId, pitcherId: (neighbor ?? span.appearance).pitcherId }, details, context);
+    const entries = listEntries(draft.log);
+    entries.splice(neighbor ? entries.indexOf(neighbor) + Number(isAppended) : span.firstIndex, 0, pitch);
+    const losesEnding = isAppended && span.lastStep.entry === neighbor && span.appearance.outcome === 'HBP';
+    return { entries, nextEdit: createEndingEdit(pitch.id, getEndingPlay(details)), ...reviseCount(draft, span, losesEnding) };
+}
+
+export function insertAppearance(
+    draft: GameDraft,
+    { paId, hitterId, details }: EditOf<'insertAppearance'>,
+    context: RecordContext
+): LogRevision {
+    const { database, log } = draft;
+    const span = getAppearanceSpan(draft, paId);
+    const { pitcherId } = span.pitches[0] ?? span.appearance;
+    const batterSide = getDefaultBatterSide(database, span, getRecord(database.hitters, hitterId));
+    const id = context.createId();
+    const appearance: PlateAppearance = { ...span.appearance, ...OPEN_APPEARANCE_FIELDS, id, hitterId, batterSide, pitcherId };
+    const pitch = createPitch(draft, { paId: id, pitcherId }, details, context);
+    const entries = listEntries(log);
+    entries.splice(span.firstIndex, 0, pitch);
+    return {
+        entries,
+        appearances: [appearance],
+        recounts: { [id]: span.firstStep.before.startingCount },
+        nextEdit: createEndingEdit(pitch.id, getEndingPlay(details)),
+    };
+}
