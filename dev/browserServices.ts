@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { del, get, set } from 'idb-keyval';
+import { del, get, keys, set } from 'idb-keyval';
 import type { Services } from '../src/services/types';
 
 const PRINT_FRAME_ID = 'print-frame';
@@ -10,6 +10,7 @@ export const browserServices: Pick<Services, 'storage' | 'share' | 'print' | 'fi
         getItem: async (key) => (await get<string>(key)) ?? null,
         setItem: (key, value) => set(key, value),
         removeItem: (key) => del(key),
+        getAllKeys: () => keys<string>(),
     },
     share: {
         async shareFile({ fileName, mimeType, content }) {

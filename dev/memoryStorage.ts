@@ -18,6 +18,8 @@ export class MemoryStorage implements KeyValueStorage {
     usedBytes = 0;
     /** Called before each operation, which throws without effect when the result is true. */
     shouldFail: (operation: StorageOperation) => boolean = () => false;
+    /** Called after each write, which throws although it took effect when the result is true. */
+    shouldFailAfterWrite: (operation: StorageOperation) => boolean = () => false;
 
     constructor(items: Iterable<readonly [string, string]> = []) {
         this.items = new Map(items);
@@ -41,15 +43,22 @@ export class MemoryStorage implements KeyValueStorage {
             throw new Error(`Database or disk is full: ${usedBytes} of ${this.capacityBytes} bytes.`);
         this.usedBytes = usedBytes;
         this.items.set(key, value);
+        this.injectFault({ method: 'setItem', key, value }, this.shouldFailAfterWrite);
     }
 
     async removeItem(key: string): Promise<void> {
         this.injectFault({ method: 'removeItem', key });
         this.usedBytes -= Buffer.byteLength(this.items.get(key) ?? '');
         this.items.delete(key);
+        this.injectFault({ method: 'removeItem', key }, this.shouldFailAfterWrite);
     }
 
-    private injectFault(operation: StorageOperation): void {
-        if (this.shouldFail(operation)) throw new Error(`Injected fault in ${operation.method}("${operation.key}").`);
+    async getAllKeys(): Promise<string[]> {
+        this.injectFault({ method: 'getAllKeys', key: '' });
+        return [...this.items.keys()];
+    }
+
+    private injectFault(operation: StorageOperation, shouldFail = this.shouldFail): void {
+        if (shouldFail(operation)) throw new Error(`Injected fault in ${operation.method}("${operation.key}").`);
     }
 }

@@ -2,6 +2,8 @@ export interface KeyValueStorage {
     getItem(key: string): Promise<string | null>;
     setItem(key: string, value: string): Promise<void>;
     removeItem(key: string): Promise<void>;
+    /** Finds the keys that a crash or a damaged manifest left unreferenced. */
+    getAllKeys(): Promise<readonly string[]>;
 }
 
 export interface TextFile {
@@ -13,7 +15,7 @@ export interface TextFile {
 export interface ShareService {
     /** Opens the share sheet. Resolves when the sheet closes, whether or not the user cancelled. */
     shareFile(file: TextFile): Promise<void>;
-    /** Deletes the files that earlier exports left in the app's cache. */
+    /** Deletes the files that earlier exports, and the file picker, left in the app's cache. */
     clearCachedFiles(): Promise<void>;
 }
 

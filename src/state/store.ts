@@ -9,14 +9,18 @@ import {
 import type { Services } from '../services/types';
 import { DatabaseRepository } from '../storage/DatabaseRepository';
 import { databaseReducers } from './databaseReducers';
+import { damagedOutingMiddleware } from './persistence/damagedOutingMiddleware';
 import { persistenceSlice } from './persistence/persistenceSlice';
 import { saveDatabase } from './persistence/persistenceThunks';
+import { createTaskQueue, type TaskQueue } from './persistence/taskQueue';
 import { selectDatabase } from './selectDatabase';
 
 const rootReducer = combineReducers({ ...databaseReducers, persistence: persistenceSlice.reducer });
 
 export interface ThunkDependencies extends Services {
     readonly repository: DatabaseRepository;
+    /** Every use of `repository`, together with the dispatch of its result, runs as one task of this queue. */
+    readonly enqueueTask: TaskQueue;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -26,12 +30,18 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** Creates a store that saves every change once `loadDatabase` has succeeded. */
 export function createAppStore(services: Services): AppStore {
-    const extraArgument: ThunkDependencies = { ...services, repository: new DatabaseRepository(services.storage) };
+    const extraArgument: ThunkDependencies = {
+        ...services,
+        repository: new DatabaseRepository(services.storage),
+        enqueueTask: createTaskQueue(),
+    };
     const store = configureStore({
         reducer: rootReducer,
         // Both development checks traverse the whole state on every action, which is linear in the stored pitches.
         middleware: (getDefaultMiddleware) =>
-            getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
+            getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
+                damagedOutingMiddleware
+            ),
     });
     let observedDatabase = selectDatabase(store.getState());
     store.subscribe(() => {

@@ -1,104 +1,135 @@
-import type { Database } from '../domain/database';
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
+import { EMPTY_DATABASE, type Database } from '../domain/database';
 import type { KeyValueStorage } from '../services/types';
-import { CLEANUP_LIST_KEY, getPartKey, listReferencedKeys, listValueKeys, MANIFEST_KEY, type Manifest } from './manifest';
-import { readDatabase, type StoredState } from './readDatabase';
-import { listChangedValueNames, serializeValue } from './storedValues';
+import { ChangeWriter } from './ChangeWriter';
+import { EMPTY_MANIFEST, parseManifest, type Manifest, type SnapshotInfo, type ValueLocation } from './manifest';
+import type { ProgressListener } from './progress';
+import { readDatabase, readOutings, type DatabaseReadResult, type OutingReadResult } from './readDatabase';
+import { readSnapshot, SNAPSHOT_VALUE_NAME, type Snapshot } from './snapshots';
+import { listReferencedKeys, listStoredKeys, MANIFEST_KEY } from './storageKeys';
+import { TransactionalStorage } from './TransactionalStorage';
+import { getOutingValueName, findValue, listValueNames } from './valueNames';
 
-/**
- * Persists database snapshots atomically over a store that can only write one key at a time.
- *
- * A change to one key overwrites it in place. Any other change is a transaction: it writes new keys, then the manifest that
- * references them, then removes the replaced keys.
- */
+export interface StorageStatus {
+    /** Outings whose log is stored but unreadable, and therefore absent from the database. */
+    readonly damagedOutingIds: readonly string[];
+    readonly snapshot: SnapshotInfo | null;
+    readonly hasUnreadableSnapshot: boolean;
+}
+
+export interface StoredState {
+    readonly database: Database;
+    readonly status: StorageStatus;
+}
+
+function createReadResult(database: Database): DatabaseReadResult {
+    return { database, listedHitters: database.hitters, newHittersByName: new Map(), damagedOutingIds: [] };
+}
+
+/** Loads and stores the database. Each method is atomic, and calls must not overlap. */
 export class DatabaseRepository {
-    /** Null until a load succeeds, which keeps a failed read from being followed by a write. */
-    private stored: StoredState | null = null;
-    private queue: Promise<unknown> = Promise.resolve();
-    /** Values whose stored content is unknown, because a write that threw may still have been applied. */
-    private readonly dirtyNames = new Set<string>();
-    private readonly cleanupKeys = new Set<string>();
-    private isManifestUncertain = false;
-    private generation = 0;
+    private readonly transactions: TransactionalStorage;
+    /** Null until a load succeeds, which keeps a failed read from being followed by a save. */
+    private changeWriter: ChangeWriter | null = null;
 
-    constructor(private readonly storage: KeyValueStorage) {}
+    constructor(private readonly storage: KeyValueStorage) {
+        this.transactions = new TransactionalStorage(storage);
+    }
 
-    load(): Promise<Database> {
-        return this.enqueue(async () => {
-            const stored = await readDatabase(this.storage);
-            const cleanupJson = await this.storage.getItem(CLEANUP_LIST_KEY);
-            for (const key of JSON.parse(cleanupJson ?? '[]') as string[]) this.cleanupKeys.add(key);
-            this.generation = stored.manifest.generation;
-            this.stored = stored;
-            return stored.database;
+    /** Writes nothing. */
+    async loadDatabase(): Promise<StoredState> {
+        const manifestJson = await this.storage.getItem(MANIFEST_KEY);
+        const isFreshInstall = manifestJson === null && (await listStoredKeys(this.storage)).length === 0;
+        const manifest = isFreshInstall ? EMPTY_MANIFEST : parseManifest(manifestJson);
+        const readResult = await readDatabase(this.storage, manifest.values);
+        this.transactions.manifest = manifest;
+        return this.setStoredState(readResult);
+    }
+
+    loadOutings(outingIds: readonly string[]): Promise<OutingReadResult> {
+        const names = new Set(outingIds.map(getOutingValueName));
+        return readOutings(
+            this.storage,
+            pickBy(this.getManifest().values, (_location, name) => names.has(name))
+        );
+    }
+
+    async saveDatabase(database: Database): Promise<void> {
+        const manifest = this.getManifest();
+        await this.transactions.rollBackUncertainCommit();
+        await this.changeWriter?.writeChanges(database, manifest);
+    }
+
+    /** Stores `database` and keeps what it replaces as the snapshot. This is the one write allowed after a failed load. */
+    async replaceDatabase(database: Database, timestamp: string, onProgress?: ProgressListener): Promise<StoredState> {
+        const { manifest } = this.transactions;
+        const snapshot = await this.createSnapshot();
+        await this.transactions.commitTransaction(async (writeValue) => {
+            const location = await writeValue(SNAPSHOT_VALUE_NAME, snapshot);
+            const names = listValueNames(database);
+            const values: Record<string, ValueLocation> = {};
+            for (const [index, name] of names.entries()) {
+                values[name] = await writeValue(name, findValue(database, name));
+                await onProgress?.((index + 1) / names.length);
+            }
+            return {
+                ...EMPTY_MANIFEST,
+                values,
+                snapshot: { cause: 'restore', createdAt: timestamp, location },
+                unreadableSnapshot: manifest ? manifest.unreadableSnapshot : location,
+            };
         });
+        return this.setStoredState(createReadResult(database));
     }
 
-    /** Stores the snapshot that `getDatabase` returns once earlier saves have settled, so queued saves coalesce. */
-    save(getDatabase: () => Database): Promise<void> {
-        return this.enqueue(() => this.writeDatabase(getDatabase()));
+    /** Exchanges the stored database with the snapshot. Rejects, changing nothing, when the snapshot is unreadable. */
+    async swapWithSnapshot(timestamp: string): Promise<StoredState> {
+        const { snapshot, unreadableSnapshot } = this.getManifest();
+        if (!snapshot) throw new Error('swapWithSnapshot requires a snapshot.');
+        const previousManifest = parseManifest((await readSnapshot(this.storage, snapshot.location)).manifestJson);
+        const readResult = await readDatabase(this.storage, previousManifest.values);
+        const hasBecomeReadable = isEqual(unreadableSnapshot, snapshot.location);
+        await this.transactions.commitTransaction(async (writeValue) => ({
+            ...EMPTY_MANIFEST,
+            values: previousManifest.values,
+            snapshot: {
+                cause: snapshot.cause === 'restore' ? 'undo' : 'restore',
+                createdAt: timestamp,
+                location: await writeValue(SNAPSHOT_VALUE_NAME, await this.createSnapshot()),
+            },
+            unreadableSnapshot: hasBecomeReadable ? previousManifest.unreadableSnapshot : unreadableSnapshot,
+        }));
+        return this.setStoredState(readResult);
     }
 
-    private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-        const result = this.queue.then(task, task);
-        this.queue = result;
-        return result;
+    /** Removes all data, snapshots and damaged outings included. */
+    async clearDatabase(): Promise<StoredState> {
+        await this.transactions.commitTransaction(async () => EMPTY_MANIFEST);
+        return this.setStoredState(createReadResult(EMPTY_DATABASE));
     }
 
-    private async writeDatabase(database: Database): Promise<void> {
-        if (!this.stored) throw new Error('DatabaseRepository.save requires a successful load.');
-        let { manifest } = this.stored;
-        for (const name of listChangedValueNames(this.stored.database, database)) this.dirtyNames.add(name);
-        const values = [...this.dirtyNames].map((name) => ({ name, parts: serializeValue(database, name) }));
-        const [firstValue] = values;
-        if (!firstValue) return;
-        const location = manifest.values[firstValue.name];
-        if (values.length === 1 && firstValue.parts.length === 1 && location?.[1] === 1 && !this.isManifestUncertain) {
-            await this.storage.setItem(getPartKey(firstValue.name, location[0], 0), firstValue.parts.join(''));
-        } else {
-            manifest = await this.commitTransaction(manifest, values);
-        }
-        this.dirtyNames.clear();
-        this.stored = { manifest, database };
-        await this.removeUnreferencedKeys(manifest);
+    /** Finishes the cleanup of an interrupted transaction. Resolves to whether it is complete. */
+    removeUnreferencedKeys(): Promise<boolean> {
+        return this.transactions.removeUnreferencedKeys();
     }
 
-    private async commitTransaction(manifest: Manifest, changedValues: { name: string; parts: string[] }[]): Promise<Manifest> {
-        const generation = ++this.generation;
-        const values = { ...manifest.values };
-        for (const { name, parts } of changedValues) {
-            const locations = [values[name] ?? [generation, 0], [generation, parts.length]] as const;
-            for (const key of locations.flatMap((location) => listValueKeys(name, location))) this.cleanupKeys.add(key);
-            if (parts.length > 0) values[name] = [generation, parts.length];
-            else delete values[name];
-        }
-        const nextManifest = { ...manifest, generation, values };
-        try {
-            await this.storage.setItem(CLEANUP_LIST_KEY, JSON.stringify([...this.cleanupKeys]));
-            for (const { name, parts } of changedValues) {
-                for (const [partIndex, part] of parts.entries())
-                    await this.storage.setItem(getPartKey(name, generation, partIndex), part);
-            }
-        } catch (error) {
-            if (!this.isManifestUncertain) await this.removeUnreferencedKeys(manifest);
-            throw error;
-        }
-        this.isManifestUncertain = true;
-        await this.storage.setItem(MANIFEST_KEY, JSON.stringify(nextManifest));
-        this.isManifestUncertain = false;
-        return nextManifest;
+    private getManifest(): Manifest {
+        if (!this.transactions.manifest) throw new Error('DatabaseRepository requires a successful loadDatabase.');
+        return this.transactions.manifest;
     }
 
-    private async removeUnreferencedKeys(manifest: Manifest): Promise<void> {
-        if (this.cleanupKeys.size === 0) return;
-        const referencedKeys = new Set(listReferencedKeys(manifest));
-        try {
-            for (const key of this.cleanupKeys) {
-                if (!referencedKeys.has(key)) await this.storage.removeItem(key);
-            }
-            await this.storage.removeItem(CLEANUP_LIST_KEY);
-            this.cleanupKeys.clear();
-        } catch {
-            // The data is already committed. The keys stay listed, and the next save removes them.
-        }
+    /** Without a readable manifest it is unknown which keys hold data, so all are kept. */
+    private async createSnapshot(): Promise<Snapshot> {
+        const { manifest } = this.transactions;
+        if (manifest) return { manifestJson: JSON.stringify(manifest), keys: listReferencedKeys(manifest.values) };
+        return { manifestJson: await this.storage.getItem(MANIFEST_KEY), keys: await listStoredKeys(this.storage) };
+    }
+
+    private setStoredState(readResult: DatabaseReadResult): StoredState {
+        const { snapshot, unreadableSnapshot } = this.getManifest();
+        const { database, damagedOutingIds } = readResult;
+        this.changeWriter = new ChangeWriter(this.storage, this.transactions, readResult);
+        return { database, status: { damagedOutingIds, snapshot, hasUnreadableSnapshot: unreadableSnapshot !== null } };
     }
 }

@@ -1,10 +1,7 @@
+import { isJsonObject } from './jsonValues';
+
 /** The version of stored data and of backup files. */
 export const SCHEMA_VERSION = 1;
-
-const KEY_PREFIX = 'moundside';
-export const MANIFEST_KEY = `${KEY_PREFIX}/manifest`;
-/** Lists the keys that a transaction may leave unreferenced, so that they are removed after a crash too. */
-export const CLEANUP_LIST_KEY = `${KEY_PREFIX}/cleanup`;
 
 /** Where a value is stored: the transaction that created its keys, and how many keys it spans. */
 export type ValueLocation = readonly [generation: number, partCount: number];
@@ -12,23 +9,50 @@ export type ValueLocation = readonly [generation: number, partCount: number];
 /** Locations by value name: a collection name, `settings`, or `outing/<id>`. */
 export type ValueLocations = Readonly<Record<string, ValueLocation>>;
 
+export interface SnapshotInfo {
+    /** The action that replaced the data in the snapshot. */
+    readonly cause: 'restore' | 'undo';
+    readonly createdAt: string;
+}
+
 /** The root record. Writing it commits a transaction. */
 export interface Manifest {
     readonly schemaVersion: number;
-    readonly generation: number;
     readonly values: ValueLocations;
+    /** The data that the last restore, or its undo, replaced. */
+    readonly snapshot: (SnapshotInfo & { readonly location: ValueLocation }) | null;
+    /** The snapshot of data that was unreadable when it was replaced. It outlives later restores. */
+    readonly unreadableSnapshot: ValueLocation | null;
 }
 
-export const EMPTY_MANIFEST: Manifest = { schemaVersion: SCHEMA_VERSION, generation: 0, values: {} };
+export const EMPTY_MANIFEST: Manifest = { schemaVersion: SCHEMA_VERSION, values: {}, snapshot: null, unreadableSnapshot: null };
 
-export function getPartKey(name: string, generation: number, partIndex: number): string {
-    return `${KEY_PREFIX}/${name}/${generation}.${partIndex}`;
+export class NewerVersionError extends Error {}
+
+/** Exceeds what the 512 MB Android database can hold. */
+const MAX_PART_COUNT = 1000;
+
+function isLocation(value: unknown): boolean {
+    return Array.isArray(value) && value.length === 2 && value.every(Number.isInteger) && value[1] <= MAX_PART_COUNT;
 }
 
-export function listValueKeys(name: string, [generation, partCount]: ValueLocation): string[] {
-    return Array.from({ length: partCount }, (_, partIndex) => getPartKey(name, generation, partIndex));
+function isManifest(value: unknown): value is Manifest {
+    if (!isJsonObject(value)) return false;
+    const { schemaVersion, values, snapshot, unreadableSnapshot } = value;
+    return (
+        schemaVersion === SCHEMA_VERSION &&
+        isJsonObject(values) &&
+        Object.values(values).every(isLocation) &&
+        (unreadableSnapshot === null || isLocation(unreadableSnapshot)) &&
+        (snapshot === null || (isJsonObject(snapshot) && isLocation(snapshot.location) && typeof snapshot.createdAt === 'string'))
+    );
 }
 
-export function listReferencedKeys(manifest: Manifest): string[] {
-    return Object.entries(manifest.values).flatMap(([name, location]) => listValueKeys(name, location));
+export function parseManifest(json: string | null): Manifest {
+    const value: unknown = JSON.parse(json ?? 'null');
+    if (isManifest(value)) return value;
+    if (isJsonObject(value) && typeof value.schemaVersion === 'number' && value.schemaVersion > SCHEMA_VERSION) {
+        throw new NewerVersionError(`Stored schemaVersion ${value.schemaVersion} is greater than ${SCHEMA_VERSION}.`);
+    }
+    throw new TypeError('The stored manifest is missing or has an invalid shape.');
 }

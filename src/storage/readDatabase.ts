@@ -1,30 +1,73 @@
-import { createOutingTable, EMPTY_DATABASE, type Database, type OutingLog } from '../domain/database';
+import unionBy from 'lodash/unionBy';
+import type { z } from 'zod';
+import {
+    COLLECTION_NAMES,
+    COLLECTION_SCHEMAS,
+    createOutingTable,
+    type CollectionName,
+    type Collections,
+    type Database,
+    type OutingLog,
+} from '../domain/database';
+import { DEFAULT_SETTINGS, settingsSchema, type Hitter, type Settings } from '../domain/model';
 import type { KeyValueStorage } from '../services/types';
-import { EMPTY_MANIFEST, listValueKeys, MANIFEST_KEY, SCHEMA_VERSION, type Manifest, type ValueLocation } from './manifest';
-import { OUTING_NAME_PREFIX } from './storedValues';
+import type { ValueLocations } from './manifest';
+import { parseStoredCollection, parseStoredOuting, parseStoredRecord } from './storedShapes';
+import { parseOutingId } from './valueNames';
+import { readValue } from './valueParts';
 
-export interface StoredState {
-    readonly manifest: Manifest;
+export interface OutingReadResult {
+    readonly logs: Record<string, OutingLog>;
+    readonly damagedOutingIds: string[];
+    /** `StoredOuting.newHitters` by value name, where it is not empty. */
+    readonly newHittersByName: Map<string, readonly Hitter[]>;
+}
+
+export interface DatabaseReadResult extends Omit<OutingReadResult, 'logs'> {
     readonly database: Database;
+    /** The content of the `hitters` value. */
+    readonly listedHitters: readonly Hitter[];
 }
 
-async function readValue(storage: KeyValueStorage, name: string, location: ValueLocation): Promise<unknown> {
-    const parts = await Promise.all(listValueKeys(name, location).map((key) => storage.getItem(key)));
-    return JSON.parse(parts.join(''));
+async function readCollection(storage: KeyValueStorage, values: ValueLocations, name: CollectionName): Promise<unknown[]> {
+    const location = values[name];
+    const schema: z.ZodType = COLLECTION_SCHEMAS[name];
+    return location ? parseStoredCollection(schema, await readValue(storage, name, location)) : [];
 }
 
-/** Reads everything that the manifest references. Writes nothing. */
-export async function readDatabase(storage: KeyValueStorage): Promise<StoredState> {
-    const manifestJson = await storage.getItem(MANIFEST_KEY);
-    const manifest = manifestJson === null ? EMPTY_MANIFEST : (JSON.parse(manifestJson) as Manifest);
-    if (manifest.schemaVersion !== SCHEMA_VERSION)
-        throw new Error(`Stored schemaVersion ${manifest.schemaVersion} is not supported.`);
-    const rootValues: Record<string, unknown> = {};
-    const logs: Record<string, OutingLog> = {};
-    for (const [name, location] of Object.entries(manifest.values)) {
-        const value = await readValue(storage, name, location);
-        if (name.startsWith(OUTING_NAME_PREFIX)) logs[name.slice(OUTING_NAME_PREFIX.length)] = value as OutingLog;
-        else rootValues[name] = value;
+async function readSettings(storage: KeyValueStorage, { settings }: ValueLocations): Promise<Settings> {
+    return settings ? parseStoredRecord(settingsSchema, await readValue(storage, 'settings', settings)) : DEFAULT_SETTINGS;
+}
+
+/** Reads the outings among `values` concurrently. One that cannot be read is reported and does not affect the others. */
+export async function readOutings(storage: KeyValueStorage, values: ValueLocations): Promise<OutingReadResult> {
+    const reads = Object.entries(values).flatMap(([name, location]) => {
+        const outingId = parseOutingId(name);
+        if (outingId === null) return [];
+        return readValue(storage, name, location)
+            .then((value) => ({ name, outingId, outing: parseStoredOuting(value) }))
+            .catch(() => ({ name, outingId, outing: null }));
+    });
+    const result: OutingReadResult = { logs: {}, damagedOutingIds: [], newHittersByName: new Map() };
+    for (const { name, outingId, outing } of await Promise.all(reads)) {
+        if (outing) result.logs[outingId] = outing.log;
+        else result.damagedOutingIds.push(outingId);
+        if (outing?.newHitters.length) result.newHittersByName.set(name, outing.newHitters);
     }
-    return { manifest, database: { ...EMPTY_DATABASE, ...rootValues, outings: createOutingTable(logs) } };
+    return result;
+}
+
+/** Reads all `values` concurrently and writes nothing. Rejects when a collection or the settings cannot be read. */
+export async function readDatabase(storage: KeyValueStorage, values: ValueLocations): Promise<DatabaseReadResult> {
+    const [collectionEntries, settings, { logs, damagedOutingIds, newHittersByName }] = await Promise.all([
+        Promise.all(COLLECTION_NAMES.map(async (name) => [name, await readCollection(storage, values, name)])),
+        readSettings(storage, values),
+        readOutings(storage, values),
+    ]);
+    const collections = Object.fromEntries(collectionEntries) as Collections;
+    const listedHitters = collections.hitters;
+    const newHitters = [...newHittersByName.values()].flat();
+    const hitters = newHitters.length === 0 ? listedHitters : unionBy(listedHitters, newHitters, 'id');
+    const database = { ...collections, hitters, settings, outings: createOutingTable(logs) };
+    return { database, damagedOutingIds, newHittersByName, listedHitters };
 }

@@ -4,18 +4,22 @@ import { useEffect, type ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { loadDatabase } from '../../state/persistence/persistenceThunks';
 import { FONT_ASSETS } from '../../styles/fonts';
-import { EmptyState, Screen } from '../common';
+import { RecoveryScreen } from '../recovery/RecoveryScreen';
+import { BottomInset } from './BottomInset';
+import { useRejectedChangeToast, useSaveRetry } from './usePersistenceFeedback';
 
 interface StartupGateProps {
     children: ReactNode;
 }
 
-/** Keeps the splash screen up until the fonts and the stored data are loaded. */
+/** Keeps the splash screen up until the fonts and the stored data are loaded, and shows recovery when that data is unreadable. */
 export function StartupGate({ children }: StartupGateProps): ReactNode {
     const dispatch = useAppDispatch();
     const loadStatus = useAppSelector((state) => state.persistence.loadStatus);
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
     const isLoading = loadStatus === 'loading' || !(areFontsLoaded || fontError);
+    useSaveRetry();
+    useRejectedChangeToast();
     useEffect(() => void dispatch(loadDatabase()), [dispatch]);
     useEffect(() => {
         if (!isLoading) hideSplashScreen();
@@ -23,13 +27,8 @@ export function StartupGate({ children }: StartupGateProps): ReactNode {
     if (isLoading) return null;
     if (loadStatus === 'ready') return children;
     return (
-        <Screen title="Moundside" isTabRoot>
-            <EmptyState
-                icon="database-alert-outline"
-                title="Your data didn't open"
-                message="Nothing has been changed."
-                action={{ label: 'Try again', onPress: () => dispatch(loadDatabase()) }}
-            />
-        </Screen>
+        <BottomInset>
+            <RecoveryScreen failure={loadStatus} />
+        </BottomInset>
     );
 }

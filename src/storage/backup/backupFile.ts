@@ -1,0 +1,22 @@
+import omit from 'lodash/omit';
+import { COLLECTION_NAMES, getOutingLog, type Database } from '../../domain/database';
+import { SCHEMA_VERSION } from '../manifest';
+
+export const MAX_BACKUP_MEGABYTES = 150;
+
+/**
+ * Returns the backup file of `database`. Only the logs of its games and bullpen sessions are included.
+ * `Settings.lastBackupAt` is omitted because `exportedAt` holds the same value.
+ */
+export function serializeBackup(database: Database, exportedAt: string): string {
+    const logs = [...database.games, ...database.bullpenSessions].map(({ id }) => getOutingLog(database.outings, id));
+    return JSON.stringify({
+        schemaVersion: SCHEMA_VERSION,
+        exportedAt,
+        ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, database[name]])),
+        plateAppearances: logs.flatMap((log) => log.plateAppearances),
+        pitches: logs.flatMap((log) => log.pitches),
+        gameEvents: logs.flatMap((log) => log.events),
+        settings: omit(database.settings, 'lastBackupAt'),
+    });
+}
