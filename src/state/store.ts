@@ -9,13 +9,18 @@ import {
 import type { Services } from '../services/types';
 import { DatabaseRepository } from '../storage/DatabaseRepository';
 import { databaseReducers } from './databaseReducers';
+import { editHistorySlice } from './games/editHistorySlice';
 import { damagedOutingMiddleware } from './persistence/damagedOutingMiddleware';
 import { persistenceSlice } from './persistence/persistenceSlice';
 import { saveDatabase } from './persistence/persistenceThunks';
 import { createTaskQueue, type TaskQueue } from './persistence/taskQueue';
 import { selectDatabase } from './selectDatabase';
 
-const rootReducer = combineReducers({ ...databaseReducers, persistence: persistenceSlice.reducer });
+const rootReducer = combineReducers({
+    ...databaseReducers,
+    persistence: persistenceSlice.reducer,
+    editHistory: editHistorySlice.reducer,
+});
 
 export interface ThunkDependencies extends Services {
     readonly repository: DatabaseRepository;
