@@ -1,0 +1,68 @@
+import { createBuiltInScenario } from './builtInScenario';
+
+export const BATTING_SIDE_SCENARIOS = [
+    createBuiltInScenario({
+        id: 'same-side',
+        title: 'A righty who struggles with anything soft',
+        balls: 1,
+        strikes: 1,
+        inning: 2,
+        hitterWeakZones: [9],
+        hitterWeakTypes: ['SL', 'CH'],
+        lesson: {
+            text: 'Right against right, the slider breaks away from the barrel. Of his two weak pitches, it is the one that suits the low-away corner.',
+            types: ['SL'],
+            zones: [9],
+            throws: 'R',
+        },
+    }),
+    createBuiltInScenario({
+        id: 'opposite-side',
+        title: 'A lefty who struggles with anything soft',
+        balls: 1,
+        strikes: 1,
+        inning: 3,
+        outs: 2,
+        hitterBats: 'L',
+        hitterWeakZones: [9],
+        hitterWeakTypes: ['SL', 'CH'],
+        lesson: {
+            text: "From a right-hander, breaking balls move toward a lefty's barrel. The change-up fades away from it.",
+            types: ['CH'],
+            zones: [9],
+            throws: 'R',
+        },
+    }),
+    createBuiltInScenario({
+        id: 'back-foot',
+        title: 'A lefty who covers the outside corner',
+        balls: 2,
+        strikes: 2,
+        inning: 6,
+        outs: 2,
+        runners: 1,
+        hitterBats: 'L',
+        hitterWeakZones: [12],
+        hitterWeakTypes: ['SL'],
+        lesson: {
+            text: "A right-hander's slider does work against a lefty when it finishes under his hands. Aim at his back foot.",
+            types: ['SL'],
+            zones: [12],
+            throws: 'R',
+        },
+    }),
+    createBuiltInScenario({
+        id: 'switch-hitter',
+        title: 'A switch hitter with a long swing',
+        strikes: 1,
+        inning: 4,
+        hitterBats: 'S',
+        hitterWeakZones: [4],
+        hitterWeakTypes: ['FB4'],
+        lesson: {
+            text: "A switch hitter stands opposite the pitcher's arm, so look at the box before you call a side. A long swing is late on the fastball in.",
+            types: ['FB4'],
+            zones: [4],
+        },
+    }),
+];
