@@ -1,12 +1,10 @@
 import sumBy from 'lodash/sumBy';
 import type { Rate } from '../rate';
+import { meetsTendencyThreshold } from './criteria';
 import { computeFisherPValue } from './fisherTest';
 import type { HitterBehavior, PitchTally } from './pitchTallies';
 import { getTypicalRates } from './typicalRates';
 
-export const MIN_TENDENCY_PITCH_COUNT = 5;
-/** 15 points, less a tolerance for floating-point error at the boundary. */
-const MIN_RATE_DIFFERENCE = 0.15 - 1e-9;
 const MIN_OCCURRENCE_COUNT = 2;
 /** What the average hitter does at least this often is not one hitter's tendency. */
 const MAX_TYPICAL_RATE = 0.6;
@@ -47,13 +45,11 @@ export function createEvidenceTest(allTallies: readonly PitchTally[], behavior: 
     const oddsRatio = count / (total - count) / (typicalCount / (total - typicalCount));
     return (tallies) => {
         const rate = sumRate(tallies, behavior);
-        if (rate.total < MIN_TENDENCY_PITCH_COUNT || rate.count < MIN_OCCURRENCE_COUNT) return null;
-        const value = rate.count / rate.total;
-        if (value - count / total < MIN_RATE_DIFFERENCE) return null;
+        if (rate.count < MIN_OCCURRENCE_COUNT || !meetsTendencyThreshold(rate, count / total)) return null;
         const typicalValue = countTypicalOccurrences(tallies, behavior) / rate.total;
         const expectedOdds = (oddsRatio * typicalValue) / (1 - typicalValue);
         const baseline = Math.max(count / total, expectedOdds / (1 + expectedOdds));
-        if (typicalValue >= MAX_TYPICAL_RATE || value - baseline < MIN_RATE_DIFFERENCE) return null;
+        if (typicalValue >= MAX_TYPICAL_RATE || !meetsTendencyThreshold(rate, baseline)) return null;
         return { rate, overallRate, pValue: computeFisherPValue(rate, { count: Math.round(baseline * total), total }) };
     };
 }

@@ -3,6 +3,7 @@ import minBy from 'lodash/minBy';
 import round from 'lodash/round';
 import type { FieldLocation } from '../model';
 import type { Point } from '../zoneGeometry';
+import type { OutcomeGroup } from './batting';
 
 /** The drawing area of the field on screen and in PDFs, in SVG user units. */
 export const FIELD_VIEW = { width: 300, height: 200 };
@@ -80,22 +81,22 @@ export const FIELD_PATHS = {
 /** A batted ball. `group` selects both shape and colour. */
 export interface FieldMarker {
     readonly location: FieldLocation;
-    readonly group: 'hit' | 'out' | 'other';
+    readonly group: OutcomeGroup;
 }
 
-export const FIELD_MARKER_LEGEND: readonly { group: FieldMarker['group']; label: string }[] = [
+export const FIELD_MARKER_LEGEND: readonly { group: OutcomeGroup; label: string }[] = [
     { group: 'hit', label: 'Hit' },
     { group: 'out', label: 'Out' },
     { group: 'other', label: 'Error' },
 ];
 
 /** Relative SVG path data from the centre of a marker: a disc, a cross and a triangle. */
-const MARKER_SHAPES: Record<FieldMarker['group'], string> = {
+const MARKER_SHAPES: Record<OutcomeGroup, string> = {
     hit: 'm-4.5 0a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0 -9 0Z',
     out: 'm0 -2.2l2.8 -2.8l2.2 2.2l-2.8 2.8l2.8 2.8l-2.2 2.2l-2.8 -2.8l-2.8 2.8l-2.2 -2.2l2.8 -2.8l-2.8 -2.8l2.2 -2.2Z',
     other: 'm0 -5l5 9h-10Z',
 };
 
-export function formatMarkerPath(group: FieldMarker['group'], { x, y }: Point): string {
+export function formatMarkerPath(group: OutcomeGroup, { x, y }: Point): string {
     return `M${x} ${y}${MARKER_SHAPES[group]}`;
 }

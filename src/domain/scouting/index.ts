@@ -1,6 +1,10 @@
+export * from './batting';
+export * from './criteria';
 export * from './fieldGeometry';
 export * from './liveScouting';
 export * from './notes';
-export { tallyPitches, type PitchTally } from './pitchTallies';
+export { tallyPitches, type HitterBehavior, type PitchTally } from './pitchTallies';
+export * from './spray';
 export * from './tendencies';
 export * from './tendencyText';
+export * from './weakSpots';

@@ -2,18 +2,21 @@ import isEqual from 'lodash/isEqual';
 import { getOtherOutingLogs, getOutingLog, getRecord, type Database, type OutingLogs } from '../database';
 import { getBatterSide, getGameReplay, listChartedAppearances, type ChartedAppearance } from '../game';
 import { memoizeByIdentity } from '../memoize';
-import type { Game } from '../model';
+import type { Game, Side } from '../model';
 import { listHitterAppearances, type HitterAppearance } from '../statistics';
 import { listHitterNotes } from './notes';
 import { tallyPitches, type PitchTally } from './pitchTallies';
-import { filterTendenciesBySide, findTendencies, type Tendency } from './tendencies';
+import { findTendencies, type Tendency } from './tendencies';
 import { formatTendencyBrief } from './tendencyText';
 
-/** What is known of a hitter during a game. It excludes his open appearance, so it does not change while he bats. */
+/** What is known of the hitter at bat. It excludes his open appearance, so it does not change while he bats. */
 export interface LiveScouting {
     /** From other games, oldest first. */
     readonly pastAppearances: readonly HitterAppearance[];
     readonly gameAppearances: readonly ChartedAppearance[];
+    readonly batterSide: Side;
+    /** Of the pitches that he saw from `batterSide`. */
+    readonly tallies: readonly PitchTally[];
     readonly tendencies: readonly Tendency[];
 }
 
@@ -41,24 +44,25 @@ function getCacheEntry(database: Database, hitterId: string, gameId: string): Ca
     return entry;
 }
 
-/** The result keeps its identity until one of the hitter's closed appearances changes. */
+/** The result keeps its identity until the batting side or one of the hitter's closed appearances changes. */
 export function getLiveScouting(database: Database, hitterId: string, gameId: string): LiveScouting {
-    const { openAppearance } = getGameReplay(database, getRecord(database.games, gameId)).state;
+    const { state } = getGameReplay(database, getRecord(database.games, gameId));
+    const batterSide = getBatterSide(database, state);
     const gameAppearances = listChartedAppearances(getOutingLog(database.outings, gameId)).filter(
-        ({ appearance }) => appearance.hitterId === hitterId && appearance !== openAppearance
+        ({ appearance }) => appearance.hitterId === hitterId && appearance !== state.openAppearance
     );
     const entry = getCacheEntry(database, hitterId, gameId);
-    if (!entry.scouting || !isEqual(entry.scouting.gameAppearances, gameAppearances)) {
-        const tendencies = findTendencies([...entry.pastTallies, ...tallyPitches(gameAppearances)]);
-        entry.scouting = { pastAppearances: entry.pastAppearances, gameAppearances, tendencies };
+    if (entry.scouting?.batterSide !== batterSide || !isEqual(entry.scouting.gameAppearances, gameAppearances)) {
+        const { pastAppearances, pastTallies } = entry;
+        const tallies = [...pastTallies, ...tallyPitches(gameAppearances)].filter(({ side }) => side === batterSide);
+        entry.scouting = { pastAppearances, gameAppearances, batterSide, tallies, tendencies: findTendencies(tallies) };
     }
     return entry.scouting;
 }
 
 /** Returns the top tendency and the latest note of `hitterId`, who is at bat in `gameId`, each on one line. */
 export function getHitterBrief(database: Database, hitterId: string, gameId: string): HitterBrief {
-    const batterSide = getBatterSide(database, getGameReplay(database, getRecord(database.games, gameId)).state);
-    const [tendency] = filterTendenciesBySide(getLiveScouting(database, hitterId, gameId).tendencies, batterSide);
+    const [tendency] = getLiveScouting(database, hitterId, gameId).tendencies;
     return {
         tendencyText: tendency ? formatTendencyBrief(tendency) : null,
         noteText: listHitterNotes(database, hitterId)[0]?.text.replace(/\s+/g, ' ').trim() || null,

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import { z } from 'zod';
 import { formatDay, toCalendarDay } from '../calendar';
 import { findRecord, type ChangeSet, type Database, type RecordContext } from '../database';
 import { memoizeByIdentity } from '../memoize';
@@ -9,6 +10,8 @@ export interface NoteInput extends Pick<ScoutingNote, 'hitterId' | 'text'> {
     /** The note to edit; omitted for a new one. */
     readonly id?: string;
 }
+
+export const noteFormSchema = z.object({ text: z.string().trim().min(1, 'Write a note').pipe(scoutingNoteSchema.shape.text) });
 
 const groupNotesByHitter = memoizeByIdentity((notes: readonly ScoutingNote[]) =>
     groupBy(sortBy(notes, ({ createdAt }) => Date.parse(createdAt)).reverse(), 'hitterId')

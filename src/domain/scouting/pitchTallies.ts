@@ -1,8 +1,9 @@
 import type { Count } from '../count';
 import type { ChartedAppearance } from '../game';
-import type { PitchType, PlateAppearance, Side, Zone } from '../model';
+import type { PitchType, Side, Zone } from '../model';
 import { isSwing } from '../pitches';
 import { isHit } from '../statistics';
+import { isWeakContact } from './criteria';
 
 /** What a hitter can do with one pitch. Each is counted per pitch, and they overlap: a whiff is also a swing. */
 export const HITTER_BEHAVIORS = ['whiff', 'weakContact', 'hit', 'swing', 'take'] as const;
@@ -26,11 +27,6 @@ function getCountClass({ balls, strikes }: Count): CountClass {
     if (strikes === 2) return 'twoStrikes';
     if (balls > strikes) return balls - strikes === 3 ? 'threeAndZero' : 'hitterAhead';
     return strikes === 0 ? 'firstPitch' : 'oneStrike';
-}
-
-/** Contact is weak when marked so or, unmarked, when it made an out. */
-function isWeakContact({ contactQuality, outcome }: PlateAppearance): boolean {
-    return contactQuality ? contactQuality === 'weak' : outcome === 'out';
 }
 
 /** The number of tallies is bounded, however many `appearances` there are. */

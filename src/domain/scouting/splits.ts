@@ -2,7 +2,7 @@ import { PITCH_TYPE_PLURALS } from '../labels';
 import { PITCH_TYPES, ZONES, type PitchType, type Side, type Zone } from '../model';
 import { isFastball } from '../pitches';
 import { CHASE_ZONES, formatZone, INNER_ZONES, isChaseZone, ZONE_DIRECTIONS } from '../zones';
-import { MIN_TENDENCY_PITCH_COUNT } from './evidence';
+import { MIN_TENDENCY_PITCH_COUNT } from './criteria';
 import type { CountClass, PitchTally } from './pitchTallies';
 
 export interface TypeFilter {

@@ -98,7 +98,7 @@ export function findTendencies(tallies: readonly PitchTally[]): Tendency[] {
     return sortBy(tendencies, 'pValue').filter((tendency) => !isImpliedByWhiffs(tendency, tendencies));
 }
 
-/** Returns the sorted `tendencies` that a report shows unasked: the first three, and every notable one. */
+/** Returns the sorted `tendencies` that a screen shows unexpanded: the first three, and every notable one. */
 export function selectLeadingTendencies(tendencies: readonly Tendency[]): Tendency[] {
     return tendencies.filter((tendency, index) => index < MIN_LEADING_COUNT || isNotable(tendency));
 }

@@ -1,0 +1,32 @@
+import { useState, type ReactNode } from 'react';
+import { AppButton } from '../common';
+
+interface ExpandableListProps<Item> {
+    items: readonly Item[];
+    initialCount: number;
+    /** The label of the button, which is followed by the number of hidden items. */
+    moreLabel: string;
+    /** Must return a keyed element. */
+    renderItem: (item: Item, index: number) => ReactNode;
+}
+
+const PAGE_SIZE = 10;
+
+/** A list inside a card. It renders `initialCount` items, and one more page for each press of its button. */
+export function ExpandableList<Item>({ items, initialCount, moreLabel, renderItem }: ExpandableListProps<Item>): ReactNode {
+    const [pageCount, setPageCount] = useState(0);
+    const visibleCount = initialCount + pageCount * PAGE_SIZE;
+    return (
+        <>
+            {items.slice(0, visibleCount).map(renderItem)}
+            {items.length > visibleCount && (
+                <AppButton
+                    label={`${moreLabel} (${items.length - visibleCount})`}
+                    mode="text"
+                    icon="chevron-down"
+                    onPress={() => setPageCount(pageCount + 1)}
+                />
+            )}
+        </>
+    );
+}

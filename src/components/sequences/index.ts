@@ -1,0 +1,3 @@
+export { SequenceFormSheet } from './SequenceFormSheet';
+export { SequencesCard } from './SequencesCard';
+export { SequenceSummary } from './SequenceSummary';

@@ -1,0 +1,2 @@
+export * from './sequenceChanges';
+export * from './sequenceQueries';

@@ -1,0 +1,45 @@
+import type { Pitch, Zone } from '../../domain/model';
+import { formatRate, type Rate } from '../../domain/rate';
+import { computeSwingRate, computeWhiffRate, groupPitchesByZone } from '../../domain/statistics';
+import type { HeatCells } from '../reportParts';
+
+interface ZoneRate {
+    readonly zone: Zone;
+    readonly rate: Rate;
+}
+
+export interface HeatMetric {
+    readonly label: string;
+    readonly definition: string;
+    readonly computeRate: (pitches: readonly Pitch[]) => Rate;
+    /** The rate that gets the strongest shade. */
+    readonly fullScale: number;
+}
+
+export const HEAT_METRICS = {
+    swing: { label: 'Swing %', definition: 'Swings over pitches', computeRate: computeSwingRate, fullScale: 0.9 },
+    whiff: { label: 'Whiff %', definition: 'Misses over swings', computeRate: computeWhiffRate, fullScale: 0.75 },
+} satisfies Record<string, HeatMetric>;
+
+export const WEAKNESS_DEFINITION = 'Whiffs and weak contact over pitches';
+const WEAKNESS_FULL_SCALE = 0.6;
+
+/** Two is added to each denominator of the shade, so that 1 of 1 is fainter than 8 of 10. */
+function buildHeatCells(zoneRates: readonly ZoneRate[], fullScale: number): HeatCells {
+    const cells: HeatCells = {};
+    for (const { zone, rate } of zoneRates) {
+        if (rate.total === 0) continue;
+        const intensity = Math.min(1, rate.count / (rate.total + 2) / fullScale);
+        cells[zone] = { intensity, value: formatRate(rate), detail: `${rate.count}/${rate.total}` };
+    }
+    return cells;
+}
+
+export function buildMetricHeatCells(pitches: readonly Pitch[], { computeRate, fullScale }: HeatMetric): HeatCells {
+    const zoneRates = groupPitchesByZone(pitches).map(([zone, zonePitches]) => ({ zone, rate: computeRate(zonePitches) }));
+    return buildHeatCells(zoneRates, fullScale);
+}
+
+export function buildWeaknessHeatCells(weaknesses: readonly ZoneRate[]): HeatCells {
+    return buildHeatCells(weaknesses, WEAKNESS_FULL_SCALE);
+}
