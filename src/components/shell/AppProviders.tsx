@@ -6,11 +6,14 @@ import { createAppStore } from '../../state/store';
 import { ConfirmProvider } from '../common/ConfirmProvider';
 import { ToastProvider } from '../common/ToastProvider';
 import { AppThemeProvider } from './AppThemeProvider';
+import { PersistenceMonitor } from './PersistenceMonitor';
+import { RootErrorBoundary } from './RootErrorBoundary';
 
 interface AppProvidersProps {
     children: ReactNode;
 }
 
+/** The store and its save retries sit outside the error boundary, so unsaved changes survive a render error. */
 export function AppProviders({ children }: AppProvidersProps): ReactNode {
     const services = useServices();
     const [store] = useState(() => createAppStore(services));
@@ -19,7 +22,10 @@ export function AppProviders({ children }: AppProvidersProps): ReactNode {
             <StoreProvider store={store}>
                 <AppThemeProvider>
                     <ToastProvider>
-                        <ConfirmProvider>{children}</ConfirmProvider>
+                        <RootErrorBoundary>
+                            <ConfirmProvider>{children}</ConfirmProvider>
+                        </RootErrorBoundary>
+                        <PersistenceMonitor />
                     </ToastProvider>
                 </AppThemeProvider>
             </StoreProvider>

@@ -6,7 +6,6 @@ import { loadDatabase } from '../../state/persistence/persistenceThunks';
 import { FONT_ASSETS } from '../../styles/fonts';
 import { RecoveryScreen } from '../recovery/RecoveryScreen';
 import { BottomInset } from './BottomInset';
-import { useRejectedChangeToast, useSaveRetry } from './usePersistenceFeedback';
 
 interface StartupGateProps {
     children: ReactNode;
@@ -18,8 +17,6 @@ export function StartupGate({ children }: StartupGateProps): ReactNode {
     const loadStatus = useAppSelector((state) => state.persistence.loadStatus);
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
     const isLoading = loadStatus === 'loading' || !(areFontsLoaded || fontError);
-    useSaveRetry();
-    useRejectedChangeToast();
     useEffect(() => void dispatch(loadDatabase()), [dispatch]);
     useEffect(() => {
         if (!isLoading) hideSplashScreen();

@@ -6,14 +6,14 @@ import { changeRejected, listRemovedOutingIds, type PersistenceState } from './p
 
 type GuardedState = Database & { persistence: PersistenceState };
 
-/** Undo removes only an unnamed hitter whom the undone entry created, so no other game can refer to him. */
-const UNDO_ACTION_TYPE = 'games/entryUndone';
+/** These remove only an unnamed hitter whom the undone change created, so no other game can refer to him. */
+const UNDO_ACTION_TYPES = ['games/entryUndone', 'games/editUndone'];
 
 const isChangeAction = createChangeMatcher(() => true);
 
 function conflictsWithDamagedOuting({ games, persistence }: GuardedState, actionType: string, changes: ChangeSet): boolean {
     const { pitchers = [], hitters = [] } = changes.remove ?? {};
-    const removesPlayer = actionType !== UNDO_ACTION_TYPE && pitchers.length + hitters.length > 0;
+    const removesPlayer = !UNDO_ACTION_TYPES.includes(actionType) && pitchers.length + hitters.length > 0;
     return difference(persistence.damagedOutingIds, listRemovedOutingIds(changes)).some(
         (outingId) => Boolean(changes.outings?.[outingId]) || (removesPlayer && findRecord(games, outingId) !== undefined)
     );

@@ -1,13 +1,22 @@
-import { findRecord } from '../../domain/database';
+import { BUILT_IN_PLANS } from '../../domain/bullpen';
+import { findRecord, type Identified } from '../../domain/database';
 import { getEntryPaId, listEventHitterIds } from '../../domain/game';
 import type { GameEvent, Pitch } from '../../domain/model';
+import { BUILT_IN_SCENARIOS } from '../../domain/practice';
+import { BUILT_IN_RULE_SETS } from '../../domain/rest';
 import { RECORD_LABELS, type BackupCollectionName, type BackupRecord, type BackupRecords } from './backupRecords';
 
 /** Returns the fault of `record` as the end of a sentence, or undefined when it has none. */
 type FaultFinder<Name extends BackupCollectionName> = (record: BackupRecord<Name>, records: BackupRecords) => string | undefined;
 
+const BUILT_IN_RECORDS: Partial<Record<BackupCollectionName, readonly Identified[]>> = {
+    practiceScenarios: BUILT_IN_SCENARIOS,
+    bullpenPlans: BUILT_IN_PLANS,
+    restRuleSets: BUILT_IN_RULE_SETS,
+};
+
 function findMissingReference(records: BackupRecords, name: BackupCollectionName, id: string | null): string | undefined {
-    if (id === null || findRecord<{ id: string }>(records[name], id)) return undefined;
+    if (id === null || findRecord<Identified>(records[name], id) || findRecord(BUILT_IN_RECORDS[name] ?? [], id)) return undefined;
     return `its ${RECORD_LABELS[name]} isn’t in the file`;
 }
 
@@ -50,6 +59,7 @@ function findEventFault(event: GameEvent, records: BackupRecords): string | unde
 }
 
 const FAULT_FINDERS: { [Name in BackupCollectionName]?: FaultFinder<Name> } = {
+    pitchers: (pitcher, records) => findMissingReference(records, 'restRuleSets', pitcher.restRuleSetId),
     games: (game, records) =>
         game.status === 'active' && game !== records.games.find(({ status }) => status === 'active')
             ? 'it is a second active game, and only one game can be in progress'
@@ -62,8 +72,11 @@ const FAULT_FINDERS: { [Name in BackupCollectionName]?: FaultFinder<Name> } = {
     gameEvents: findEventFault,
     scoutingNotes: findMissingHitter,
     bullpenSessions: (session, records) =>
-        findRecord(records.games, session.id) ? 'it has the same id as a game' : findMissingPitcher(session, records),
-    practiceAttempts: findMissingPitcher,
+        findRecord(records.games, session.id)
+            ? 'it has the same id as a game'
+            : (findMissingPitcher(session, records) ?? findMissingReference(records, 'bullpenPlans', session.planId)),
+    practiceAttempts: (attempt, records) =>
+        findMissingPitcher(attempt, records) ?? findMissingReference(records, 'practiceScenarios', attempt.scenarioId),
     pitchSequences: (sequence, records) => findMissingPitcher(sequence, records) ?? findMissingHitter(sequence, records),
     externalOutings: (outing, records) =>
         findMissingPitcher(outing, records) ?? findMissingReference(records, 'games', outing.gameId),

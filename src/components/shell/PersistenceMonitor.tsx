@@ -7,7 +7,7 @@ import { saveDatabase } from '../../state/persistence/persistenceThunks';
 const RETRY_INTERVAL_MS = 5000;
 
 /** Reports a failed write, then retries on a timer and at each change of foreground state. The store retries on the next action. */
-export function useSaveRetry(): void {
+function useSaveRetry(): void {
     const dispatch = useAppDispatch();
     const showToast = useToast();
     const hasUnsavedChanges = useAppSelector((state) => state.persistence.hasUnsavedChanges);
@@ -25,7 +25,7 @@ export function useSaveRetry(): void {
 }
 
 /** Reports each change that `damagedOutingMiddleware` rejects, in place of the success toast of the screen that sent it. */
-export function useRejectedChangeToast(): void {
+function useRejectedChangeToast(): void {
     const showToast = useToast();
     const rejectedCount = useAppSelector((state) => state.persistence.rejectedChangeCount);
     const reportedCount = useRef(rejectedCount);
@@ -34,4 +34,10 @@ export function useRejectedChangeToast(): void {
         reportedCount.current = rejectedCount;
         showToast({ message: 'Nothing was changed. First recover or delete the unreadable outing shown on Home.' });
     }, [showToast, rejectedCount]);
+}
+
+export function PersistenceMonitor(): null {
+    useSaveRetry();
+    useRejectedChangeToast();
+    return null;
 }
