@@ -14,7 +14,7 @@ export default function RosterLayout(): ReactNode {
             title="Roster"
             isTabRoot
             scrolls={false}
-            actions={[{ icon: 'file-import-outline', label: 'Import players or games', onPress: () => router.push('/import') }]}
+            actions={[{ icon: 'tray-arrow-down', label: 'Import players or games', onPress: () => router.push('/import') }]}
             fab={{ icon: 'plus', label: `Add ${playerKind}`, onPress: openAddForm, testID: `add-${playerKind}-button` }}
         >
             <Tabs

@@ -4,7 +4,8 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppIcon, AppText, Row, Touchable, useCardStyle } from '../common';
-import { ActionMenuButton, type MenuAction } from './ActionMenuButton';
+import { ActionMenuButton } from './ActionMenuButton';
+import type { MenuAction } from './ActionMenuSheet';
 
 interface ActionCardProps {
     title: string;

@@ -6,7 +6,7 @@ import { findRecord, getOutingLog } from '../../domain/database';
 import { getGameScore } from '../../domain/game';
 import { formatPitchQuantity } from '../../domain/labels';
 import type { Game } from '../../domain/model';
-import { getGameResult, type GameResult } from '../../domain/roster';
+import { GAME_RESULT_LABELS, getGameResult, type GameResult } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
 import { SPACING } from '../../styles/metrics';
 import type { StatusTone } from '../../styles/theme';
@@ -18,12 +18,7 @@ interface GameCardProps {
     game: Game;
 }
 
-const RESULT_CHIPS: Record<GameResult, { label: string; tone: StatusTone }> = {
-    active: { label: 'In progress', tone: 'info' },
-    win: { label: 'Win', tone: 'success' },
-    loss: { label: 'Loss', tone: 'error' },
-    tie: { label: 'Tie', tone: 'neutral' },
-};
+const RESULT_TONES: Record<GameResult, StatusTone> = { active: 'info', win: 'success', loss: 'error', tie: 'neutral' };
 
 export function GameCard({ game }: GameCardProps): ReactNode {
     const router = useRouter();
@@ -31,7 +26,7 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     const deleteGame = useDeleteGame();
     const { pitches } = getOutingLog(database.outings, game.id);
     const { ourRuns, theirRuns } = getGameScore(database, game);
-    const resultChip = RESULT_CHIPS[getGameResult(game)];
+    const result = getGameResult(game);
     const title = `vs ${game.opponent}`;
     const facts = [formatDay(game.date, 'withWeekday'), game.level, formatPitchQuantity(pitches.length)].filter(Boolean);
     const pitcherIds = [...new Set(pitches.map(({ pitcherId }) => pitcherId))];
@@ -44,7 +39,7 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     return (
         <ActionCard
             title={title}
-            summary={[`${resultChip.label} ${ourRuns} to ${theirRuns}`, ...facts].join(', ')}
+            summary={[`${GAME_RESULT_LABELS[result]} ${ourRuns} to ${theirRuns}`, ...facts].join(', ')}
             menuActions={menuActions}
             onDelete={() => deleteGame(game.id)}
             onPress={() => router.push(`/game/${game.id}/${game.status === 'active' ? 'live' : 'report'}`)}
@@ -65,7 +60,7 @@ export function GameCard({ game }: GameCardProps): ReactNode {
                 <AppText variant="figure">
                     {ourRuns}-{theirRuns}
                 </AppText>
-                <StatusChip {...resultChip} />
+                <StatusChip label={GAME_RESULT_LABELS[result]} tone={RESULT_TONES[result]} />
             </View>
         </ActionCard>
     );

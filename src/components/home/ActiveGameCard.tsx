@@ -7,10 +7,10 @@ import { countGamePitches, getGameReplay } from '../../domain/game';
 import { formatOrdinal, formatQuantity } from '../../domain/labels';
 import type { Game } from '../../domain/model';
 import { useDatabase } from '../../hooks/useStore';
-import { RADIUS, SPACING } from '../../styles/metrics';
+import { SPACING } from '../../styles/metrics';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
-import { AppIcon, AppText, Row, Touchable } from '../common';
-import { SituationStrip } from '../games/SituationStrip';
+import { AppText, Row, Touchable } from '../common';
+import { SituationPanel } from '../games/SituationPanel';
 
 interface ActiveGameCardProps {
     game: Game;
@@ -36,61 +36,47 @@ export function ActiveGameCard({ game }: ActiveGameCardProps): ReactNode {
         pitcherText,
         workloadText,
     ];
-    return (
-        <Touchable
-            label={label.join(', ')}
-            onPress={() => router.push(`/game/${game.id}/live`)}
-            style={styles.card}
-            testID="active-game-card"
-        >
-            <Row gap={SPACING.list}>
-                <View style={styles.text}>
-                    <Row gap={6}>
-                        <View style={styles.statusDot} />
-                        <AppText variant="small" weight="medium" color={MUTED_COLOR}>
-                            In progress
-                        </AppText>
-                    </Row>
-                    <AppText variant="headline" color={TEXT_COLOR}>
-                        vs {game.opponent}
-                    </AppText>
-                </View>
-                {Object.entries({ Us: state.ourRuns, Them: state.theirRuns }).map(([team, runs]) => (
-                    <View key={team} style={styles.score}>
-                        <AppText variant="caption" weight="medium" color={MUTED_COLOR}>
-                            {team}
-                        </AppText>
-                        <AppText variant="display" color={TEXT_COLOR}>
-                            {runs}
-                        </AppText>
-                    </View>
-                ))}
-            </Row>
-            <SituationStrip situation={state} />
-            <Row>
-                <View style={styles.text}>
-                    <AppText weight="medium" color={TEXT_COLOR}>
-                        {pitcherText}
-                    </AppText>
-                    <AppText variant="small" color={MUTED_COLOR}>
-                        {workloadText}
-                    </AppText>
-                </View>
-                <Row gap={SPACING.tight} style={styles.resumePill}>
-                    <AppIcon name="play" size={20} color={SCOREBOARD_COLORS.inset} />
-                    <AppText weight="bold" color={SCOREBOARD_COLORS.inset}>
-                        Resume
+    const header = (
+        <Row gap={SPACING.list}>
+            <View style={styles.heading}>
+                <Row gap={6}>
+                    <View style={styles.statusDot} />
+                    <AppText variant="small" weight="medium" color={MUTED_COLOR}>
+                        In progress
                     </AppText>
                 </Row>
-            </Row>
+                <AppText variant="headline" color={TEXT_COLOR}>
+                    vs {game.opponent}
+                </AppText>
+            </View>
+            {Object.entries({ Us: state.ourRuns, Them: state.theirRuns }).map(([team, runs]) => (
+                <View key={team} style={styles.score}>
+                    <AppText variant="caption" weight="medium" color={MUTED_COLOR}>
+                        {team}
+                    </AppText>
+                    <AppText variant="display" color={TEXT_COLOR}>
+                        {runs}
+                    </AppText>
+                </View>
+            ))}
+        </Row>
+    );
+    return (
+        <Touchable label={label.join(', ')} onPress={() => router.push(`/game/${game.id}/live`)} testID="active-game-card">
+            <SituationPanel situation={state} header={header} actionLabel="Resume">
+                <AppText weight="medium" color={TEXT_COLOR}>
+                    {pitcherText}
+                </AppText>
+                <AppText variant="small" color={MUTED_COLOR}>
+                    {workloadText}
+                </AppText>
+            </SituationPanel>
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { gap: SPACING.list, padding: SPACING.page, borderRadius: RADIUS.card, backgroundColor: SCOREBOARD_COLORS.background },
-    text: { flex: 1 },
+    heading: { flex: 1 },
     statusDot: { width: 8, height: 8, borderRadius: 4, backgroundColor: SCOREBOARD_COLORS.ball },
     score: { alignItems: 'center', minWidth: 40 },
-    resumePill: { minHeight: 44, paddingLeft: 14, paddingRight: 20, borderRadius: RADIUS.pill, backgroundColor: TEXT_COLOR },
 });

@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
+import lowerFirst from 'lodash/lowerFirst';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sortByName } from '../../domain/players';
-import { formatShortRestStatus, getRestStatus } from '../../domain/rest';
+import { formatShortRestStatus, getRestStatus, type RestStatus } from '../../domain/rest';
 import { useDatabase } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../styles/metrics';
@@ -11,11 +13,27 @@ import { AppIcon, AppText, Row, StatusChip, Touchable, useCardStyle } from '../c
 import { REST_APPEARANCE } from '../rest/restAppearance';
 
 const MAX_CHIP_COUNT = 6;
+const MAX_RESTING_NAME_COUNT = 3;
 
-function describeAvailability(availableCount: number, pitcherCount: number): string {
-    if (pitcherCount === 0) return 'No active pitchers. Add one in Roster.';
-    if (pitcherCount === 1) return availableCount === 1 ? 'Can pitch today' : 'Resting today';
-    return `${availableCount} of ${pitcherCount} can pitch today`;
+interface PitcherStatus {
+    readonly id: string;
+    readonly name: string;
+    readonly status: RestStatus;
+}
+
+function describeAvailability(availableCount: number, restingCount: number): string {
+    if (availableCount + restingCount === 0) return 'No active pitchers. Add one in Roster.';
+    if (availableCount === 0) return 'Nobody can pitch today';
+    return restingCount === 0 ? 'Can pitch today' : `${availableCount} of ${availableCount + restingCount} can pitch today`;
+}
+
+/** Names the pitchers who return first. */
+function describeResting(restingPitchers: readonly PitcherStatus[]): string {
+    const names = sortBy(restingPitchers, ({ status }) => status.availableOn)
+        .slice(0, MAX_RESTING_NAME_COUNT)
+        .map(({ name, status }) => `${name} (${lowerFirst(formatShortRestStatus(status))})`);
+    const unnamedCount = restingPitchers.length - names.length;
+    return `Resting: ${names.join(', ')}${unnamedCount > 0 ? ` and ${unnamedCount} more` : ''}`;
 }
 
 /** Who can pitch today. Opens the availability board. */
@@ -23,22 +41,21 @@ export function AvailabilityCard(): ReactNode {
     const router = useRouter();
     const database = useDatabase();
     const today = useToday();
-    const entries = useMemo(() => {
+    const [restingPitchers, availablePitchers] = useMemo(() => {
         const pitchers = sortByName(database.pitchers.filter(({ active }) => active));
-        return sortBy(
-            pitchers.map(({ id, name }) => ({ id, name, status: getRestStatus(database, id, today) })),
-            [({ status }) => status.level === 'resting', ({ status }) => status.availableOn]
-        );
+        const statuses = pitchers.map(({ id, name }): PitcherStatus => ({ id, name, status: getRestStatus(database, id, today) }));
+        return partition(statuses, ({ status }) => status.level === 'resting');
     }, [database, today]);
-    const summary = describeAvailability(entries.filter(({ status }) => status.level !== 'resting').length, entries.length);
-    const chips = entries.slice(0, MAX_CHIP_COUNT).map(({ id, name, status }) => ({
+    const summary = describeAvailability(availablePitchers.length, restingPitchers.length);
+    const restingText = restingPitchers.length > 0 && describeResting(restingPitchers);
+    const chips = availablePitchers.slice(0, MAX_CHIP_COUNT).map(({ id, name, status }) => ({
         id,
         label: status.level === 'available' ? name : `${name} · ${formatShortRestStatus(status)}`,
         ...REST_APPEARANCE[status.level],
     }));
     return (
         <Touchable
-            label={['Availability', summary, ...chips.map(({ label }) => label)].join(', ')}
+            label={['Availability', summary, ...chips.map(({ label }) => label), restingText].filter(Boolean).join(', ')}
             onPress={() => router.push('/availability')}
             style={[useCardStyle(), styles.card]}
             testID="availability-card"
@@ -57,8 +74,15 @@ export function AvailabilityCard(): ReactNode {
                     {chips.map(({ id, ...chipProps }) => (
                         <StatusChip key={id} {...chipProps} />
                     ))}
-                    {entries.length > MAX_CHIP_COUNT && <StatusChip label={`${entries.length - MAX_CHIP_COUNT} more`} />}
+                    {availablePitchers.length > chips.length && (
+                        <StatusChip label={`${availablePitchers.length - chips.length} more`} />
+                    )}
                 </Row>
+            )}
+            {restingText && (
+                <AppText variant="small" tone="muted">
+                    {restingText}
+                </AppText>
             )}
         </Touchable>
     );

@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import { findActiveGame } from '../../domain/game';
 import { useDatabase } from '../../hooks/useStore';
 import { SPACING } from '../../styles/metrics';
+import { BackupReminder } from '../backup/BackupReminder';
 import { AppButton, Columns, Row } from '../common';
+import { DamagedOutingsNotice } from '../recovery/DamagedOutingsNotice';
 import { ActiveGameCard } from './ActiveGameCard';
 import { AvailabilityCard } from './AvailabilityCard';
 import { OpenBullpens } from './OpenBullpens';
@@ -18,6 +20,7 @@ export function Dashboard(): ReactNode {
         <Columns
             first={
                 <>
+                    <DamagedOutingsNotice />
                     {activeGame && <ActiveGameCard game={activeGame} />}
                     <OpenBullpens />
                     <Row gap={SPACING.list} wraps>
@@ -40,6 +43,7 @@ export function Dashboard(): ReactNode {
                     </Row>
                     <AvailabilityCard />
                     <ShortcutTiles />
+                    <BackupReminder />
                 </>
             }
             second={<RecentGames />}

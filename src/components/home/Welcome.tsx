@@ -2,7 +2,10 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/metrics';
-import { AppButton, AppIcon, AppText, Row, type IconName } from '../common';
+import { ProgressDialog } from '../backup/ProgressDialog';
+import { useBackupImport } from '../backup/useBackupImport';
+import { useProgress } from '../backup/useProgress';
+import { AppButton, AppIcon, AppText, Notice, Row, type IconName } from '../common';
 import { ADD_PITCHER_HREF } from '../roster/useAddFormParam';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
@@ -15,6 +18,8 @@ const FEATURES: { icon: IconName; text: string }[] = [
 /** Home before any pitcher or game exists. */
 export function Welcome(): ReactNode {
     const router = useRouter();
+    const { progress, runWithProgress } = useProgress();
+    const { importBackup, errorText } = useBackupImport(runWithProgress);
     return (
         <View style={styles.page}>
             <WelcomeIllustration />
@@ -35,9 +40,11 @@ export function Welcome(): ReactNode {
                 <AppButton label="Add your first pitcher" icon="plus" onPress={() => router.navigate(ADD_PITCHER_HREF)} />
                 <Row gap={0} wraps style={styles.secondaryActions}>
                     <AppButton label="Import a file" mode="text" onPress={() => router.push('/import')} />
-                    <AppButton label="Restore a backup" mode="text" onPress={() => router.navigate('/settings')} />
+                    <AppButton label="Restore a backup" mode="text" onPress={importBackup} />
                 </Row>
+                {errorText && <Notice tone="error" message={errorText} />}
             </View>
+            <ProgressDialog progress={progress} />
         </View>
     );
 }

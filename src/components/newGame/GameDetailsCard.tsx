@@ -7,12 +7,15 @@ import { DateField, SelectField } from '../form';
 import { PitcherSelectField } from '../rest';
 import { PitcherFormSheet } from '../roster/PitcherFormSheet';
 import { SuggestionField } from '../roster/SuggestionField';
+import { LastLineupChip } from './LastLineupChip';
+import type { LineupEditor } from './useNewGameForm';
 
 interface GameDetailsCardProps {
     control: Control<GameSetup>;
+    lineupEditor: LineupEditor;
 }
 
-export function GameDetailsCard({ control }: GameDetailsCardProps): ReactNode {
+export function GameDetailsCard({ control, lineupEditor }: GameDetailsCardProps): ReactNode {
     const { games, hitters, pitchers } = useDatabase();
     const opponentNames = useMemo(() => listOpponentNames({ games, hitters }), [games, hitters]);
     const levels = useMemo(() => listLevels({ games }), [games]);
@@ -29,6 +32,7 @@ export function GameDetailsCard({ control }: GameDetailsCardProps): ReactNode {
                 suggestions={opponentNames}
                 testID="opponent-input"
             />
+            <LastLineupChip editor={lineupEditor} />
             {pitchers.some(({ active }) => active) ? (
                 <PitcherSelectField
                     {...starterProps}

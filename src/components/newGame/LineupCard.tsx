@@ -1,9 +1,8 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { getRecord } from '../../domain/database';
 import { formatQuantity } from '../../domain/labels';
 import { MAX_LINEUP_SIZE, STANDARD_LINEUP_SIZE } from '../../domain/model';
-import { createLineupEntry, findLastLineup, moveLineupEntry } from '../../domain/roster';
+import { moveLineupEntry } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { AppButton, SectionCard } from '../common';
@@ -19,21 +18,17 @@ interface LineupCardProps {
 }
 
 function describeLineup(hitterCount: number): string {
-    if (hitterCount === 0) return 'Optional. Without one, hitters are added as they come up.';
+    if (hitterCount === 0) return 'Optional. You can add hitters as they come up.';
     const quantity = formatQuantity(hitterCount, 'hitter');
     if (hitterCount < STANDARD_LINEUP_SIZE) return `${quantity}. The rest are added as they come up.`;
     return hitterCount < MAX_LINEUP_SIZE ? `${quantity}. Add more if they bat everyone.` : `${quantity}, the most a lineup holds.`;
 }
 
 export function LineupCard({ editor, onDraftMoved }: LineupCardProps): ReactNode {
-    const { opponent, lineup, setLineup } = editor;
+    const { lineup, setLineup } = editor;
     const database = useDatabase();
     const showToast = useToast();
     const [isPicking, setIsPicking] = useState(false);
-    const lastLineup = useMemo(
-        () => findLastLineup(database, opponent).map((id) => createLineupEntry(getRecord(database.hitters, id), opponent)),
-        [database, opponent]
-    );
 
     function clearLineup(): void {
         setLineup([]);
@@ -59,15 +54,6 @@ export function LineupCard({ editor, onDraftMoved }: LineupCardProps): ReactNode
                         />
                     ))}
                 </View>
-            )}
-            {lineup.length === 0 && lastLineup.length > 0 && (
-                <AppButton
-                    label={`Use last lineup (${lastLineup.length})`}
-                    icon="history"
-                    mode="contained-tonal"
-                    onPress={() => setLineup(lastLineup)}
-                    testID="last-lineup-button"
-                />
             )}
             {database.hitters.some(({ archived }) => !archived) && (
                 <AppButton

@@ -31,7 +31,7 @@ export function NewGameScreen({ initialOpponent }: NewGameScreenProps): ReactNod
                 />
             )}
             <Columns
-                first={<GameDetailsCard control={control} />}
+                first={<GameDetailsCard control={control} lineupEditor={lineupEditor} />}
                 second={<LineupCard editor={lineupEditor} onDraftMoved={() => scrollRef.current?.scrollToEnd()} />}
             />
         </Screen>

@@ -18,7 +18,7 @@ export function EmptyRoster(emptyStateProps: EmptyRosterProps): ReactNode {
                 <AppButton
                     label="Paste or import a roster"
                     mode="text"
-                    icon="file-import-outline"
+                    icon="tray-arrow-down"
                     onPress={() => router.push('/import')}
                 />
             </EmptyState>

@@ -6,8 +6,11 @@ import { EmptyRoster } from './EmptyRoster';
 import { HitterCard } from './HitterCard';
 import { HitterFormSheet } from './HitterFormSheet';
 import { OpponentMenuButton } from './OpponentMenuButton';
+import { OpponentNameSheet } from './OpponentNameSheet';
 import { PlayerList } from './PlayerList';
 import { useAddFormParam } from './useAddFormParam';
+
+type OpenSheet = { kind: 'edit' | 'merge'; hitter: Hitter } | { kind: 'addToTeam' | 'renameTeam'; teamName: string };
 
 function isHitterArchived({ archived }: Hitter): boolean {
     return archived;
@@ -16,8 +19,8 @@ function isHitterArchived({ archived }: Hitter): boolean {
 export function HitterRoster(): ReactNode {
     const { hitters } = useDatabase();
     const { isAddFormOpen, closeAddForm } = useAddFormParam();
-    const [editedHitter, setEditedHitter] = useState<Hitter | null>(null);
-    const [mergedHitterId, setMergedHitterId] = useState<string | null>(null);
+    const [sheet, setSheet] = useState<OpenSheet | null>(null);
+    const closeSheet = (): void => setSheet(null);
     return (
         <>
             {hitters.length === 0 ? (
@@ -34,16 +37,24 @@ export function HitterRoster(): ReactNode {
                     renderCard={(hitter) => (
                         <HitterCard
                             hitter={hitter}
-                            onEdit={() => setEditedHitter(hitter)}
-                            onMerge={() => setMergedHitterId(hitter.id)}
+                            onEdit={() => setSheet({ kind: 'edit', hitter })}
+                            onMerge={() => setSheet({ kind: 'merge', hitter })}
                         />
                     )}
-                    renderTeamAction={(teamName) => <OpponentMenuButton teamName={teamName} />}
+                    renderTeamAction={(teamName) => (
+                        <OpponentMenuButton
+                            teamName={teamName}
+                            onAddHitter={() => setSheet({ kind: 'addToTeam', teamName })}
+                            onRename={() => setSheet({ kind: 'renameTeam', teamName })}
+                        />
+                    )}
                 />
             )}
             {isAddFormOpen && <HitterFormSheet onClose={closeAddForm} />}
-            {editedHitter && <HitterFormSheet hitter={editedHitter} onClose={() => setEditedHitter(null)} />}
-            {mergedHitterId !== null && <MergeHitterSheet hitterId={mergedHitterId} onClose={() => setMergedHitterId(null)} />}
+            {sheet?.kind === 'addToTeam' && <HitterFormSheet teamName={sheet.teamName} onClose={closeSheet} />}
+            {sheet?.kind === 'edit' && <HitterFormSheet hitter={sheet.hitter} onClose={closeSheet} />}
+            {sheet?.kind === 'merge' && <MergeHitterSheet hitterId={sheet.hitter.id} onClose={closeSheet} />}
+            {sheet?.kind === 'renameTeam' && <OpponentNameSheet teamName={sheet.teamName} onClose={closeSheet} />}
         </>
     );
 }

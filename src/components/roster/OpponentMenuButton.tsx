@@ -4,9 +4,11 @@ import { ActionMenuButton, type MenuAction } from '../cardList';
 
 interface OpponentMenuButtonProps {
     teamName: string;
+    onAddHitter: () => void;
+    onRename: () => void;
 }
 
-export function OpponentMenuButton({ teamName }: OpponentMenuButtonProps): ReactNode {
+export function OpponentMenuButton({ teamName, onAddHitter, onRename }: OpponentMenuButtonProps): ReactNode {
     const router = useRouter();
     const actions: MenuAction[] = [
         {
@@ -22,6 +24,8 @@ export function OpponentMenuButton({ teamName }: OpponentMenuButtonProps): React
             icon: 'card-text-outline',
             onPress: () => router.push({ pathname: '/dugout-card', params: { team: teamName } }),
         },
+        { id: 'add-hitter', label: 'Add hitters', icon: 'account-plus-outline', onPress: onAddHitter },
+        { id: 'rename', label: 'Rename team', icon: 'pencil-outline', onPress: onRename },
     ];
     return <ActionMenuButton title={teamName} actions={actions} />;
 }

@@ -14,6 +14,8 @@ import {
     zoneSchema,
 } from './primitives';
 
+export const MAX_PREVIOUS_PITCH_COUNT = 2;
+
 export const practiceScenarioSchema = z.object({
     id: idSchema,
     title: z.string().trim().min(1, 'Enter a title'),
@@ -27,7 +29,7 @@ export const practiceScenarioSchema = z.object({
     hitterWeakTypes: z.array(pitchTypeSchema),
     userCreated: z.boolean(),
     /** The last pitches to this hitter, oldest first. Repeating one is penalised. */
-    previousPitches: z.array(pitchCallSchema).max(2).default([]),
+    previousPitches: z.array(pitchCallSchema).max(MAX_PREVIOUS_PITCH_COUNT).default([]),
     /** Shown after the answer. */
     note: z.string().default(''),
 });

@@ -7,7 +7,7 @@ import { getGameReplay, isGameEvent, type GameStep } from '../game';
 import { describePitch, OUTCOME_LABELS } from '../labels';
 import { PITCH_TYPES, ZONES, type Pitch, type PitchCall, type PlateAppearance } from '../model';
 import { formatPlayerName } from '../players';
-import { filterTendenciesBySide, findTendencies, selectLeadingTendencies, tallyPitches } from '../scouting';
+import { filterAppearancesBySide, findTendencies, selectLeadingTendencies, tallyPitches } from '../scouting';
 import { listHitterAppearances } from '../statistics';
 import { upsertScenario, type ScenarioDetails } from './practiceChanges';
 
@@ -16,8 +16,8 @@ function findHitterWeaknesses(
     database: Database,
     { hitterId, batterSide }: PlateAppearance
 ): Pick<ScenarioDetails, 'hitterWeakZones' | 'hitterWeakTypes'> {
-    const tendencies = selectLeadingTendencies(findTendencies(tallyPitches(listHitterAppearances(database, hitterId))));
-    const splits = filterTendenciesBySide(tendencies, batterSide)
+    const appearances = filterAppearancesBySide(listHitterAppearances(database, hitterId), batterSide);
+    const splits = selectLeadingTendencies(findTendencies(tallyPitches(appearances)))
         .filter(({ behavior }) => behavior === 'whiff' || behavior === 'weakContact')
         .map(({ split }) => split);
     return {

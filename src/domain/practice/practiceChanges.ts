@@ -6,6 +6,20 @@ import { practiceScenarioSchema, type PitchCall, type PracticeAttempt, type Prac
 export const scenarioDetailsSchema = practiceScenarioSchema.omit({ id: true, userCreated: true });
 export type ScenarioDetails = z.infer<typeof scenarioDetailsSchema>;
 
+export const DEFAULT_SCENARIO_DETAILS: ScenarioDetails = {
+    title: '',
+    balls: 0,
+    strikes: 0,
+    outs: 0,
+    runners: 0,
+    inning: 1,
+    hitterBats: 'R',
+    hitterWeakZones: [],
+    hitterWeakTypes: [],
+    previousPitches: [],
+    note: '',
+};
+
 interface AttemptInput extends Pick<PracticeAttempt, 'pitcherId' | 'score'> {
     readonly scenario: PracticeScenario;
     readonly answer: PitchCall;

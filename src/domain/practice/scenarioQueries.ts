@@ -1,6 +1,6 @@
 import { findRecord, type Database } from '../database';
 import { describeRunners } from '../game';
-import { formatOrdinal, formatQuantity } from '../labels';
+import { formatQuantity } from '../labels';
 import type { PracticeScenario } from '../model';
 import { BUILT_IN_SCENARIOS, BUILT_IN_TOPICS } from './scenarios';
 
@@ -22,7 +22,7 @@ export function listScenarioTopics({ practiceScenarios }: ScenarioSource): Scena
     return practiceScenarios.length > 0 ? [storedTopic, ...BUILT_IN_TOPICS] : BUILT_IN_TOPICS;
 }
 
-/** Formats "3rd · 1 out · Runner on first". */
-export function describeGameSituation({ inning, outs, runners }: PracticeScenario): string {
-    return `${formatOrdinal(inning)} · ${formatQuantity(outs, 'out')} · ${describeRunners(runners)}`;
+/** Formats "1 out · Runner on first". */
+export function describeGameSituation({ outs, runners }: PracticeScenario): string {
+    return `${formatQuantity(outs, 'out')} · ${describeRunners(runners)}`;
 }

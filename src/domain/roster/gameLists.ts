@@ -7,6 +7,8 @@ import { filterByQuery } from './playerLists';
 
 export type GameResult = 'active' | 'win' | 'loss' | 'tie';
 
+export const GAME_RESULT_LABELS: Record<GameResult, string> = { active: 'In progress', win: 'Win', loss: 'Loss', tie: 'Tie' };
+
 export interface MonthGroup {
     /** "January 2027". */
     readonly title: string;

@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import { sortNewestFirst } from '../calendar';
-import type { Database } from '../database';
+import type { ChangeSet, Database } from '../database';
 import type { Hitter } from '../model';
 import { compareNames, normalizeName, sortByName } from '../players';
 
@@ -29,4 +29,20 @@ export function listPitcherTeamNames({ pitchers }: Pick<Database, 'pitchers'>): 
 export function listTeamHitters({ hitters }: Pick<Database, 'hitters'>, teamName: string): Hitter[] {
     const teamKey = normalizeName(teamName);
     return sortByName(hitters.filter((hitter) => !hitter.archived && normalizeName(hitter.teamName) === teamKey));
+}
+
+/** Renames an opponent on its hitters and games. A `newName` that matches another opponent joins the two. */
+export function renameOpponent(database: Database, { teamName, newName }: { teamName: string; newName: string }): ChangeSet {
+    const teamKey = normalizeName(teamName);
+    const isRenamed = (name: string): boolean => normalizeName(name) === teamKey;
+    const otherNames = listOpponentNames(database).filter((name) => !isRenamed(name));
+    const opponent = resolveKnownName(otherNames, newName);
+    return {
+        upsert: {
+            games: database.games.filter((game) => isRenamed(game.opponent)).map((game) => ({ ...game, opponent })),
+            hitters: database.hitters
+                .filter((hitter) => isRenamed(hitter.teamName))
+                .map((hitter) => ({ ...hitter, teamName: opponent })),
+        },
+    };
 }

@@ -2,6 +2,7 @@ import {
     buildNewGameInput,
     markHitterArchived,
     markPitcherArchived,
+    renameOpponent,
     upsertHitter,
     upsertPitcher,
     type GameSetup,
@@ -15,6 +16,7 @@ export const savePitcher = createChangeThunk('pitchers/saved', upsertPitcher);
 export const setPitcherArchived = createChangeThunk('pitchers/archiveChanged', markPitcherArchived);
 export const saveHitter = createChangeThunk('hitters/saved', upsertHitter);
 export const setHitterArchived = createChangeThunk('hitters/archiveChanged', markHitterArchived);
+export const saveOpponentName = createChangeThunk('hitters/teamRenamed', renameOpponent);
 
 /** Stores the game and its inline hitters in one change, and returns the game id. */
 export function startGameFromSetup(setup: GameSetup): AppThunk<string> {

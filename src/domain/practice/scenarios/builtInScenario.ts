@@ -1,4 +1,5 @@
 import type { PitchType, PracticeScenario, Side, Zone } from '../../model';
+import { DEFAULT_SCENARIO_DETAILS } from '../practiceChanges';
 
 export interface Lesson {
     readonly text: string;
@@ -14,21 +15,7 @@ export interface BuiltInScenario extends PracticeScenario {
 
 type ScenarioDefinition = Pick<BuiltInScenario, 'id' | 'title' | 'lesson'> & Partial<PracticeScenario>;
 
-/** Defaults to a right-handed hitter with no weakness at 0-0, with no outs and no runners. Stored attempts refer to the id. */
-export function createBuiltInScenario({ id, ...definition }: ScenarioDefinition): BuiltInScenario {
-    return {
-        id: `built-in-${id}`,
-        balls: 0,
-        strikes: 0,
-        outs: 0,
-        runners: 0,
-        inning: 1,
-        hitterBats: 'R',
-        hitterWeakZones: [],
-        hitterWeakTypes: [],
-        previousPitches: [],
-        note: '',
-        userCreated: false,
-        ...definition,
-    };
+/** Stored attempts refer to the id, so it must not change. */
+export function createBuiltInScenario(definition: ScenarioDefinition): BuiltInScenario {
+    return { ...DEFAULT_SCENARIO_DETAILS, ...definition, id: `built-in-${definition.id}`, userCreated: false };
 }

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import type { PracticeScenario } from '../../domain/model';
+import { SCOREBOARD_COLORS } from '../../styles/palette';
+import { AppText, Touchable } from '../common';
+import { SituationPanel } from '../games/SituationPanel';
+
+interface NextScenarioCardProps {
+    scenario: PracticeScenario;
+    onPress: () => void;
+}
+
+export function NextScenarioCard({ scenario, onPress }: NextScenarioCardProps): ReactNode {
+    return (
+        <Touchable label={`Start the next situation: ${scenario.title}`} onPress={() => onPress()} testID="next-scenario-card">
+            <SituationPanel situation={scenario} actionLabel="Start">
+                <AppText variant="small" color={SCOREBOARD_COLORS.mutedText}>
+                    Up next
+                </AppText>
+                <AppText variant="title" color={SCOREBOARD_COLORS.text}>
+                    {scenario.title}
+                </AppText>
+            </SituationPanel>
+        </Touchable>
+    );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { formatPitchCall, PITCH_TYPE_PLURALS } from '../../domain/labels';
+import type { PracticeScenario, Side } from '../../domain/model';
+import { describeBats } from '../../domain/roster';
+import { formatZone } from '../../domain/zones';
+import { SCOREBOARD_COLORS } from '../../styles/palette';
+import { AppText } from '../common';
+import { SituationPanel } from '../games/SituationPanel';
+
+interface ScenarioBriefProps {
+    scenario: PracticeScenario;
+    pitcherThrows: Side;
+}
+
+/** The game situation and the hitter's profile. */
+export function ScenarioBrief({ scenario, pitcherThrows }: ScenarioBriefProps): ReactNode {
+    const { hitterBats, hitterWeakTypes, hitterWeakZones, previousPitches } = scenario;
+    const hasWeakness = hitterWeakTypes.length + hitterWeakZones.length > 0;
+    const facts = {
+        Hitter: `${describeBats(hitterBats).toLowerCase()} vs ${pitcherThrows}HP${hasWeakness ? '' : ', no known weakness'}`,
+        'Struggles with': hitterWeakTypes.map((type) => PITCH_TYPE_PLURALS[type]).join(', '),
+        'Weak spots': hitterWeakZones.map(formatZone).join(', '),
+        'Just saw': previousPitches.map(formatPitchCall).join(', then ').toLowerCase(),
+    };
+    return (
+        <SituationPanel situation={scenario}>
+            {Object.entries(facts)
+                .filter(([, text]) => text !== '')
+                .map(([label, text]) => (
+                    <AppText key={label} color={SCOREBOARD_COLORS.text}>
+                        <AppText weight="bold" color={SCOREBOARD_COLORS.text}>
+                            {label}:
+                        </AppText>{' '}
+                        {text}
+                    </AppText>
+                ))}
+        </SituationPanel>
+    );
+}
