@@ -60,7 +60,7 @@ export function MergeReviewSheet({ hitters, onMerged, onClose }: MergeReviewShee
 
     function submitMerge(): void {
         onClose();
-        dispatch(mergeHitters({ keptId, duplicateId: duplicate.id }));
+        if (!dispatch(mergeHitters({ keptId, duplicateId: duplicate.id }))) return;
         showToast({ message: `Merged into ${kept.name}` });
         onMerged?.(keptId);
     }

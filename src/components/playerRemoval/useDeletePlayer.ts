@@ -15,7 +15,7 @@ interface DeletionRequest {
     readonly unchangedText: string;
     /** Null when the player is already archived. */
     readonly archiveThunk: AppThunk<unknown> | null;
-    readonly deleteThunk: AppThunk<unknown>;
+    readonly deleteThunk: AppThunk<boolean>;
 }
 
 function useRequestDeletion(): (request: DeletionRequest) => Promise<boolean> {
@@ -39,8 +39,7 @@ function useRequestDeletion(): (request: DeletionRequest) => Promise<boolean> {
             isDestructive: true,
             alternative: alternative ?? undefined,
         });
-        if (!isConfirmed) return false;
-        dispatch(deleteThunk);
+        if (!isConfirmed || !dispatch(deleteThunk)) return false;
         showToast({ message: `${name} deleted` });
         return true;
     };

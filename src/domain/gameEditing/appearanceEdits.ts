@@ -87,7 +87,7 @@ export function changeBatter(draft: GameDraft, { paId, hitterId, batterSide }: E
 
 export function endAppearanceAt(
     draft: GameDraft,
-    { entryId, play }: EditOf<'endAppearanceAt'>,
+    { entryId, play, contact }: EditOf<'endAppearanceAt'>,
     context: RecordContext
 ): LogRevision {
     const { database, game, log } = draft;
@@ -99,11 +99,15 @@ export function endAppearanceAt(
     const storedEntries = listEntries(log);
     if (!storedEntries.filter(isLaterEntry).some(getCountedResult)) {
         const entries = storedEntries.filter((entry, entryIndex) => !isLaterEntry(entry, entryIndex));
-        return { entries, appearances: [applyPlay(appearance, play, step.before)] };
+        return { entries, appearances: [applyPlay({ ...appearance, ...contact }, play, step.before)] };
     }
 
     // The later part keeps the id, because it keeps the outcome that events may reference.
-    const firstPart = applyPlay({ ...appearance, ...OPEN_APPEARANCE_FIELDS, id: context.createId() }, play, step.before);
+    const firstPart = applyPlay(
+        { ...appearance, ...OPEN_APPEARANCE_FIELDS, ...contact, id: context.createId() },
+        play,
+        step.before
+    );
     const nextOrder = advanceOrder(step.before.order);
     const knownHitter = findRecord(database.hitters, getCurrentHitterId(nextOrder));
     const hitter = knownHitter ?? createSlotHitter(game, nextOrder.lineupIndex, appearance.batterSide, context);

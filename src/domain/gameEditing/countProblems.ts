@@ -1,19 +1,35 @@
 import times from 'lodash/times';
 import { advanceCount, clampCount } from '../count';
 import { isGameEvent, type GameReplay, type GameStep } from '../game';
-import { formatQuantity, OUTCOME_LABELS } from '../labels';
+import { formatQuantity, OUTCOME_LABELS, type EntryResult } from '../labels';
+import type { Outcome } from '../model';
 import { findJoinableSpan } from './appearanceEdits';
 import { findNextSpan, type AppearanceSpan } from './appearanceSpans';
 import { isAnonymousEntry, isEventOfKind } from './entryFilters';
-import type { GameEdit, PitchDetails } from './gameEdit';
+import type { GameEdit } from './gameEdit';
 import { createEventFix, KEEP_LABEL, type LogProblem, type ProblemFix } from './logProblem';
+import { inferPlayKind } from './propagateSituations';
 import { getCountedResult, getForcedEnding, isOutcomeOfEnding, listRecountedPitches, type ForcedEnding } from './recountAppearance';
 
 const ENDING_LABELS: Record<ForcedEnding, string> = { BB: 'ball four', K: 'strike three', inPlay: 'a ball in play' };
+const FINAL_RESULTS: Partial<Record<Outcome, { results: readonly EntryResult[]; label: string }>> = {
+    K: { results: ['swingingStrike', 'calledStrike'], label: 'The last pitch was a miss' },
+    BB: { results: ['ball'], label: 'The last pitch was a ball' },
+    HBP: { results: ['hitByPitch'], label: 'The last pitch hit him' },
+};
 const UNKNOWN_PITCH = { type: 'OTHER', zone: null, intendedZone: null, velocity: null } as const;
 
-function createInsertion({ appearance }: AppearanceSpan, pitchIndex: number, result: PitchDetails['result']): GameEdit {
+function createInsertion({ appearance }: AppearanceSpan, pitchIndex: number, result: EntryResult): GameEdit {
     return { kind: 'insertPitch', paId: appearance.id, pitchIndex, details: { ...UNKNOWN_PITCH, result } };
+}
+
+/** Lists the fix that gives the pitch of `step` the result that the outcome of its appearance needs, unless it has one. */
+function listResultFixes(span: AppearanceSpan, { entry }: GameStep): ProblemFix[] {
+    const { outcome } = span.appearance;
+    const { results, label } = FINAL_RESULTS[outcome] ?? { results: ['inPlay'], label: 'The last pitch was in play' };
+    if (isGameEvent(entry) || outcome === 'incomplete' || results.includes(entry.result)) return [];
+    const play = outcome === 'K' || outcome === 'BB' ? undefined : (inferPlayKind(span) ?? outcome);
+    return [{ label, edits: [{ kind: 'changePitch', pitchId: entry.id, details: { result: results[0], play } }] }];
 }
 
 function findEarlyEnding({ steps, firstIndex }: AppearanceSpan, countedSteps: readonly GameStep[]): LogProblem | null {
@@ -38,7 +54,7 @@ function findEarlyEnding({ steps, firstIndex }: AppearanceSpan, countedSteps: re
             { label: `Delete ${laterText}`, edits: deletions },
             createEventFix(KEEP_LABEL, entryIndex, { kind: 'stateCorrection', correction: clampCount(step.after) })
         );
-        return { kind: 'earlyEnding', entryIndex, message: `That is ${ENDING_LABELS[ending]}, but the at-bat goes on.`, fixes };
+        return { entryIndex, message: `That is ${ENDING_LABELS[ending]}, but the at-bat goes on.`, fixes };
     }
     return null;
 }
@@ -93,14 +109,14 @@ function findUnsupportedOutcome(replay: GameReplay, span: AppearanceSpan, finalS
         const nextSpan = findNextSpan(replay, span);
         const isAbandoned =
             nextSpan?.precedingState?.openAppearance === appearance && nextSpan.appearance.inning === appearance.inning;
-        return isAbandoned
-            ? { kind: 'missingOutcome', entryIndex, message: 'This at-bat has no ending.', fixes: otherFixes }
-            : null;
+        return isAbandoned ? { entryIndex, message: 'This at-bat has no ending.', fixes: otherFixes } : null;
     }
     const { message, fix } = describeMissingPitches(span, finalStep);
     const isMiscounted = listRecountedPitches(span, firstStep.before).length > 0;
     const recountFix: ProblemFix = { label: 'Recount the at-bat', edits: [{ kind: 'recountAppearance', paId }] };
-    return { kind: 'unsupportedOutcome', entryIndex, message, fixes: [isMiscounted ? recountFix : fix, ...otherFixes] };
+    const isCountOutcome = appearance.outcome === 'K' || appearance.outcome === 'BB';
+    const pitchFixes = isCountOutcome ? [isMiscounted ? recountFix : fix] : [...listResultFixes(span, finalStep), fix];
+    return { entryIndex, message, fixes: [...pitchFixes, ...otherFixes] };
 }
 
 /** Returns the first contradiction between the pitches of `span` and its outcome. */
@@ -121,5 +137,5 @@ export function findCountProblem(replay: GameReplay, span: AppearanceSpan): LogP
         edits: [{ kind: 'endAppearanceAt', entryId: finalStep.entry.id, play }],
     }));
     const message = `The at-bat ends on ${ENDING_LABELS[ending]}, but it is charted as "${OUTCOME_LABELS[appearance.outcome]}".`;
-    return { kind: 'wrongOutcome', entryIndex, message, fixes };
+    return { entryIndex, message, fixes: [...listResultFixes(span, finalStep), ...fixes] };
 }

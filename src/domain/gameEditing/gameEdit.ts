@@ -7,6 +7,7 @@ export interface PitchDetails extends Pick<Pitch, 'type' | 'zone' | 'intendedZon
     readonly result: EntryResult;
     /** Ends the appearance at this pitch, as `endAppearanceAt` does. A `hitByPitch` result implies HBP. */
     readonly play?: PlayKind;
+    readonly contact?: Contact;
 }
 
 /** A correction to entries that are already in a game's log. */
@@ -23,7 +24,7 @@ export type GameEdit =
     /** Without `batterSide`, the side follows from the hitter and the pitcher. */
     | { readonly kind: 'changeBatter'; readonly paId: string; readonly hitterId: string; readonly batterSide?: Side }
     /** Ends an appearance at `entryId`. Its later entries and its old outcome go to the next hitter in the order. */
-    | { readonly kind: 'endAppearanceAt'; readonly entryId: string; readonly play: PlayKind }
+    | { readonly kind: 'endAppearanceAt'; readonly entryId: string; readonly play: PlayKind; readonly contact?: Contact }
     /** Gives the entries and the outcome of the following appearance to the hitter of `paId`. */
     | { readonly kind: 'joinNextAppearance'; readonly paId: string }
     | { readonly kind: 'movePitches'; readonly firstPitchId: string; readonly lastPitchId: string; readonly pitcherId: string }

@@ -1,11 +1,11 @@
-export { getDefaultBatterSide } from './appearanceEdits';
 export * from './appearanceSpans';
 export * from './applyGameEdits';
 export * from './entryFilters';
 export type { GameEdit, PitchDetails } from './gameEdit';
 export * from './listLogProblems';
+export * from './logGroups';
 export type { LogProblem, ProblemFix } from './logProblem';
-export { getEndingPlay } from './pitchEdits';
+export { getEndingPlay, getInsertionPoint } from './pitchEdits';
 export { listStintPitches } from './pitcherEdits';
 export { isOutcomeOfEnding } from './recountAppearance';
 export * from './reopenGame';

@@ -8,7 +8,6 @@ export interface ProblemFix {
 
 /** A result in the log that the rules do not allow. */
 export interface LogProblem {
-    readonly kind: 'earlyEnding' | 'wrongOutcome' | 'unsupportedOutcome' | 'missingOutcome' | 'outs';
     /** The problem lies between the entries at `entryIndex - 1` and `entryIndex`. */
     readonly entryIndex: number;
     readonly message: string;

@@ -57,7 +57,6 @@ function findInterruption({ steps, firstIndex }: AppearanceSpan): LogProblem | n
     const step = steps[offset];
     if (!step) return null;
     return {
-        kind: 'outs',
         entryIndex: firstIndex + offset + 1,
         message: 'That ends the inning, but the at-bat goes on.',
         fixes: [{ label: 'Delete that play', edits: [{ kind: 'deleteEntry', entryId: step.entry.id }] }],
@@ -77,7 +76,7 @@ export function listOutProblems({ steps }: GameReplay): LogProblem[] {
             (precedingStep.after.inning !== appearance.inning || precedingStep.after.outs !== appearance.outsStart)
         ) {
             const mismatch = findMismatch(span, precedingStep, playedInning);
-            if (mismatch) problems.push({ kind: 'outs', entryIndex: firstIndex, ...mismatch });
+            if (mismatch) problems.push({ entryIndex: firstIndex, ...mismatch });
         }
         const interruption = findInterruption(span);
         if (interruption) problems.push(interruption);

@@ -1,11 +1,19 @@
 import { getRecord, type RecordContext } from '../database';
-import { getEntryResult, isGameEvent, listEntries, OPEN_APPEARANCE_FIELDS, type GameDraft, type PlayKind } from '../game';
+import {
+    getEntryResult,
+    isGameEvent,
+    listEntries,
+    OPEN_APPEARANCE_FIELDS,
+    type GameDraft,
+    type GameState,
+    type PlayKind,
+} from '../game';
 import { pitchSchema, type Pitch, type PlateAppearance } from '../model';
 import { listAllowedPitchTypes } from '../pitches';
 import { getDefaultBatterSide } from './appearanceEdits';
 import { findNextSpan, getAppearanceSpan, getStepPosition, type AppearanceSpan } from './appearanceSpans';
 import type { EditOf, GameEdit, LogRevision, PitchDetails } from './gameEdit';
-import { getOwnStartCount } from './recountAppearance';
+import { getCountedResult, getOwnStartCount } from './recountAppearance';
 
 function applyPitchDetails({ database }: GameDraft, pitch: Pitch, details: Partial<PitchDetails>): Pitch {
     const { type = pitch.type, result = pitch.result } = details;
@@ -35,8 +43,9 @@ export function getEndingPlay({ result, play }: Partial<PitchDetails>): PlayKind
     return result === 'hitByPitch' ? 'HBP' : play;
 }
 
-function createEndingEdit(entryId: string, play: PlayKind | undefined): GameEdit | undefined {
-    return play && { kind: 'endAppearanceAt', entryId, play };
+function createEndingEdit(entryId: string, details: Partial<PitchDetails>): GameEdit | undefined {
+    const play = getEndingPlay(details);
+    return play && { kind: 'endAppearanceAt', entryId, play, contact: details.contact };
 }
 
 /**
@@ -62,9 +71,24 @@ export function changePitch(draft: GameDraft, { pitchId, details }: EditOf<'chan
     const entries = listEntries(draft.log);
     entries[index] = applyPitchDetails(draft, pitch, details);
     const isResultChanged = details.result !== undefined && details.result !== getEntryResult(pitch, span);
-    if (!isResultChanged) return { entries, nextEdit: createEndingEdit(pitchId, details.play) };
-    const nextEdit = createEndingEdit(pitchId, getEndingPlay(details));
-    return { entries, nextEdit, ...reviseCount(draft, span, step.closesAppearance) };
+    if (!isResultChanged) return { entries, nextEdit: details.play && createEndingEdit(pitchId, details) };
+    return { entries, nextEdit: createEndingEdit(pitchId, details), ...reviseCount(draft, span, step.closesAppearance) };
+}
+
+/** Returns the entry index, the thrower and the situation of a pitch that is inserted at `pitchIndex` of `span`. */
+export function getInsertionPoint(
+    span: AppearanceSpan,
+    pitchIndex: number
+): { entryIndex: number; pitcherId: string; state: GameState } {
+    const { steps, appearance, firstIndex } = span;
+    const nextStep = steps.find(({ entry }) => entry === span.pitches[pitchIndex]);
+    const lastCountedStep = steps.findLast((step) => step.appearance === appearance && getCountedResult(step.entry));
+    const neighbor = nextStep ?? lastCountedStep ?? span.firstStep;
+    return {
+        entryIndex: firstIndex + steps.indexOf(neighbor) + Number(!nextStep && lastCountedStep !== undefined),
+        pitcherId: neighbor.before.pitcherId ?? appearance.pitcherId,
+        state: neighbor.before,
+    };
 }
 
 export function insertPitch(
@@ -73,13 +97,12 @@ export function insertPitch(
     context: RecordContext
 ): LogRevision {
     const span = getAppearanceSpan(draft, paId);
-    const isAppended = pitchIndex >= span.pitches.length;
-    const neighbor = isAppended ? span.pitches.at(-1) : span.pitches[pitchIndex];
-    const pitch = createPitch(draft, { paId, pitcherId: (neighbor ?? span.appearance).pitcherId }, details, context);
+    const { entryIndex, pitcherId } = getInsertionPoint(span, pitchIndex);
+    const pitch = createPitch(draft, { paId, pitcherId }, details, context);
     const entries = listEntries(draft.log);
-    entries.splice(neighbor ? entries.indexOf(neighbor) + Number(isAppended) : span.firstIndex, 0, pitch);
-    const losesEnding = isAppended && span.lastStep.entry === neighbor && span.appearance.outcome === 'HBP';
-    return { entries, nextEdit: createEndingEdit(pitch.id, getEndingPlay(details)), ...reviseCount(draft, span, losesEnding) };
+    entries.splice(entryIndex, 0, pitch);
+    const losesEnding = entryIndex > span.lastIndex && span.appearance.outcome === 'HBP';
+    return { entries, nextEdit: createEndingEdit(pitch.id, details), ...reviseCount(draft, span, losesEnding) };
 }
 
 export function insertAppearance(
@@ -100,6 +123,6 @@ export function insertAppearance(
         entries,
         appearances: [appearance],
         recounts: { [id]: span.firstStep.before.startingCount },
-        nextEdit: createEndingEdit(pitch.id, getEndingPlay(details)),
+        nextEdit: createEndingEdit(pitch.id, details),
     };
 }

@@ -22,7 +22,7 @@ function hasSamePlay(first: PlateAppearance, { outcome, outsOnPlay, runsOnPlay, 
 }
 
 /** Returns the play whose defaults are stored on the appearance, or undefined when its effect was corrected or never stored. */
-function inferPlayKind({ appearance, lastStep: { before } }: AppearanceSpan): PlayKind | undefined {
+export function inferPlayKind({ appearance, lastStep: { before } }: AppearanceSpan): PlayKind | undefined {
     return PLAY_KINDS.find((kind) => isPlayPossible(kind, before) && isMatch(appearance, resolvePlay(kind, before)));
 }
 
@@ -35,6 +35,7 @@ function alignAppearances(game: Game, editedLog: OutingLog, previousSpans: Spans
     let log = editedLog;
     let replay = replayGame(game, log);
     let hasConflict = false;
+    let firstInning: number | undefined;
     const writeAppearance = (appearance: PlateAppearance): AppearanceSpan => {
         log = { ...log, plateAppearances: replaceRecords(log.plateAppearances, [appearance]) };
         replay = replayGame(game, log);
@@ -44,7 +45,11 @@ function alignAppearances(game: Game, editedLog: OutingLog, previousSpans: Spans
         let span = getAppearanceSpan(replay, paId);
         const situation = getFoldedSituation(span);
         if (alignedPaIds.has(paId) && !isMatch(span.appearance, situation)) {
-            hasConflict ||= situation.inning !== span.appearance.inning;
+            const changesInning = situation.inning !== span.appearance.inning;
+            hasConflict ||= changesInning;
+            firstInning ??= situation.inning;
+            // An appearance changes inning only to follow the first one that is aligned.
+            if (changesInning && situation.inning !== firstInning) break;
             span = writeAppearance({ ...span.appearance, ...situation });
         }
         const previousSpan = previousSpans.get(paId);

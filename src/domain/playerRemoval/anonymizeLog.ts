@@ -13,7 +13,7 @@ import {
     type GameEntry,
     type GameStep,
 } from '../game';
-import { getAppearanceSpans, type AppearanceSpan } from '../gameEditing/appearanceSpans';
+import { getAppearanceSpans, isEventOfKind, type AppearanceSpan } from '../gameEditing';
 import type { Game, GameEventPayload, Pitch, PlateAppearance } from '../model';
 
 /** Exactly one of the two ids is set. */
@@ -67,9 +67,13 @@ function createRemovedPitch(pitch: Pitch, { before }: GameStep, { span }: SpanRe
     };
 }
 
+function createCountCorrection({ after }: GameStep): GameEventPayload {
+    return { kind: 'stateCorrection', correction: clampCount(after) };
+}
+
 /** Returns what takes the position of the entry of `step`, which is part of the appearance of `removal`. */
 function listReplacements(step: GameStep, removal: SpanRemoval, player: RemovedPlayer): Replacement[] {
-    const { entry, before, after, closesAppearance } = step;
+    const { entry, before, closesAppearance } = step;
     const { span, keptAppearance, keepsOutcome, hitterId } = removal;
     const replacements: Replacement[] = [];
     if (!isGameEvent(entry)) {
@@ -79,7 +83,7 @@ function listReplacements(step: GameStep, removal: SpanRemoval, player: RemovedP
     } else if (closesAppearance ? keepsOutcome : keptAppearance) {
         replacements.push(entry);
     } else if (!closesAppearance) {
-        replacements.push({ kind: 'stateCorrection', correction: { balls: after.balls, strikes: after.strikes } });
+        replacements.push(createCountCorrection(step));
     }
     if (closesAppearance && !keepsOutcome) {
         const effect = getPlayEffect(span.appearance, before);
@@ -91,8 +95,8 @@ function listReplacements(step: GameStep, removal: SpanRemoval, player: RemovedP
 /** Appends `entry`, or merges it into the preceding entry when both are removed pitches of one pitcher and appearance. */
 function appendEntry(entries: GameEntry[], entry: GameEntry): void {
     const last = entries.at(-1);
-    const continuesRun = isGameEvent(entry) && entry.kind === 'removedPitches' && !entry.startsAppearance;
-    if (continuesRun && last && isGameEvent(last) && last.kind === 'removedPitches' && last.pitcherId === entry.pitcherId) {
+    const continuesRun = isEventOfKind(entry, 'removedPitches') && !entry.startsAppearance;
+    if (continuesRun && isEventOfKind(last, 'removedPitches') && last.pitcherId === entry.pitcherId) {
         const pitchCount = last.pitchCount + entry.pitchCount;
         entries[entries.length - 1] = { ...last, pitchCount, balls: entry.balls, strikes: entry.strikes };
     } else {
@@ -110,8 +114,15 @@ export function anonymizeLog(game: Game, log: OutingLog, player: RemovedPlayer, 
         const { entry, before } = step;
         const removal = removals.get(step.appearance?.id ?? '');
         if (!removal) {
-            const isCorrection = isGameEvent(entry) && entry.kind === 'playCorrection';
-            if (!isCorrection || removals.get(entry.correctedPaId)?.keepsOutcome) entries.push(entry);
+            if (!isEventOfKind(entry, 'playCorrection') || removals.get(entry.correctedPaId)?.keepsOutcome) entries.push(entry);
+            // A new starting count also replaces the current count unless a stored appearance is open.
+            if (
+                isEventOfKind(entry, 'startingCountChange') &&
+                before.openAppearance &&
+                !appearances.has(before.openAppearance.id)
+            ) {
+                entries.push(createGameEvent(game.id, createCountCorrection(step), context));
+            }
             continue;
         }
         const { span, keptAppearance } = removal;
