@@ -1,14 +1,10 @@
 import get from 'lodash/get';
 import lowerCase from 'lodash/lowerCase';
-import truncate from 'lodash/truncate';
 import type { z } from 'zod';
-import { capitalizeText } from '../../domain/labels';
-import { RECORD_LABELS, type BackupCollectionName } from './backupRecords';
+import { quoteValue } from './describeRecord';
 
 /** The first fault of a backup file. `message` is shown to the user. */
 export class BackupError extends Error {}
-
-const MAX_QUOTED_LENGTH = 44;
 
 const FIELD_LABELS: Record<string, string> = {
     paId: 'plate appearance',
@@ -42,17 +38,6 @@ const TYPE_LABELS: Record<string, string> = {
 };
 
 const LIMIT_UNITS: Record<string, string> = { string: ' characters long', array: ' entries long' };
-
-function quoteValue(value: unknown): string {
-    return typeof value === 'string' ? `“${truncate(value, { length: MAX_QUOTED_LENGTH })}”` : String(value);
-}
-
-/** Names the record at `index` of collection `name`, as the subject of a sentence: "Pitcher 2 (“Sam Lee”)". */
-export function describeRecord(name: BackupCollectionName, record: unknown, index: number): string {
-    const title: unknown = get(record, 'name') ?? get(record, 'title') ?? get(record, 'opponent');
-    const position = `${capitalizeText(RECORD_LABELS[name])} ${index + 1}`;
-    return typeof title === 'string' && title.trim() !== '' ? `${position} (${quoteValue(title)})` : position;
-}
 
 function describeRequirement(issue: z.core.$ZodIssue): string | undefined {
     switch (issue.code) {

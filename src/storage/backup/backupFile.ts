@@ -4,6 +4,9 @@ import { SCHEMA_VERSION } from '../manifest';
 
 export const MAX_BACKUP_MEGABYTES = 150;
 
+/** The `kind` of a phone-to-phone file, which wraps a partial backup and must never be restored as a whole one. */
+export const TRANSFER_FILE_KIND = 'moundside.transfer';
+
 /**
  * Returns the backup file of `database`. Only the logs of its games and bullpen sessions are included.
  * `Settings.lastBackupAt` is omitted because `exportedAt` holds the same value.

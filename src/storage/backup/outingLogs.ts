@@ -4,8 +4,9 @@ import { findRecord, getRecord, type OutingLog } from '../../domain/database';
 import { buildOutingLog, listEntries } from '../../domain/game';
 import type { BullpenSession, Game, PlateAppearance } from '../../domain/model';
 import { resolveBatterSide } from '../../domain/players';
-import { BackupError, describeRecord } from './backupErrors';
+import { BackupError } from './backupErrors';
 import type { BackupRecord, BackupRecords } from './backupRecords';
+import { describeRecord } from './describeRecord';
 import { hasUniqueSeqs, sortPitches } from './recordOrder';
 import { addUnchartedAppearances } from './unchartedAppearances';
 
@@ -31,7 +32,7 @@ export function createLogBuilder(records: BackupRecords, exportedAt: string): (o
         const events = sortBy(eventsByGameId[outing.id], 'afterPitchSeq', 'seq');
         // `afterPitchSeq` has no meaning unless `seq` identifies one pitch of the game.
         if (events.length > 0 && !hasUniqueSeqs(pitches)) {
-            const subject = describeRecord('games', outing, records.games.indexOf(outing));
+            const subject = describeRecord(records, 'games', records.games.indexOf(outing));
             throw new BackupError(`${subject}: two of its pitches have the same number.`);
         }
         const log = buildOutingLog(listEntries({ pitches, plateAppearances, events }), plateAppearances);

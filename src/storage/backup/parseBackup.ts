@@ -6,7 +6,8 @@ import { settingsSchema, timestampSchema } from '../../domain/model';
 import { isJsonObject, type JsonObject } from '../jsonValues';
 import { SCHEMA_VERSION } from '../manifest';
 import type { ProgressListener } from '../progress';
-import { BackupError, createSchemaError, describeRecord } from './backupErrors';
+import { BackupError, createSchemaError } from './backupErrors';
+import { TRANSFER_FILE_KIND } from './backupFile';
 import {
     BACKUP_COLLECTION_NAMES,
     BACKUP_SCHEMAS,
@@ -17,6 +18,7 @@ import {
     type BackupRecords,
 } from './backupRecords';
 import { completeRecord, normalizeTimestamp } from './completeRecord';
+import { describeRecord } from './describeRecord';
 import { findIntegrityFault } from './integrityFaults';
 import { createLogBuilder } from './outingLogs';
 
@@ -42,6 +44,9 @@ function parseFile(text: string): JsonObject {
     } catch {
         throw new BackupError('This file isn’t a Moundside backup, or it was cut short.');
     }
+    if (isJsonObject(file) && file.kind === TRANSFER_FILE_KIND) {
+        throw new BackupError('This is one game or one opponent sent from another phone, not a backup. Add it with Import.');
+    }
     if (!isJsonObject(file) || file.schemaVersion === undefined) throw new BackupError('This file isn’t a Moundside backup.');
     if (file.schemaVersion === SCHEMA_VERSION) return file;
     throw new BackupError(
@@ -57,13 +62,14 @@ function getCollection(file: JsonObject, name: BackupCollectionName): readonly u
     throw new BackupError(`The file’s ${RECORD_LABELS[name]} list ${collection === null ? 'is missing' : 'can’t be read'}.`);
 }
 
-function parseRecord(name: BackupCollectionName, record: unknown, index: number, exportedAt: string): AnyRecord {
+function parseRecord(file: JsonObject, name: BackupCollectionName, index: number, exportedAt: string): AnyRecord {
+    const record = getCollection(file, name)[index];
     const { data } = BACKUP_SCHEMAS[name].safeParse(record);
     if (data) return data;
     const completedRecord = completeRecord(name, record, exportedAt);
     const result = BACKUP_SCHEMAS[name].safeParse(completedRecord);
     if (result.success) return result.data;
-    throw createSchemaError(describeRecord(name, record, index), record, result.error.issues);
+    throw createSchemaError(describeRecord(file, name, index), record, result.error.issues);
 }
 
 /** Returns a `forEach` that reports its share of `totalWeight` after each batch. */
@@ -85,10 +91,10 @@ async function parseRecords(file: JsonObject, exportedAt: string, visitItems: It
     const collections: Partial<Record<BackupCollectionName, AnyRecord[]>> = {};
     for (const name of BACKUP_COLLECTION_NAMES) {
         const recordsById = new Map<string, AnyRecord>();
-        const addRecord = (value: unknown, index: number): void => {
-            const record = parseRecord(name, value, index, exportedAt);
+        const addRecord = (_value: unknown, index: number): void => {
+            const record = parseRecord(file, name, index, exportedAt);
             if (recordsById.has(record.id)) {
-                const subject = describeRecord(name, record, index);
+                const subject = describeRecord(file, name, index);
                 throw new BackupError(`${subject}: it is a duplicate, with the same id as an earlier ${RECORD_LABELS[name]}.`);
             }
             recordsById.set(record.id, record);
@@ -112,7 +118,7 @@ export async function parseBackup(text: string, onProgress?: ProgressListener): 
     for (const name of BACKUP_COLLECTION_NAMES) {
         await visitItems<AnyRecord>(records[name], (record, index) => {
             const fault = findIntegrityFault(name, record, records);
-            if (fault) throw new BackupError(`${describeRecord(name, record, index)}: ${fault}.`);
+            if (fault) throw new BackupError(`${describeRecord(file, name, index)}: ${fault}.`);
         });
     }
 
