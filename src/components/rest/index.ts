@@ -1,3 +1,4 @@
+export * from './OfficialCountSheet';
 export * from './PitcherPickerSheet';
 export * from './PitcherSelectField';
 export * from './RestStatusChip';

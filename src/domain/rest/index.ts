@@ -1,7 +1,10 @@
+export * from './availability';
+export { listChartedWorkloads } from './gameWorkload';
 export * from './liveWorkload';
 export type { OutingWorkload } from './outingWorkloads';
+export * from './restChanges';
 export * from './restLabels';
-export * from './restStatus';
+export { getRestContext, getRestStatus, type RestStatus } from './restStatus';
 export * from './restStatusText';
 export * from './ruleSets';
 export * from './ruleSetText';

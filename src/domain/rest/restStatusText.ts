@@ -2,6 +2,8 @@ import { formatPitchQuantity, formatQuantity } from '../labels';
 import { formatInnings, formatNearbyDay } from './restLabels';
 import type { RestStatus } from './restStatus';
 
+export const GAME_PITCHES_NOTE = 'By game pitches alone: available';
+
 /** Formats "Available" or "Unavailable for 2 days, back Thursday". */
 export function formatRestHeadline({ level, day, availableOn, restDayCount, totals, cautions }: RestStatus): string {
     if (level === 'resting') {
@@ -20,7 +22,7 @@ export function formatShortRestStatus({ level, day, availableOn, totals }: RestS
 
 /** The headline, plus the status by game pitches alone where that differs. */
 export function describeRestStatus(status: RestStatus): string {
-    return `${formatRestHeadline(status)}${status.isAvailableByGamePitches ? '. By game pitches alone: available' : ''}`;
+    return `${formatRestHeadline(status)}${status.isAvailableByGamePitches ? `. ${GAME_PITCHES_NOTE}` : ''}`;
 }
 
 /** Says why he is resting, or how much he may throw. */

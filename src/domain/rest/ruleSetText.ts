@@ -17,7 +17,7 @@ export function listRestRanges(restRules: readonly RestRule[]): RestRange[] {
 }
 
 /** A null `max` leaves the range open. */
-export function formatCountRange(min: number, max: number | null): string {
+function formatCountRange(min: number, max: number | null): string {
     if (max === null) return `${min}+`;
     return min === max ? String(min) : `${min}–${max}`;
 }

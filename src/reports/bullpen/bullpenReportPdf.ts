@@ -1,0 +1,78 @@
+import { formatDay } from '../../domain/calendar';
+import type { Database } from '../../domain/database';
+import { formatPitchQuantity, formatQuantity } from '../../domain/labels';
+import type { CalendarDay } from '../../domain/model';
+import { formatPlayerName } from '../../domain/players';
+import { GAME_PITCHES_NOTE, getRuleSet, type RestStatus } from '../../domain/rest';
+import { GRAY, NAVY, TARGET_COLORS } from '../../styles/palette';
+import {
+    buildPdfDocument,
+    html,
+    renderColumns,
+    renderFigures,
+    renderHeatGrid,
+    renderLineChart,
+    renderNotes,
+    renderSection,
+    renderTable,
+    type Html,
+    type HtmlDocument,
+} from '../html';
+import { buildBullpenReport } from './bullpenReport';
+import { MISS_DIAGRAM_FRAME, type MissDiagram } from './missDiagram';
+
+interface BullpenPdfOptions {
+    readonly sessionId: string;
+    readonly includesNotes: boolean;
+    readonly today: CalendarDay;
+}
+
+const GRID_OPTIONS = { width: 185 };
+const TREND_CHART_SIZE = { width: 800, height: 150 };
+
+function renderMissDiagram({ sectors, texts, hitCount, caption }: MissDiagram): Html {
+    const { viewBox, fontSize, targetRadius } = MISS_DIAGRAM_FRAME;
+    return html`<div>
+        <svg viewBox="${viewBox}" font-size="${fontSize}" font-weight="700">
+            ${sectors.map(({ trackPath, valuePath }) => html`<path d="${trackPath}" fill="${GRAY[200]}" /><path d="${valuePath}" fill="${NAVY[700]}" />`)}
+            <circle r="${targetRadius}" fill="${TARGET_COLORS.fill}" />
+            <text y="5" text-anchor="middle">${hitCount}</text>
+            ${texts.map(({ text, x, y, anchor }) => html`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`)}
+        </svg>
+        <small>${caption}</small>
+    </div>`;
+}
+
+/** Prints dates in place of weekdays, since the page is read on a later day. */
+function renderRest({ totals, restDayCount, availableOn, isAvailableByGamePitches }: RestStatus): Html {
+    const restText = restDayCount === 0 ? 'No rest day needed' : `${formatQuantity(restDayCount, 'day')} of rest`;
+    return html`<p>
+        ${formatPitchQuantity(totals.pitchCount)} that day. <b>${restText}: available ${formatDay(availableOn, 'withWeekday')}.</b>
+        ${isAvailableByGamePitches && `${GAME_PITCHES_NOTE}.`}
+    </p>`;
+}
+
+/** A one-page lesson report. */
+export function buildBullpenReportPdf(database: Database, { sessionId, includesNotes, today }: BullpenPdfOptions): HtmlDocument {
+    const { session, pitcher, subtitle, figures, restStatus, typeTable, locationCells, command, trend } = buildBullpenReport(database, sessionId);
+    const orientation = { batterSide: session.batterSide, viewpoint: database.settings.viewpoint };
+    const pictures = [
+        renderSection('Where it went', renderHeatGrid(locationCells, orientation, GRID_OPTIONS)),
+        command && renderSection('Command by target', renderHeatGrid(command.targetCells, orientation, GRID_OPTIONS)),
+        command && renderSection('Where he misses', [html`<h3>${command.missPattern}</h3>`, renderMissDiagram(command.missDiagram)]),
+    ];
+    return buildPdfDocument({
+        fileNameParts: ['Bullpen', pitcher.name, session.date],
+        title: formatPlayerName(pitcher),
+        subtitle,
+        today,
+        body: [
+            renderSection('This bullpen', renderFigures(figures)),
+            renderColumns(...pictures.filter(Boolean)),
+            renderSection('By pitch type', renderTable(typeTable)),
+            trend && renderSection('Progress', renderLineChart(trend.chart, TREND_CHART_SIZE), { subtitle: trend.summary }),
+            renderSection('Rest', renderRest(restStatus), { subtitle: getRuleSet(database, pitcher.restRuleSetId).name }),
+            includesNotes && session.notes.trim() !== '' && renderSection('Notes', renderNotes(session.notes), { isBreakable: true }),
+        ],
+    });
+}
