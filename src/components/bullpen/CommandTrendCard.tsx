@@ -22,7 +22,11 @@ export function CommandTrendCard({ pitcherId, range }: CommandTrendCardProps): R
             ) : (
                 <>
                     <AppText tone="muted">No bullpen with targets in these dates. Chart one to follow his command.</AppText>
-                    <AppButton label="New bullpen" mode="outlined" onPress={() => router.push(`/bullpen/new?pitcherId=${pitcherId}`)} />
+                    <AppButton
+                        label="New bullpen"
+                        mode="outlined"
+                        onPress={() => router.push(`/bullpen/new?pitcherId=${pitcherId}`)}
+                    />
                 </>
             )}
         </SectionCard>

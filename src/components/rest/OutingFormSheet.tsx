@@ -63,21 +63,32 @@ export function OutingFormSheet({ draft, onClose }: OutingFormSheetProps): React
     return (
         <FormSheet
             title={game ? 'Official count' : 'Outing without a chart'}
-            subtitle={game ? `${findRecord(database.pitchers, pitcherId)?.name} vs ${game.opponent}, ${formatDay(date, 'short')}` : 'Counts toward his rest only'}
+            subtitle={
+                game
+                    ? `${findRecord(database.pitchers, pitcherId)?.name} vs ${game.opponent}, ${formatDay(date, 'short')}`
+                    : 'Counts toward his rest only'
+            }
             isDirty={isDirty}
             onSubmit={submitForm}
             onClose={onClose}
             testID="outing-sheet"
         >
             {game ? (
-                <Notice message={`The chart has ${formatPitchQuantity(charted?.pitchCount ?? 0)}. The official count decides his rest, and the chart stays as it is.`} />
+                <Notice
+                    message={`The chart has ${formatPitchQuantity(charted?.pitchCount ?? 0)}. The official count decides his rest, and the chart stays as it is.`}
+                />
             ) : (
                 <>
                     <Controller
                         control={control}
                         name="pitcherId"
                         render={({ field }) => (
-                            <PitcherSelectField label="Pitcher" pitcherId={field.value} error={errors.pitcherId?.message} onChange={field.onChange} />
+                            <PitcherSelectField
+                                label="Pitcher"
+                                pitcherId={field.value}
+                                error={errors.pitcherId?.message}
+                                onChange={field.onChange}
+                            />
                         )}
                     />
                     <Controller
@@ -88,13 +99,23 @@ export function OutingFormSheet({ draft, onClose }: OutingFormSheetProps): React
                     <SegmentedField control={control} name="kind" label="Thrown in" options={KIND_OPTIONS} />
                 </>
             )}
-            <TextField control={control} name="pitchCount" label={game ? 'Pitches in the official book' : 'Pitches'} inputMode="numeric" testID="pitch-count-input" />
+            <TextField
+                control={control}
+                name="pitchCount"
+                label={game ? 'Pitches in the official book' : 'Pitches'}
+                inputMode="numeric"
+                testID="pitch-count-input"
+            />
             {(hasInnings || errors.outCount) && (
                 <TextField
                     control={control}
                     name="outCount"
                     label="Innings"
-                    hint={charted ? `Leave blank to keep the chart's ${formatInnings(charted.outCount)}` : '3.1 is three innings and one out'}
+                    hint={
+                        charted
+                            ? `Leave blank to keep the chart's ${formatInnings(charted.outCount)}`
+                            : '3.1 is three innings and one out'
+                    }
                     inputMode="decimal"
                     testID="innings-input"
                 />

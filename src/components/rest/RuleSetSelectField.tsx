@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { getRuleSet, listRuleSets, summarizeRuleSet, type RuleSet } from '../../domain/rest';
-import { useAppSelector } from '../../hooks/useStore';
-import { PickerSheet } from '../common';
+import { getRuleSet, summarizeRuleSet, type RuleSet } from '../../domain/rest';
+import { useDatabase } from '../../hooks/useStore';
 import { SelectField } from '../form';
+import { RuleSetPickerSheet } from './RuleSetPickerSheet';
 
 interface RuleSetSelectFieldProps {
     /** Null selects the default rules. */
@@ -12,17 +12,8 @@ interface RuleSetSelectFieldProps {
 }
 
 export function RuleSetSelectField({ value, onChange }: RuleSetSelectFieldProps): ReactNode {
-    const restRuleSets = useAppSelector((state) => state.restRuleSets);
-    const settings = useAppSelector((state) => state.settings);
+    const selectedRuleSet = getRuleSet(useDatabase(), value);
     const [isOpen, setIsOpen] = useState(false);
-    const source = { restRuleSets, settings };
-    const selectedRuleSet = getRuleSet(source, value);
-
-    function selectRuleSet(optionId: string): void {
-        const ruleSet = getRuleSet(source, optionId);
-        onChange(ruleSet.id, ruleSet);
-    }
-
     return (
         <>
             <SelectField
@@ -33,16 +24,10 @@ export function RuleSetSelectField({ value, onChange }: RuleSetSelectFieldProps)
                 testID="rule-set-select"
             />
             {isOpen && (
-                <PickerSheet
+                <RuleSetPickerSheet
                     title="Rest rules"
-                    subtitle="Rules change. Check your league's current book."
-                    options={listRuleSets(source).map((ruleSet) => ({
-                        id: ruleSet.id ?? '',
-                        title: ruleSet.name,
-                        description: summarizeRuleSet(ruleSet),
-                    }))}
-                    selectedId={selectedRuleSet.id ?? ''}
-                    onSelect={selectRuleSet}
+                    selectedId={selectedRuleSet.id}
+                    onSelect={(ruleSet) => onChange(ruleSet.id, ruleSet)}
                     onClose={() => setIsOpen(false)}
                 />
             )}

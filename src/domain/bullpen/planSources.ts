@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { findRecord, getRecord, type Database } from '../database';
-import type { BullpenPlan, Pitch, PitchSequence, Side } from '../model';
+import type { BullpenPlan, BullpenSession, Pitch, PitchSequence, Side } from '../model';
 import { mirrorPitch } from '../pitches';
 import { sortByName } from '../players';
 import { computeCommandRate, listPitcherOutings, type PitcherOuting } from '../statistics';
@@ -13,7 +13,7 @@ export interface PlanDraft extends Pick<BullpenPlan, 'name' | 'steps'> {
 }
 
 export interface PlanChoice {
-    /** Unique among the choices. */
+    /** Unique among the choices. For a built-in or stored plan it is the plan's id. */
     readonly key: string;
     readonly source: 'generated' | 'stored' | 'builtIn' | 'sequence';
     readonly plan: PlanDraft;
@@ -62,7 +62,9 @@ export function createWeakTargetPlan(database: Database, pitcherId: string, batt
         const smoothedRate = (count + (PRIOR_PITCH_COUNT * overall.count) / overall.total) / (total + PRIOR_PITCH_COUNT);
         return { step: { type: pitch.type, zone: pitch.intendedZone, pitchCount: PITCHES_PER_WEAK_TARGET }, smoothedRate };
     });
-    const steps = sortBy(targets, 'smoothedRate').slice(0, WEAK_TARGET_COUNT).map(({ step }) => step);
+    const steps = sortBy(targets, 'smoothedRate')
+        .slice(0, WEAK_TARGET_COUNT)
+        .map(({ step }) => step);
     return steps.length > 0 ? { id: null, name: 'Weakest targets', steps } : null;
 }
 
@@ -70,11 +72,19 @@ export function createWeakTargetPlan(database: Database, pitcherId: string, batt
 export function listPlanChoices(database: Database, pitcherId: string | null, batterSide: Side): PlanChoice[] {
     const weakTargetPlan = pitcherId === null ? null : createWeakTargetPlan(database, pitcherId, batterSide);
     const sequences = database.pitchSequences.filter((sequence) => sequence.pitcherId === null || sequence.pitcherId === pitcherId);
-    const createChoice = (source: PlanChoice['source'], id: string, plan: PlanDraft): PlanChoice => ({ key: `${source}/${id}`, source, plan });
+    const createChoice = (source: PlanChoice['source'], key: string, plan: PlanDraft): PlanChoice => ({ key, source, plan });
     return [
-        ...(weakTargetPlan ? [createChoice('generated', 'weak-targets', weakTargetPlan)] : []),
+        ...(weakTargetPlan ? [createChoice('generated', 'generated/weak-targets', weakTargetPlan)] : []),
         ...sortByName(database.bullpenPlans).map((plan) => createChoice('stored', plan.id, plan)),
         ...BUILT_IN_PLANS.map((plan) => createChoice('builtIn', plan.id, plan)),
-        ...sortByName(sequences).map((sequence) => createChoice('sequence', sequence.id, createSequencePlan(sequence))),
+        ...sortByName(sequences).map((sequence) =>
+            createChoice('sequence', `sequence/${sequence.id}`, createSequencePlan(sequence))
+        ),
     ];
+}
+
+/** Returns the plan that `session` started from, or the session's own copy when that plan is not built in or stored. */
+export function getSessionPlan(database: Database, { planId, planName, planSteps }: BullpenSession): PlanDraft | null {
+    const plan = findRecord(database.bullpenPlans, planId) ?? findRecord(BUILT_IN_PLANS, planId);
+    return plan ?? (planSteps.length > 0 ? { id: null, name: planName, steps: planSteps } : null);
 }

@@ -8,6 +8,8 @@ export interface PlanPosition {
     readonly thrownCount: number;
 }
 
+export const MAX_PLANNED_PITCH_COUNT = 150;
+
 /** The most similar types first. */
 const SUBSTITUTE_TYPES: Record<Exclude<PitchType, 'OTHER'>, readonly PitchType[]> = {
     FB4: ['FB2', 'CUT'],

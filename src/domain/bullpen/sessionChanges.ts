@@ -15,7 +15,11 @@ export interface NewBullpenInput extends Pick<BullpenSession, 'pitcherId' | 'dat
 export type BullpenDelivery = Pick<Pitch, 'type' | 'zone' | 'intendedZone' | 'velocity'>;
 
 /** Opens a bullpen. Any other open bullpen of the same pitcher ends in the same change. */
-export function createBullpen(database: Database, input: NewBullpenInput, context: RecordContext): ChangeSet & { sessionId: string } {
+export function createBullpen(
+    database: Database,
+    input: NewBullpenInput,
+    context: RecordContext
+): ChangeSet & { sessionId: string } {
     const { plan, pitcherId } = input;
     const planFields = plan && {
         planId: plan.id,
@@ -50,7 +54,11 @@ export function createBullpenPitch(session: BullpenSession, seq: number, deliver
     };
 }
 
-export function appendBullpenPitch(database: Database, input: BullpenDelivery & { sessionId: string }, context: RecordContext): ChangeSet {
+export function appendBullpenPitch(
+    database: Database,
+    input: BullpenDelivery & { sessionId: string },
+    context: RecordContext
+): ChangeSet {
     const session = getRecord(database.bullpenSessions, input.sessionId);
     if (!listAllowedPitchTypes(getRecord(database.pitchers, session.pitcherId).arsenal).includes(input.type)) {
         throw new Error(`Pitch type ${input.type} is not in the arsenal of pitcher "${session.pitcherId}".`);

@@ -40,7 +40,11 @@ export function upsertRuleSet(
     input: Omit<RestRuleSet, 'id'> & { id: string | null },
     context: RecordContext
 ): ChangeSet {
-    const ruleSet = restRuleSetSchema.parse({ ...input, id: input.id ?? context.createId(), restRules: sortRestRules(input.restRules) });
+    const ruleSet = restRuleSetSchema.parse({
+        ...input,
+        id: input.id ?? context.createId(),
+        restRules: sortRestRules(input.restRules),
+    });
     return { upsert: { restRuleSets: [ruleSet] } };
 }
 

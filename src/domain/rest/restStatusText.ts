@@ -1,3 +1,4 @@
+import { formatDay } from '../calendar';
 import { formatPitchQuantity, formatQuantity } from '../labels';
 import { formatInnings, formatNearbyDay } from './restLabels';
 import type { RestStatus } from './restStatus';
@@ -31,4 +32,17 @@ export function explainRestStatus({ reason, allowedPitchCount, allowedOutCount }
     if (allowedPitchCount === 0) return `No ${allowedOutCount === 0 ? 'innings' : 'pitches'} left`;
     const inningsText = allowedOutCount === null ? '' : `${formatInnings(allowedOutCount)} or `;
     return `Up to ${inningsText}${formatPitchQuantity(allowedPitchCount)}`;
+}
+
+/** Formats "2 days of rest, back Sun, Jan 10" or "no rest day needed". */
+export function describeRestCost({ restDayCount, availableOn }: RestStatus): string {
+    return restDayCount === 0
+        ? 'no rest day needed'
+        : `${formatQuantity(restDayCount, 'day')} of rest, back ${formatDay(availableOn, 'withWeekday')}`;
+}
+
+/** Describes the status of an outing's day for a reader on another day. */
+export function describeDatedRest(status: RestStatus): string {
+    const note = status.isAvailableByGamePitches ? ` ${GAME_PITCHES_NOTE}.` : '';
+    return `${formatPitchQuantity(status.totals.pitchCount)} that day, then ${describeRestCost(status)}.${note}`;
 }

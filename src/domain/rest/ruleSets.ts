@@ -1,5 +1,5 @@
 import { findRecord, type Database } from '../database';
-import { restRuleSetSchema, type RestRule, type RestRuleSet } from '../model';
+import { restRuleSetSchema, type InningLimits, type RestRule, type RestRuleSet } from '../model';
 import { sortByName } from '../players';
 
 /** A preset, a stored rule set, or (with a null `id`) the default that `Settings.restRules` defines. */
@@ -21,35 +21,44 @@ const AGE_GROUPS = [
 ];
 const LITTLE_LEAGUE_AGE_GROUPS = AGE_GROUPS.slice(0, 4);
 
-function createPitchCountPreset(idPrefix: string, league: string, group: (typeof AGE_GROUPS)[number]): RestRuleSet {
-    return restRuleSetSchema.parse({
-        id: `${idPrefix}-${group.ages}`,
-        name: `${league} ${group.ages}`,
-        restRules: group.thresholds.map((minPitches, restDays) => ({ minPitches, restDays })),
-        dailyMaxPitches: group.dailyMaxPitches,
-        warnsOnThirdDay: true,
-        warnsOnSecondGame: true,
-    });
+export const USSSA_INNING_LIMITS: InningLimits = {
+    maxOutsPerDay: 18,
+    maxOutsWithoutRest: 9,
+    maxOutsInThreeDays: 24,
+    maxConsecutiveDays: 3,
+};
+
+interface RuleSetPreset {
+    readonly league: string;
+    readonly ages: string;
+    readonly ruleSet: RestRuleSet;
 }
 
-function createUsssaPreset(ages: string, maxOutsPerDay: number): RestRuleSet {
-    return restRuleSetSchema.parse({
-        id: `usssa-${ages.toLowerCase()}`,
-        name: `USSSA ${ages}`,
-        restRules: [],
-        inningLimits: { maxOutsPerDay, maxOutsWithoutRest: 9, maxOutsInThreeDays: 24, maxConsecutiveDays: 3 },
-    });
+/** Pitchers store the id, such as "pitch-smart-9-10", so `league` and `ages` of a released preset must not change. */
+function createPreset(league: string, ages: string, rules: Partial<RestRuleSet>): RuleSetPreset {
+    const name = `${league} ${ages}`;
+    return {
+        league,
+        ages,
+        ruleSet: restRuleSetSchema.parse({ id: name.toLowerCase().replaceAll(' ', '-'), name, restRules: [], ...rules }),
+    };
 }
 
-export const BUILT_IN_RULE_SETS: readonly RestRuleSet[] = [
-    ...AGE_GROUPS.map((group) => createPitchCountPreset('pitch-smart', 'Pitch Smart', group)),
-    ...LITTLE_LEAGUE_AGE_GROUPS.map((group) => ({
-        ...createPitchCountPreset('little-league', 'Little League', group),
-        usesLastHitterCount: true,
-    })),
-    createUsssaPreset('7U-12U', 18),
-    createUsssaPreset('13U-14U', 21),
+function createPitchCountRules({ thresholds, dailyMaxPitches }: (typeof AGE_GROUPS)[number]): Partial<RestRuleSet> {
+    const restRules = thresholds.map((minPitches, restDays) => ({ minPitches, restDays }));
+    return { restRules, dailyMaxPitches, warnsOnThirdDay: true, warnsOnSecondGame: true };
+}
+
+export const RULE_SET_PRESETS: readonly RuleSetPreset[] = [
+    ...AGE_GROUPS.map((group) => createPreset('Pitch Smart', group.ages, createPitchCountRules(group))),
+    ...LITTLE_LEAGUE_AGE_GROUPS.map((group) =>
+        createPreset('Little League', group.ages, { ...createPitchCountRules(group), usesLastHitterCount: true })
+    ),
+    createPreset('USSSA', '7U-12U', { inningLimits: USSSA_INNING_LIMITS }),
+    createPreset('USSSA', '13U-14U', { inningLimits: { ...USSSA_INNING_LIMITS, maxOutsPerDay: 21 } }),
 ];
+
+export const BUILT_IN_RULE_SETS: readonly RestRuleSet[] = RULE_SET_PRESETS.map(({ ruleSet }) => ruleSet);
 
 /** A null or unknown `ruleSetId` selects the default rules. */
 export function getRuleSet({ restRuleSets, settings }: RuleSetSource, ruleSetId: string | null): RuleSet {

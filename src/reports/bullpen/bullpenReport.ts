@@ -13,6 +13,7 @@ import {
     groupPitchesByType,
     summarizeVelocity,
 } from '../../domain/statistics';
+import { buildLocationGrid } from '../pitching/locationGrid';
 import { createRateCell, createRateFigure, type Figure, type HeatCells, type Table } from '../reportParts';
 import { buildCommandTrend, listAimedBullpens, type CommandTrend } from './commandTrend';
 import { buildMissDiagram, describeMissPattern, type MissDiagram } from './missDiagram';
@@ -61,6 +62,11 @@ function buildTypeTable(pitches: readonly Pitch[]): Table {
     };
 }
 
+function buildLocationCells(pitches: readonly Pitch[]): HeatCells {
+    const sideSplits = { L: { pitches: [], chargedAppearances: [] }, R: { pitches: [...pitches], chargedAppearances: [] } };
+    return buildLocationGrid(sideSplits, { type: null, side: null }).cells;
+}
+
 function buildTargetCells(pitches: readonly Pitch[]): HeatCells {
     const entries = Object.entries(groupBy(pitches, 'intendedZone')).flatMap(([zone, attempts]) => {
         const rate = computeCommandRate(attempts);
@@ -81,7 +87,9 @@ export function buildBullpenReport(database: Database, sessionId: string): Bullp
     const pitcher = getRecord(database.pitchers, session.pitcherId);
     const { pitches } = getOutingLog(database.outings, sessionId);
     const commandRate = computeCommandRate(pitches);
-    const misses = pitches.flatMap((pitch) => classifyMiss(pitch, { throws: pitcher.throws, batterSide: session.batterSide }) ?? []);
+    const misses = pitches.flatMap(
+        (pitch) => classifyMiss(pitch, { throws: pitcher.throws, batterSide: session.batterSide }) ?? []
+    );
     const plannedText = session.plannedPitches ? `${session.plannedPitches} planned` : undefined;
     return {
         session,

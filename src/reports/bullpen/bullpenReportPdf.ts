@@ -1,9 +1,7 @@
-import { formatDay } from '../../domain/calendar';
 import type { Database } from '../../domain/database';
-import { formatPitchQuantity, formatQuantity } from '../../domain/labels';
 import type { CalendarDay } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
-import { GAME_PITCHES_NOTE, getRuleSet, type RestStatus } from '../../domain/rest';
+import { describeDatedRest, getRuleSet } from '../../domain/rest';
 import { GRAY, NAVY, TARGET_COLORS } from '../../styles/palette';
 import {
     buildPdfDocument,
@@ -43,23 +41,18 @@ function renderMissDiagram({ sectors, texts, hitCount, caption }: MissDiagram): 
     </div>`;
 }
 
-/** Prints dates in place of weekdays, since the page is read on a later day. */
-function renderRest({ totals, restDayCount, availableOn, isAvailableByGamePitches }: RestStatus): Html {
-    const restText = restDayCount === 0 ? 'No rest day needed' : `${formatQuantity(restDayCount, 'day')} of rest`;
-    return html`<p>
-        ${formatPitchQuantity(totals.pitchCount)} that day. <b>${restText}: available ${formatDay(availableOn, 'withWeekday')}.</b>
-        ${isAvailableByGamePitches && `${GAME_PITCHES_NOTE}.`}
-    </p>`;
-}
-
 /** A one-page lesson report. */
 export function buildBullpenReportPdf(database: Database, { sessionId, includesNotes, today }: BullpenPdfOptions): HtmlDocument {
-    const { session, pitcher, subtitle, figures, restStatus, typeTable, locationCells, command, trend } = buildBullpenReport(database, sessionId);
+    const { session, pitcher, subtitle, figures, restStatus, typeTable, locationCells, command, trend } = buildBullpenReport(
+        database,
+        sessionId
+    );
     const orientation = { batterSide: session.batterSide, viewpoint: database.settings.viewpoint };
     const pictures = [
         renderSection('Where it went', renderHeatGrid(locationCells, orientation, GRID_OPTIONS)),
         command && renderSection('Command by target', renderHeatGrid(command.targetCells, orientation, GRID_OPTIONS)),
-        command && renderSection('Where he misses', [html`<h3>${command.missPattern}</h3>`, renderMissDiagram(command.missDiagram)]),
+        command &&
+            renderSection('Where he misses', [html`<h3>${command.missPattern}</h3>`, renderMissDiagram(command.missDiagram)]),
     ];
     return buildPdfDocument({
         fileNameParts: ['Bullpen', pitcher.name, session.date],
@@ -71,8 +64,12 @@ export function buildBullpenReportPdf(database: Database, { sessionId, includesN
             renderColumns(...pictures.filter(Boolean)),
             renderSection('By pitch type', renderTable(typeTable)),
             trend && renderSection('Progress', renderLineChart(trend.chart, TREND_CHART_SIZE), { subtitle: trend.summary }),
-            renderSection('Rest', renderRest(restStatus), { subtitle: getRuleSet(database, pitcher.restRuleSetId).name }),
-            includesNotes && session.notes.trim() !== '' && renderSection('Notes', renderNotes(session.notes), { isBreakable: true }),
+            renderSection('Rest', html`<p>${describeDatedRest(restStatus)}</p>`, {
+                subtitle: getRuleSet(database, pitcher.restRuleSetId).name,
+            }),
+            includesNotes &&
+                session.notes.trim() !== '' &&
+                renderSection('Notes', renderNotes(session.notes), { isBreakable: true }),
         ],
     });
 }

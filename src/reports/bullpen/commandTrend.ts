@@ -28,7 +28,10 @@ export function buildCommandTrend(bullpens: readonly PitcherOuting[]): CommandTr
     const earlierRate = computeCommandRate(bullpens.slice(0, -1).flatMap(({ pitches }) => pitches));
     const latestText = `${formatRate(latestRate)} on ${formatDay(latestBullpen.date, 'short')} (${formatSample(latestRate)})`;
     const earlierText = `${formatRate(earlierRate)} in ${formatQuantity(bullpens.length - 1, 'earlier bullpen')} (${formatSample(earlierRate)})`;
-    const rates = bullpens.map(({ pitches }) => ({ command: computeCommandRate(pitches), nearCount: computeNearMissRate(pitches).count }));
+    const rates = bullpens.map(({ pitches }) => ({
+        command: computeCommandRate(pitches),
+        nearCount: computeNearMissRate(pitches).count,
+    }));
     return {
         summary: bullpens.length > 1 ? `${latestText}, against ${earlierText}` : latestText,
         chart: {
@@ -41,7 +44,9 @@ export function buildCommandTrend(bullpens: readonly PitcherOuting[]): CommandTr
                 {
                     label: 'On target or near',
                     color: PLATE_COLOR,
-                    points: rates.map(({ command, nearCount }) => createRatePoint({ ...command, count: command.count + nearCount })),
+                    points: rates.map(({ command, nearCount }) =>
+                        createRatePoint({ ...command, count: command.count + nearCount })
+                    ),
                 },
             ],
         },

@@ -95,5 +95,7 @@ export function describeMissPattern(misses: readonly Miss[]): string {
         rate: computeRate(misses, ({ horizontal, vertical }) => horizontal === label || vertical === label),
     }));
     const top = maxBy(components, ({ rate }) => rate.count);
-    return top && top.rate.count * 2 > misses.length ? `${formatSample(top.rate)} misses were ${top.label}` : 'His misses favor no direction';
+    return top && top.rate.count * 2 > misses.length
+        ? `${formatSample(top.rate)} misses were ${top.label}`
+        : 'His misses favor no direction';
 }

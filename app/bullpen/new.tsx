@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { NewBullpenForm } from '../../src/components/bullpen/NewBullpenForm';
+import { Screen } from '../../src/components/common';
+import { NoPitchersState } from '../../src/components/rest/NoPitchersState';
+import { findRecord } from '../../src/domain/database';
+import { useDatabase } from '../../src/hooks/useStore';
+
+export default function NewBullpenRoute(): ReactNode {
+    const { pitcherId, planId = '' } = useLocalSearchParams<{ pitcherId?: string; planId?: string }>();
+    const { pitchers } = useDatabase();
+    const activePitchers = pitchers.filter(({ active }) => active);
+    const pitcher = findRecord(pitchers, pitcherId) ?? (activePitchers.length === 1 ? activePitchers[0] : undefined);
+    if (pitcher || activePitchers.length > 0)
+        return <NewBullpenForm initialPitcherId={pitcher?.id ?? ''} initialPlanKey={planId} />;
+    return (
+        <Screen title="New bullpen">
+            <NoPitchersState icon="bullseye-arrow" message="A bullpen needs a pitcher and the pitches he throws." />
+        </Screen>
+    );
+}

@@ -1,0 +1,104 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLiveBullpen } from '../../../domain/bullpen';
+import { formatPitchQuantity } from '../../../domain/labels';
+import type { BullpenSession } from '../../../domain/model';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
+import { useAppDispatch, useDatabase } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { editBullpen } from '../../../state/bullpens/bullpenThunks';
+import { SPACING } from '../../../styles/metrics';
+import { FontScaleLimitContext, Screen, Sheet } from '../../common';
+import { BullpenNotesCard } from '../BullpenNotesCard';
+import { useDeleteBullpen } from '../useDeleteBullpen';
+import { BullpenEntryPanel } from './BullpenEntryPanel';
+import { BullpenMenuSheet } from './BullpenMenuSheet';
+import { BullpenScoreboard } from './BullpenScoreboard';
+import { BullpenSidePanel } from './BullpenSidePanel';
+import { BullpenSwitcher } from './BullpenSwitcher';
+
+interface LiveBullpenScreenProps {
+    session: BullpenSession;
+}
+
+const MAX_FONT_SCALE = 1.1;
+
+export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNode {
+    useKeepScreenAwake();
+    const dispatch = useAppDispatch();
+    const database = useDatabase();
+    const today = useToday();
+    const isTablet = useIsTablet();
+    const confirm = useConfirm();
+    const goBack = useGoBack();
+    const deleteBullpen = useDeleteBullpen();
+    const [openSheet, setOpenSheet] = useState<'notes' | 'menu' | null>(null);
+    const bullpen = useMemo(() => getLiveBullpen(database, session, today), [database, session, today]);
+    const closeSheet = (): void => setOpenSheet(null);
+
+    async function endBullpen(): Promise<void> {
+        const isConfirmed = await confirm({
+            title: 'End this bullpen?',
+            message: `${bullpen.pitcher.name} has thrown ${formatPitchQuantity(bullpen.pitches.length)}. You can reopen it from the summary.`,
+            confirmLabel: 'End bullpen',
+            cancelLabel: 'Keep going',
+        });
+        if (isConfirmed) dispatch(editBullpen({ sessionId: session.id, status: 'final' }));
+    }
+
+    return (
+        <Screen
+            title="Bullpen"
+            subtitle={session.planName}
+            isLive
+            scrolls={false}
+            actions={[
+                { icon: 'note-edit-outline', label: 'Notes', onPress: () => setOpenSheet('notes'), testID: 'bullpen-notes-button' },
+                { icon: 'flag-checkered', label: 'End bullpen', onPress: endBullpen, testID: 'end-bullpen-button' },
+                {
+                    icon: 'dots-vertical',
+                    label: 'More actions',
+                    onPress: () => setOpenSheet('menu'),
+                    testID: 'bullpen-menu-button',
+                },
+            ]}
+        >
+            <FontScaleLimitContext value={MAX_FONT_SCALE}>
+                <View style={[styles.page, isTablet && styles.tabletPage]}>
+                    <View style={[styles.column, isTablet && styles.sideColumn]}>
+                        <BullpenSwitcher session={session} />
+                        <BullpenScoreboard bullpen={bullpen} />
+                        {isTablet && <BullpenSidePanel bullpen={bullpen} />}
+                    </View>
+                    <View style={[styles.column, styles.entryColumn]}>
+                        <BullpenEntryPanel bullpen={bullpen} />
+                    </View>
+                </View>
+            </FontScaleLimitContext>
+            {openSheet === 'notes' && (
+                <Sheet title={bullpen.pitcher.name} onClose={closeSheet}>
+                    <BullpenNotesCard session={session} />
+                </Sheet>
+            )}
+            {openSheet === 'menu' && (
+                <BullpenMenuSheet
+                    bullpen={bullpen}
+                    onEnd={endBullpen}
+                    onDelete={() => deleteBullpen(session, goBack)}
+                    onClose={closeSheet}
+                />
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    page: { flex: 1, padding: SPACING.livePage, gap: SPACING.liveGap },
+    tabletPage: { flexDirection: 'row', gap: SPACING.livePage },
+    column: { gap: SPACING.liveGap },
+    sideColumn: { width: 340 },
+    entryColumn: { flex: 1 },
+});

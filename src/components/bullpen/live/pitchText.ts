@@ -1,0 +1,17 @@
+import { classifyMiss, formatMissDirection, type LiveBullpen } from '../../../domain/bullpen';
+import { PITCH_TYPE_LABELS } from '../../../domain/labels';
+import type { Pitch } from '../../../domain/model';
+import { formatShortZone } from '../../../domain/zones';
+
+/** Formats "12. Fastball low-away". */
+export function formatBullpenPitch({ seq, type, zone }: Pitch): string {
+    return `${seq}. ${PITCH_TYPE_LABELS[type]}${zone === null ? '' : ` ${formatShortZone(zone)}`}`;
+}
+
+/** Formats "On target" or "Near miss, up and arm side". */
+export function describeAccuracy(pitch: Pitch, { pitcher, session }: LiveBullpen): string {
+    if (pitch.zone === null) return 'Not seen';
+    const miss = classifyMiss(pitch, { throws: pitcher.throws, batterSide: session.batterSide });
+    if (miss) return `${miss.isNear ? 'Near miss,' : 'Missed'} ${formatMissDirection(miss)}`;
+    return pitch.intendedZone === null ? 'No target' : 'On target';
+}

@@ -1,0 +1,122 @@
+import uniqBy from 'lodash/uniqBy';
+import { useMemo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import type { Database } from '../../../domain/database';
+import type { CalendarDay, Pitcher } from '../../../domain/model';
+import { formatNearbyDay, GAME_PITCHES_NOTE, getRestStatus, listBoardDays, type RestStatus } from '../../../domain/rest';
+import { SPACING } from '../../../styles/metrics';
+import { useAppTheme } from '../../../styles/theme';
+import { AppText, Row, StatusChip, Touchable } from '../../common';
+import { REST_APPEARANCE } from '../restAppearance';
+import { DayCells, DayLabels, describeDays } from './DayCells';
+
+interface AvailabilityBoardProps {
+    database: Database;
+    pitchers: readonly Pitcher[];
+    today: CalendarDay;
+    selectedId: string | undefined;
+    onSelect: (pitcherId: string) => void;
+}
+
+interface BoardRowProps extends Omit<AvailabilityBoardProps, 'pitchers'> {
+    pitcher: Pitcher;
+}
+
+/** Explains a day that is not plainly available. Consecutive days of one rest period share their note. */
+function describeDay(status: RestStatus, today: CalendarDay): string | null {
+    const { level, reason, availableOn, day, totals, cautions } = status;
+    if (level === 'available') return null;
+    if (level === 'resting')
+        return `${reason}, back ${formatNearbyDay(availableOn, today)}${status.isAvailableByGamePitches ? `. ${GAME_PITCHES_NOTE}` : ''}`;
+    const facts = [...(totals.pitchCount > 0 ? [`${totals.pitchCount} thrown`] : []), ...cautions];
+    return `${day === today ? 'Today' : formatNearbyDay(day, today)}: ${facts.join(', ').toLowerCase()}`;
+}
+
+function BoardRow({ database, pitcher, today, selectedId, onSelect }: BoardRowProps): ReactNode {
+    const { colors } = useAppTheme();
+    const statuses = useMemo(
+        () => listBoardDays(today).map((day) => getRestStatus(database, pitcher.id, day)),
+        [database, pitcher, today]
+    );
+    const notes = uniqBy(statuses, ({ reason, day }) => reason ?? day).flatMap((status) => describeDay(status, today) ?? []);
+    return (
+        <Touchable
+            label={`${pitcher.name}. ${describeDays(statuses)}`}
+            onPress={() => onSelect(pitcher.id)}
+            style={[styles.row, { backgroundColor: pitcher.id === selectedId ? colors.primaryContainer : colors.surface }]}
+            testID="board-row"
+        >
+            <Row>
+                <AppText variant="label" style={styles.nameColumn}>
+                    {pitcher.name}
+                </AppText>
+                <View style={styles.dayColumns}>
+                    <DayCells statuses={statuses} />
+                </View>
+            </Row>
+            {notes.map((note) => (
+                <AppText key={note} variant="caption" tone="muted">
+                    {note}
+                </AppText>
+            ))}
+        </Touchable>
+    );
+}
+
+/** Pitchers by the next seven days, under a fixed row of dates. */
+export function AvailabilityBoard({ pitchers, ...rowProps }: AvailabilityBoardProps): ReactNode {
+    const { database, today } = rowProps;
+    const availableCount = useMemo(
+        () => pitchers.filter(({ id }) => getRestStatus(database, id, today).allowedPitchCount > 0).length,
+        [database, pitchers, today]
+    );
+    return (
+        <>
+            <Row style={styles.header}>
+                <View accessible style={styles.nameColumn} testID="available-count">
+                    <AppText variant="label" weight="bold">
+                        {availableCount} of {pitchers.length}
+                    </AppText>
+                    <AppText variant="caption" tone="muted">
+                        available today
+                    </AppText>
+                </View>
+                <View style={styles.dayColumns}>
+                    <DayLabels days={listBoardDays(today)} />
+                </View>
+            </Row>
+            <Divider />
+            <FlatList
+                data={pitchers}
+                initialNumToRender={14}
+                renderItem={({ item }) => <BoardRow {...rowProps} pitcher={item} />}
+                ItemSeparatorComponent={() => <Divider />}
+                ListFooterComponent={
+                    <>
+                        <Divider />
+                        <View style={styles.legend}>
+                            <Row wraps>
+                                <StatusChip label="Pitches allowed" tone="success" />
+                                <StatusChip label="With a caution" {...REST_APPEARANCE.limited} />
+                                <StatusChip label="Resting" {...REST_APPEARANCE.resting} />
+                            </Row>
+                            <AppText variant="small" tone="muted">
+                                Tap a pitcher to see what another outing would cost. Games and bullpens both count here; your
+                                league&apos;s book has the last word.
+                            </AppText>
+                        </View>
+                    </>
+                }
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { paddingHorizontal: SPACING.list, paddingVertical: SPACING.inline },
+    row: { gap: SPACING.tight, paddingHorizontal: SPACING.list, paddingVertical: SPACING.inline },
+    nameColumn: { flex: 1 },
+    dayColumns: { flex: 2.3 },
+    legend: { gap: SPACING.inline, padding: SPACING.list },
+});

@@ -1,0 +1,130 @@
+import { useRouter } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { findRecord } from '../../../domain/database';
+import { formatPlayerName, normalizeName, sortByName } from '../../../domain/players';
+import { listPitcherTeamNames } from '../../../domain/roster';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import { useDatabase } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { SPACING } from '../../../styles/metrics';
+import { useAppTheme } from '../../../styles/theme';
+import { AppButton, ChoiceChips, getPageStyle, Screen, SectionHeading, Sheet } from '../../common';
+import { NoPitchersState } from '../NoPitchersState';
+import type { OutingDraft } from '../outingForm';
+import { OutingFormSheet } from '../OutingFormSheet';
+import { AvailabilityBoard } from './AvailabilityBoard';
+import { PitcherAvailability } from './PitcherAvailability';
+
+interface AvailabilityScreenProps {
+    initialPitcherId: string | null;
+}
+
+export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps): ReactNode {
+    const { colors } = useAppTheme();
+    const router = useRouter();
+    const database = useDatabase();
+    const today = useToday();
+    const isTablet = useIsTablet();
+    const [selectedTeamName, setSelectedTeamName] = useState('');
+    const [selectedId, setSelectedId] = useState(initialPitcherId);
+    const [outingDraft, setOutingDraft] = useState<OutingDraft | null>(null);
+    const { teamNames, teamName, pitchers } = useMemo(() => {
+        const activePitchers = sortByName(database.pitchers.filter(({ active }) => active));
+        const names = listPitcherTeamNames({ pitchers: activePitchers });
+        const name = names.includes(selectedTeamName) ? selectedTeamName : '';
+        const teamPitchers = activePitchers.filter((pitcher) => !name || normalizeName(pitcher.teamName) === normalizeName(name));
+        return { teamNames: names, teamName: name, pitchers: teamPitchers };
+    }, [database.pitchers, selectedTeamName]);
+    const pitcher = findRecord(database.pitchers, selectedId) ?? (isTablet ? pitchers[0] : undefined);
+
+    if (pitchers.length === 0) {
+        return (
+            <Screen title="Availability">
+                <NoPitchersState
+                    icon="calendar-check-outline"
+                    message="Then see who can pitch on each of the next seven days, and how many."
+                />
+            </Screen>
+        );
+    }
+
+    function openBullpen(sessionId: string): void {
+        if (!isTablet) setSelectedId(null);
+        router.push(`/bullpen/${sessionId}/summary`);
+    }
+
+    const openNewOuting = (): void =>
+        setOutingDraft({ date: today, pitcherId: pitchers.length === 1 ? pitchers[0]?.id : pitcher?.id });
+    const details = pitcher && (
+        <PitcherAvailability
+            database={database}
+            pitcher={pitcher}
+            today={today}
+            onEditOuting={setOutingDraft}
+            onOpenBullpen={openBullpen}
+        />
+    );
+    return (
+        <Screen
+            title="Availability"
+            scrolls={false}
+            actions={[{ icon: 'tune-variant', label: 'Rest rules', onPress: () => router.push('/rest-rules') }]}
+            footer={
+                !isTablet && (
+                    <AppButton
+                        label="Add outing without a chart"
+                        icon="plus"
+                        mode="contained-tonal"
+                        onPress={openNewOuting}
+                        testID="add-outing-button"
+                    />
+                )
+            }
+        >
+            <View style={styles.columns}>
+                <View style={styles.board}>
+                    {teamNames.length > 0 && (
+                        <View style={styles.teamFilter}>
+                            <ChoiceChips
+                                label="Team"
+                                options={['', ...teamNames].map((name) => ({ value: name, label: name || 'All teams' }))}
+                                value={teamName}
+                                onChange={setSelectedTeamName}
+                                scrolls
+                            />
+                        </View>
+                    )}
+                    <AvailabilityBoard
+                        database={database}
+                        pitchers={pitchers}
+                        today={today}
+                        selectedId={pitcher?.id}
+                        onSelect={setSelectedId}
+                    />
+                </View>
+                {isTablet && pitcher && (
+                    <View style={[styles.details, { borderColor: colors.outlineVariant }]}>
+                        <ScrollView contentContainerStyle={getPageStyle()}>
+                            <SectionHeading title={formatPlayerName(pitcher)} />
+                            {details}
+                        </ScrollView>
+                    </View>
+                )}
+            </View>
+            {!isTablet && pitcher && (
+                <Sheet title={formatPlayerName(pitcher)} onClose={() => setSelectedId(null)}>
+                    {details}
+                </Sheet>
+            )}
+            {outingDraft && <OutingFormSheet draft={outingDraft} onClose={() => setOutingDraft(null)} />}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    columns: { flex: 1, flexDirection: 'row' },
+    board: { flex: 1.3 },
+    details: { flex: 1, borderLeftWidth: 1 },
+    teamFilter: { paddingTop: SPACING.list, paddingLeft: SPACING.list },
+});
