@@ -28,3 +28,16 @@ export function* visitInBatches<Item>(items: readonly Item[], batchSize: number,
         yield startIndex / items.length;
     }
 }
+
+/** Wraps `createTask` so that its last completed result is reused while every input keeps its identity. */
+export function createTaskCache<Inputs extends unknown[], Result>(
+    createTask: (...inputs: Inputs) => Task<Result>
+): (...inputs: Inputs) => Task<Result> {
+    let cached: { inputs: Inputs; result: Result } | undefined;
+    return function* (...inputs) {
+        if (cached?.inputs.every((input, index) => input === inputs[index])) return cached.result;
+        const result = yield* createTask(...inputs);
+        cached = { inputs, result };
+        return result;
+    };
+}

@@ -1,6 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 import { toCalendarDay } from '../../domain/calendar';
 import type { CalendarDay, DateOrder } from '../../domain/model';
 
@@ -35,7 +38,8 @@ export function removeTimeOfDay(text: string): string {
 /** Returns the seconds since midnight of the time in `text`, or null when it has none. */
 export function parseTimeOfDay(text: string): number | null {
     const [, hours, minutes, seconds = 0, meridiem] = TIME_PATTERN.exec(text) ?? [];
-    if (hours === undefined) return null;
+    // Excel rewrites a time with a fraction of a second as minutes and seconds, such as "07:26.4".
+    if (hours === undefined || /^\d+:\d\d[.,]/.test(text)) return null;
     const hourOfDay = meridiem ? (Number(hours) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0) : Number(hours);
     return hourOfDay * 3600 + Number(minutes) * 60 + Number(seconds);
 }
@@ -57,9 +61,10 @@ export function parseDayReadings(text: string): DayReadings {
     };
 }
 
-/** Returns the device's calendar day at `timeOfDay` seconds into the UTC day `day`. */
-export function convertUtcDay(day: CalendarDay, timeOfDay: number): CalendarDay {
-    return toCalendarDay(new Date(parseISO(`${day}T00:00:00Z`).getTime() + timeOfDay * 1000));
+/** Converts a UTC day and its seconds since midnight to the device's time zone. */
+export function convertFromUtc(day: CalendarDay, timeOfDay: number): { day: CalendarDay; timeOfDay: number } {
+    const instant = addSeconds(parseISO(`${day}T00:00:00Z`), timeOfDay);
+    return { day: toCalendarDay(instant), timeOfDay: differenceInSeconds(instant, startOfDay(instant)) };
 }
 
 /** Tracking devices name a pitch by its Unix time or by a version 1 UUID. Returns the day that such an id encodes. */

@@ -21,7 +21,7 @@ export const UNKNOWN_CHART_FORMAT: PitchFormat = {
         strikes: ['Strikes', 'S'],
         count: ['Count'],
         type: ['Pitch Type', 'Type', 'Pitch Thrown', 'Pitch Name', 'Tagged Pitch Type', 'Pitch'],
-        result: ['Pitch Result', 'Pitch Call', 'Pitch Outcome', 'Call', 'Ball/Strike', 'B/S', 'Result', 'Outcome'],
+        result: ['Pitch Result', 'Pitch Call', 'Pitch Outcome', 'Call', 'Ball/Strike', 'Result', 'Outcome'],
         outcome: ['At Bat Result', 'AB Result', 'PA Result', 'Play Result', 'At Bat Outcome', 'Play', 'Outcome', 'Result'],
         runsOnPlay: ['Runs Scored', 'Runs'],
         velocity: ['Pitch Velo', 'Velocity', 'Velo', 'Speed', 'Pitch Speed', 'Radar', 'Gun', 'MPH', 'KMH', 'KPH'],

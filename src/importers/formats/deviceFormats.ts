@@ -53,6 +53,7 @@ export const RAPSODO_PLAYER_FORMAT: PitchFormat = {
     signature: ['Pitch Type', 'Strike Zone Side', 'Strike Zone Height'],
     columns: {
         pitchId: ['Pitch ID'],
+        pitchNumber: ['Pitch ID'],
         date: ['Date'],
         pitcher: ['Player Name', 'Pitcher', 'Player', 'Name'],
         type: ['Pitch Type'],
@@ -72,6 +73,7 @@ export const RAPSODO_TEAM_FORMAT: PitchFormat = {
     signature: ['Pitch Created At'],
     columns: {
         pitchId: ['PitchID'],
+        pitchNumber: ['PitchID'],
         date: ['Pitch Created At'],
         pitcherFirstName: ['Pitcher First Name'],
         pitcherLastName: ['Pitcher Last Name'],

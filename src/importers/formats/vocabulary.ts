@@ -78,9 +78,9 @@ export const parseHand = createVocabulary<Bats>({
 });
 
 export const parseBattedBallType = createVocabulary<BattedBallType>({
-    groundBall: /groundball/,
-    lineDrive: /linedrive/,
-    flyBall: /flyball/,
-    popUp: /popup/,
+    groundBall: /ground(ball|out)/,
+    lineDrive: /line(drive|out)/,
+    flyBall: /fly(ball|out)/,
+    popUp: /pop(up|out)|infieldfly/,
     bunt: /bunt.*/,
 });

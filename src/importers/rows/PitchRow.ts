@@ -8,7 +8,7 @@ export interface PitchRow {
     /** Numbered as in a spreadsheet. */
     readonly rowNumber: number;
     readonly day: CalendarDay;
-    /** Seconds since midnight, in the file's time zone. */
+    /** Seconds since local midnight. */
     readonly timeOfDay: number | null;
     readonly isBullpen: boolean;
     /** The file's id of the game or bullpen. */
@@ -28,6 +28,7 @@ export interface PitchRow {
     readonly batterTeam: string;
     /** Not limited to `MAX_INNING`. */
     readonly inning: number | null;
+    readonly isBottomHalf: boolean;
     /** `outs`, `runners`, `balls` and `strikes` are the situation before the pitch. */
     readonly outs: number | null;
     readonly runners: number | null;
@@ -45,11 +46,14 @@ export interface PitchRow {
     readonly runnerOut: RunnerCause | null;
     readonly outsOnPlay: number | null;
     readonly runsOnPlay: number | null;
+    readonly battingScoreBefore: number | null;
     /** The score of each team at this pitch or later. */
     readonly battingScore: number | null;
     readonly fieldingScore: number | null;
     readonly battedBallType: BattedBallType | null;
     readonly fieldLocation: FieldLocation | null;
+    /** For the user: each value of the row that was missing, unusable or filled in. */
+    readonly adjustments: readonly string[];
     /** The cells under the extra headers that the caller asked for. */
     readonly extraCells: readonly string[];
 }

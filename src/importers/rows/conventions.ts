@@ -15,7 +15,7 @@ import type { PitchField } from '../formats/PitchFormat';
 import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../task';
 import type { SourceTable } from './sourceTable';
 
-const DATE_ORDERS: readonly DateOrder[] = ['monthFirst', 'dayFirst'];
+export const DATE_ORDERS: readonly DateOrder[] = ['monthFirst', 'dayFirst'];
 /** A mean speed above this is as likely a youth pitcher in km/h as a professional in mph. */
 const MAX_LIKELY_MEAN_MPH = 96;
 /** The share of speeds above `MAX_VELOCITY` that cannot be put down to misreadings. */
@@ -33,9 +33,10 @@ export interface Convention<Value> {
 
 /** What can only be learned from a table as a whole. */
 export interface TableConventions {
+    readonly hasDates: boolean;
     readonly dateOrder: Convention<DateOrder>;
     /** A date that reads differently under the two orders. */
-    readonly ambiguousDate: DateSample | undefined;
+    readonly ambiguousDate: AmbiguousDate | undefined;
     readonly speedUnit: Convention<SpeedUnit>;
     readonly meanSpeed: number;
     readonly locationScheme: Convention<LocationScheme>;
@@ -51,6 +52,13 @@ interface DateSample extends DayReadings {
     readonly idDay: CalendarDay | null;
 }
 
+type AmbiguousDate = DateSample & Record<DateOrder, CalendarDay>;
+
+/** The user's `choice` applies only where the file leaves room for one. */
+export function resolveConvention<Value>({ value, isCertain }: Convention<Value>, choice: Value | null): Value | null {
+    return isCertain ? value : (choice ?? value);
+}
+
 /** Reads a speed that may end in its unit. */
 export function parseSpeed(text: string): number | null {
     return parseNumber(text) ?? parseNumber(text.replace(SPEED_SUFFIX_PATTERN, ''));
@@ -60,7 +68,8 @@ export function getFieldUnit({ headers, columns }: SourceTable, field: PitchFiel
     return getHeaderUnit(headers[columns[field]?.[0] ?? -1] ?? '');
 }
 
-function isAmbiguousDate({ monthFirst, dayFirst }: DayReadings): boolean {
+function isAmbiguousDate(sample: DateSample): sample is AmbiguousDate {
+    const { monthFirst, dayFirst } = sample;
     return monthFirst !== null && dayFirst !== null && monthFirst !== dayFirst;
 }
 
@@ -130,6 +139,7 @@ export function* inferConventions(table: SourceTable): Task<TableConventions> {
     const samples = [...dateSamples.values()];
     const meanSpeed = speeds.sum / Math.max(speeds.count, 1);
     return {
+        hasDates: samples.some(({ text }) => text !== ''),
         dateOrder: inferDateOrder(table, samples),
         ambiguousDate: samples.find(isAmbiguousDate),
         speedUnit: inferSpeedUnit(table, meanSpeed, speeds.metricCount / Math.max(speeds.count, 1)),

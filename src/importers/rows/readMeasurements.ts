@@ -1,7 +1,6 @@
 import memoize from 'lodash/memoize';
 import { MAX_VELOCITY, MIN_VELOCITY, type FieldLocation, type LocationScheme, type SpeedUnit } from '../../domain/model';
 import { parseNumber, quoteCell } from '../csv/cells';
-import type { RowIssueLog } from '../RowIssueLog';
 import { getFieldUnit, parseSpeed } from './conventions';
 import { locateGamedayHit, locateHitByBearing, locatePlateCrossing, parseLocation, type SidedZone } from './locations';
 import type { SourceRecord, SourceTable } from './sourceTable';
@@ -11,19 +10,20 @@ const METERS_PER_FOOT = 0.3048;
 const UNITS_PER_FOOT = new Map(
     Object.entries({ ft: 1, feet: 1, in: 12, inches: 12, m: METERS_PER_FOOT, meters: METERS_PER_FOOT, cm: 100 * METERS_PER_FOOT })
 );
-const INVALID_SPEED_REASON = `Speed is not ${MIN_VELOCITY} to ${MAX_VELOCITY} mph; the pitch counts without one`;
+const INVALID_SPEED_REASON = `Speed is not ${MIN_VELOCITY} to ${MAX_VELOCITY} mph; counted without one`;
+const NO_LOCATION_REASON = 'No location; still counted for workload';
 
+/** A reader appends to `adjustments` when it cannot use a value. */
 export interface MeasurementReaders {
-    readVelocity(record: SourceRecord): number | null;
-    readZone(record: SourceRecord, isBall: boolean): SidedZone | null;
+    readVelocity(record: SourceRecord, adjustments: string[]): number | null;
+    readZone(record: SourceRecord, isBall: boolean, adjustments: string[]): SidedZone | null;
     readIntendedZone(record: SourceRecord): SidedZone | null;
     readFieldLocation(record: SourceRecord): FieldLocation | null;
 }
 
 export function createMeasurementReaders(
     table: SourceTable,
-    { speedUnit, locationScheme }: { speedUnit: SpeedUnit; locationScheme: LocationScheme },
-    issueLog: RowIssueLog
+    { speedUnit, locationScheme }: { speedUnit: SpeedUnit; locationScheme: LocationScheme }
 ): MeasurementReaders {
     const { getCell, format } = table;
     const isMetric = speedUnit === 'kmh';
@@ -41,21 +41,20 @@ export function createMeasurementReaders(
     }
 
     return {
-        readVelocity(record) {
+        readVelocity(record, adjustments) {
             const text = getCell(record, 'velocity');
             const speed = parseSpeed(text);
             if (text === '' || speed === 0) return null;
             const velocity = Math.round((10 * (speed ?? 0)) / (isMetric ? KILOMETERS_PER_MILE : 1)) / 10;
             if (velocity >= MIN_VELOCITY && velocity <= MAX_VELOCITY) return velocity;
-            issueLog.addRow('adjusted', INVALID_SPEED_REASON, record.rowNumber);
+            adjustments.push(INVALID_SPEED_REASON);
             return null;
         },
-        readZone(record, isBall) {
+        readZone(record, isBall, adjustments) {
             const text = getCell(record, 'location');
             const zone = text === '' ? readPlateCrossing(record) : (isBall ? parseBallLocation : parseStrikeLocation)(text);
             if (zone) return zone;
-            const cause = text === '' ? 'No location' : `Location ${quoteCell(text)} is not a zone`;
-            issueLog.addRow('adjusted', `${cause}; the pitch still counts for workload`, record.rowNumber);
+            adjustments.push(text === '' ? NO_LOCATION_REASON : `Location ${quoteCell(text)} is not a zone; counted without one`);
             return null;
         },
         readIntendedZone: (record) => parseStrikeLocation(getCell(record, 'target')),

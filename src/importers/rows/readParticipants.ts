@@ -4,42 +4,48 @@ import type { TableConventions } from './conventions';
 import type { PitchRow } from './PitchRow';
 import type { SourceRecord, SourceTable } from './sourceTable';
 
+const UNNAMED_PITCHER = 'Unnamed pitcher';
+
 type Participants = Pick<PitchRow, 'pitcherName' | 'pitcherTeam' | 'batterName' | 'batterTeam'>;
+type ParticipantReader = (record: SourceRecord, previousRow: PitchRow | undefined, adjustments: string[]) => Participants;
 
 /** Returns a reader of the names in a record. A name has the same spelling in every record. */
-export function createParticipantReader(
-    { getCell, records }: SourceTable,
-    { playerNameRole }: TableConventions
-): (record: SourceRecord) => Participants {
+export function createParticipantReader({ getCell, format }: SourceTable, { playerNameRole }: TableConventions): ParticipantReader {
     const unifyPlayerName = createNameUnifier();
     const unifyTeamName = createNameUnifier();
-    let teamsByPitcher: Map<string, string> | undefined;
 
     function readPlayerName(record: SourceRecord, role: 'pitcher' | 'batter'): string {
-        return unifyPlayerName((role === playerNameRole && getCell(record, 'playerName')) || getCell(record, role));
+        const text = (role === playerNameRole && getCell(record, 'playerName')) || getCell(record, role);
+        return unifyPlayerName(format.isChart ? text.replace(/^\d{1,3}$/, '#$&') : text);
     }
 
     function readTeam(record: SourceRecord, field: PitchField, topField: PitchField, bottomField: PitchField): string {
         const half = getCell(record, 'inningHalf');
-        return unifyTeamName(getCell(record, field) || (half && getCell(record, /^t/i.test(half) ? topField : bottomField)));
+        return unifyTeamName(getCell(record, field) || (half && getCell(record, isBottomHalf(half) ? bottomField : topField)));
     }
 
-    /** Looks up the team of a pitcher in his other rows. */
-    function findPitcherTeam(record: SourceRecord): string {
-        teamsByPitcher ??= new Map(
-            records
-                .filter((other) => getCell(other, 'pitcherTeam') !== '')
-                .map((other) => [getCell(other, 'pitcher'), getCell(other, 'pitcherTeam')])
-        );
-        return unifyTeamName(teamsByPitcher.get(getCell(record, 'pitcher')) ?? '');
-    }
-
-    return (record) => ({
-        pitcherName:
+    return (record, previousRow, adjustments) => {
+        let pitcherName =
             readPlayerName(record, 'pitcher') ||
-            unifyPlayerName(`${getCell(record, 'pitcherFirstName')} ${getCell(record, 'pitcherLastName')}`),
-        pitcherTeam: readTeam(record, 'pitcherTeam', 'homeTeam', 'awayTeam') || findPitcherTeam(record),
-        batterName: readPlayerName(record, 'batter'),
-        batterTeam: readTeam(record, 'batterTeam', 'awayTeam', 'homeTeam'),
-    });
+            unifyPlayerName(record.titlePitcher || `${getCell(record, 'pitcherFirstName')} ${getCell(record, 'pitcherLastName')}`);
+        let batterName = readPlayerName(record, 'batter');
+        // A coach writes a name once and leaves the cells below it empty.
+        if (format.isChart && previousRow) {
+            if (!pitcherName && previousRow.pitcherName !== UNNAMED_PITCHER)
+                adjustments.push('No pitcher; taken from the row above');
+            pitcherName ||= previousRow.pitcherName;
+            if (!previousRow.play) batterName ||= previousRow.batterName;
+        }
+        const samePitcherRow = previousRow?.pitcherName === pitcherName ? previousRow : undefined;
+        return {
+            pitcherName: pitcherName || UNNAMED_PITCHER,
+            pitcherTeam: readTeam(record, 'pitcherTeam', 'homeTeam', 'awayTeam') || (samePitcherRow?.pitcherTeam ?? ''),
+            batterName,
+            batterTeam: readTeam(record, 'batterTeam', 'awayTeam', 'homeTeam') || (samePitcherRow?.batterTeam ?? ''),
+        };
+    };
+}
+
+export function isBottomHalf(text: string): boolean {
+    return text[0] === 'B' || text[0] === 'b';
 }

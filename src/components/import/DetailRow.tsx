@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../styles/metrics';
+import { AppIcon, AppText, Row, type IconName } from '../common';
+
+interface DetailRowProps {
+    title: string;
+    description: string;
+    icon?: IconName;
+    /** Shown at the end of the row. */
+    children?: ReactNode;
+}
+
+/** A row that is not pressable itself, so it can hold a control. */
+export function DetailRow({ title, description, icon, children }: DetailRowProps): ReactNode {
+    return (
+        <Row gap={SPACING.list} style={styles.row}>
+            {icon && <AppIcon name={icon} tone="primary" />}
+            <View style={styles.text}>
+                <AppText weight="medium">{title}</AppText>
+                <AppText variant="small" tone="muted">
+                    {description}
+                </AppText>
+            </View>
+            {children}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { paddingVertical: SPACING.inline },
+    text: { flex: 1 },
+});

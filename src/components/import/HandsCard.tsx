@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Bats } from '../../domain/model';
+import { getHand } from '../../importers/plan/matchPlayers';
+import type { PlayerRole } from '../../importers/sources/ImportSource';
+import { MIN_TARGET_SIZE } from '../../styles/metrics';
+import { SegmentedChoice } from '../common';
+import { DetailRow } from './DetailRow';
+import { describeHand } from './importLabels';
+import { ListCard } from './ListCard';
+import type { PreviewProps } from './previewProps';
+
+interface HandsCardProps extends PreviewProps {
+    role: PlayerRole;
+}
+
+const HAND_QUESTIONS: Record<PlayerRole, { title: string; subtitle: string; hands: readonly Bats[] }> = {
+    pitcher: { title: 'No throwing arms in the file', subtitle: 'Right-handed unless you change it.', hands: ['L', 'R'] },
+    hitter: {
+        title: 'No batting sides in the file',
+        subtitle: 'Right-handed unless you change it. For a left-hander that would swap inside and away.',
+        hands: ['L', 'R', 'S'],
+    },
+};
+
+/** Asks for the hand of each new player for whom the file gives none. */
+export function HandsCard({ role, preview, choices, onChange }: HandsCardProps): ReactNode {
+    const { hands, ...heading } = HAND_QUESTIONS[role];
+    return (
+        <ListCard
+            {...heading}
+            items={preview.plan.players.filter(({ source, stored }) => source.role === role && source.hand === null && !stored)}
+            renderItem={({ source: { key }, record }) => {
+                const choice = choices.players.get(key);
+                const selectedHand = choice?.hand ?? getHand(record);
+                return (
+                    <DetailRow title={record.name} description={describeHand(role, selectedHand)}>
+                        <View style={styles[role]}>
+                            <SegmentedChoice
+                                label={record.name}
+                                options={hands.map((hand) => ({ value: hand, label: hand }))}
+                                value={selectedHand}
+                                onChange={(hand) => onChange({ players: new Map(choices.players).set(key, { ...choice, hand }) })}
+                            />
+                        </View>
+                    </DetailRow>
+                );
+            }}
+            testID={`import-${role}-hands`}
+        />
+    );
+}
+
+const SEGMENT_WIDTH = MIN_TARGET_SIZE + 2;
+
+const styles = StyleSheet.create({
+    pitcher: { width: 2 * SEGMENT_WIDTH },
+    hitter: { width: 3 * SEGMENT_WIDTH },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatQuantity } from '../../domain/labels';
+import type { RowIssue } from '../../importers/RowIssueLog';
+import { StatusChip } from '../common';
+import { DetailRow } from './DetailRow';
+import { ListCard } from './ListCard';
+
+interface IssuesCardProps {
+    issues: readonly RowIssue[];
+    effect: RowIssue['effect'];
+}
+
+const EFFECT_TITLES: Record<RowIssue['effect'], string> = { skipped: 'Skipped', adjusted: 'Imported with gaps' };
+
+function describeRows({ rowCount, rowNumbers }: RowIssue): string {
+    const numbersText = [...rowNumbers].sort((first, second) => first - second).join(', ');
+    return `${rowCount === 1 ? 'Row' : 'Rows'} ${numbersText}${rowCount > rowNumbers.length ? ' and more' : ''}`;
+}
+
+export function IssuesCard({ issues, effect }: IssuesCardProps): ReactNode {
+    return (
+        <ListCard
+            title={EFFECT_TITLES[effect]}
+            items={issues.filter((issue) => issue.effect === effect)}
+            renderItem={(issue) => (
+                <DetailRow title={issue.reason} description={describeRows(issue)}>
+                    <View>
+                        <StatusChip label={formatQuantity(issue.rowCount, 'row')} />
+                    </View>
+                </DetailRow>
+            )}
+            testID={`import-${effect}-rows`}
+        />
+    );
+}

@@ -1,0 +1,67 @@
+import { capitalizeText, formatQuantity, HAND_LABELS } from '../../domain/labels';
+import type { Bats, ChartField, LocationScheme } from '../../domain/model';
+import { describeBats } from '../../domain/roster';
+import type { ImportTotals } from '../../importers/plan/planImport';
+import type { PlayerRole } from '../../importers/sources/ImportSource';
+import type { Figure } from '../../reports/reportParts';
+
+const TOTAL_NOUNS: readonly (readonly [keyof ImportTotals, string, string])[] = [
+    ['gameCount', 'game', 'games'],
+    ['bullpenCount', 'bullpen', 'bullpens'],
+    ['pitchCount', 'pitch', 'pitches'],
+    ['pitcherCount', 'new pitcher', 'new pitchers'],
+    ['hitterCount', 'new hitter', 'new hitters'],
+    ['noteCount', 'note', 'notes'],
+    ['sequenceCount', 'sequence', 'sequences'],
+];
+
+export const FIELD_LABELS: Record<ChartField, string> = {
+    pitcher: 'Pitcher',
+    date: 'Date',
+    type: 'Pitch type',
+    result: 'Pitch result',
+    location: 'Location',
+    velocity: 'Speed',
+    batter: 'Hitter',
+    batterSide: 'Batting side',
+    outcome: 'At-bat outcome',
+    inning: 'Inning',
+    outs: 'Outs',
+    balls: 'Balls',
+    strikes: 'Strikes',
+    count: 'Count, such as 1-2',
+    pitcherThrows: 'Throwing arm',
+    pitcherTeam: 'Pitcher’s team',
+    batterTeam: 'Opponent',
+    gameKey: 'Game number',
+    target: 'Target',
+};
+
+export const LOCATION_SCHEME_LABELS: Record<LocationScheme, { title: string; description: string }> = {
+    catcherView: { title: 'Catcher’s view', description: '1 to 9 from his top left; 11 to 14 off the plate' },
+    pitcherView: { title: 'Pitcher’s view', description: '1 to 9 from his top left; 11 to 14 off the plate' },
+    hitterRelative: { title: 'Inside to away', description: '1 is high-in and 9 low-away; 10 to 13 off the plate' },
+    attackZone: { title: 'Attack zones', description: '1 to 9 heart, 11 to 19 edge, 21 to 29 chase, 31 to 39 waste' },
+};
+
+export function listTotalFigures(totals: ImportTotals): Figure[] {
+    return TOTAL_NOUNS.filter(([key]) => totals[key] > 0).map(([key, singular, plural]) => ({
+        label: capitalizeText(totals[key] === 1 ? singular : plural),
+        value: totals[key].toLocaleString('en-US'),
+    }));
+}
+
+/** Formats the first `maxPartCount` totals above zero as "1 game, 104 pitches and 3 new pitchers". Empty when there are none. */
+export function describeTotals(totals: ImportTotals, maxPartCount?: number): string {
+    const parts = TOTAL_NOUNS.filter(([key]) => totals[key] > 0).map(([key, singular, plural]) =>
+        formatQuantity(totals[key], singular, plural)
+    );
+    return parts
+        .slice(0, maxPartCount)
+        .join(', ')
+        .replace(/(.*), /, '$1 and ');
+}
+
+export function describeHand(role: PlayerRole, hand: Bats): string {
+    return role === 'hitter' ? describeBats(hand) : `Throws ${HAND_LABELS[hand].toLowerCase()}`;
+}

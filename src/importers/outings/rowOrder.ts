@@ -1,0 +1,63 @@
+import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
+import { advanceCount } from '../../domain/count';
+import type { PitchResult } from '../../domain/model';
+import type { RowResult } from '../formats/vocabulary';
+import type { RowIssueLog } from '../RowIssueLog';
+import type { PitchRow } from '../rows/PitchRow';
+
+/** Returns the stored result that changes the count as `result` does. */
+export function toPitchResult(result: RowResult): PitchResult {
+    if (result === 'hitByPitch' || result === 'automaticBall') return 'ball';
+    return result === 'automaticStrike' ? 'calledStrike' : result;
+}
+
+/** Whether the count of `next` is the one that the pitch in `row` leaves. False when either row has no count. */
+export function isCountContinued(row: PitchRow, next: PitchRow): boolean {
+    if (row.balls === null || row.strikes === null || row.result === null || row.result === 'inPlay') return false;
+    const { balls, strikes } = advanceCount({ balls: row.balls, strikes: row.strikes }, toPitchResult(row.result));
+    return next.balls === balls && next.strikes === strikes;
+}
+
+function isPlausibleSuccessor(row: PitchRow, next: PitchRow): boolean {
+    if (row.inning !== null && next.inning !== null && next.inning < row.inning) return false;
+    if (row.play || row.batterName !== next.batterName) return !next.balls && !next.strikes;
+    return isCountContinued(row, next);
+}
+
+function countDiscontinuities(rows: readonly PitchRow[]): number {
+    return rows.slice(1).filter((next, index) => !isPlausibleSuccessor(rows[index] ?? next, next)).length;
+}
+
+function hasUniqueNumbers(rows: readonly PitchRow[]): boolean {
+    const positions = new Set(rows.map(({ appearanceNumber, pitchNumber }) => `${appearanceNumber} ${pitchNumber}`));
+    return positions.size === rows.length && rows.every(({ pitchNumber }) => pitchNumber !== null);
+}
+
+/** Lists the orders that the rows' numbers and times define, then the file's order and its reverse. */
+export function listCandidateOrders(rows: readonly PitchRow[]): (readonly PitchRow[])[] {
+    return [
+        ...(hasUniqueNumbers(rows) ? [sortBy(rows, ['appearanceNumber', 'pitchNumber'])] : []),
+        ...(rows.every(({ timeOfDay }) => timeOfDay !== null) ? [sortBy(rows, 'timeOfDay')] : []),
+        rows,
+        [...rows].reverse(),
+    ];
+}
+
+/** Files are sorted by any column, and pitch numbers are mistyped. Returns the order in which the counts follow best. */
+export function orderGameRows(rows: readonly PitchRow[]): readonly PitchRow[] {
+    return minBy(listCandidateOrders(rows), countDiscontinuities) ?? rows;
+}
+
+/** Removes second copies of a pitch, which occur when exports are pasted together. Only a numbered pitch can be told from its twin. */
+export function removeRepeatedRows(rows: readonly PitchRow[], issueLog: RowIssueLog): PitchRow[] {
+    const seenKeys = new Set<string>();
+    return rows.filter((row) => {
+        if (row.pitchNumber === null || (row.timeOfDay === null && row.appearanceKey === '')) return true;
+        const key = [row.appearanceKey, row.pitchNumber, row.timeOfDay, row.pitcherName, row.result, row.velocity].join();
+        const isRepeated = seenKeys.has(key);
+        if (isRepeated) issueLog.addRow('skipped', 'The same pitch as an earlier row', row.rowNumber);
+        seenKeys.add(key);
+        return !isRepeated;
+    });
+}

@@ -1,0 +1,126 @@
+import type { Bats, PitchType } from '../../domain/model';
+import { cleanCell, parseNumber, toKey } from '../csv/cells';
+import { visitCsvRows, type CsvText } from '../csv/csvText';
+import { parseHand } from '../formats/vocabulary';
+import { cleanName } from '../names';
+import { RowIssueLog, type RowIssue } from '../RowIssueLog';
+import type { Task } from '../task';
+
+const ROSTER_COLUMNS = {
+    number: ['Number', '#', 'No', 'Num', 'Jersey', 'Jersey #', 'Jersey Number', 'Uniform'],
+    name: ['Name', 'Player', 'Player Name', 'Full Name', 'Pitcher', 'Hitter', 'Batter'],
+    firstName: ['First', 'First Name'],
+    lastName: ['Last', 'Last Name', 'Surname'],
+    bats: ['Bats', 'B', 'Side', 'Hand'],
+    throws: ['Throws', 'T', 'Arm', 'Hand'],
+    batsAndThrows: ['B/T', 'Bats/Throws'],
+    teamName: ['Team', 'Team Name'],
+    pitchingVolume: ['#P', 'IP'],
+};
+type RosterField = keyof typeof ROSTER_COLUMNS;
+
+/** GameChanger's columns that count the pitches of one type. */
+const PITCH_TYPE_COLUMNS: Partial<Record<PitchType, string>> = { FB4: 'FB', CUT: 'CT', SL: 'SL', CB: 'CB', CH: 'CH' };
+
+const ROSTER_HEADER_KEYS = new Set(Object.values(ROSTER_COLUMNS).flat().map(toKey));
+const FOOTER_LABEL_PATTERN = /^(?:(?:team )?totals?|team|glossary)$/i;
+const NUMBER_PATTERN = /(?:^|\s)\(?#?(\d{1,3})[.):]?(?=\s|$)/;
+const HANDS_PATTERN = /\s\(?([LRSB]|[LR]H[BHP]?|left|right|switch)(?:\s?\/\s?([LR]))?\)?$/i;
+
+export interface RosterEntry {
+    readonly rowNumber: number;
+    /** Empty for a player who is known only by his number. */
+    readonly name: string;
+    readonly jerseyNumber: string;
+    readonly teamName: string;
+    readonly bats: Bats | null;
+    readonly throws: Bats | null;
+    readonly arsenal: readonly PitchType[];
+    /** Null when the roster has no pitching figures. */
+    readonly hasPitched: boolean | null;
+}
+
+export interface Roster {
+    readonly entries: readonly RosterEntry[];
+    readonly issues: readonly RowIssue[];
+}
+
+function findColumn(headers: readonly string[], names: readonly string[]): number {
+    const headerKeys = headers.map(toKey);
+    return names.map((name) => headerKeys.indexOf(toKey(name))).find((index) => index >= 0) ?? -1;
+}
+
+export function countRosterHeaders(cells: readonly string[]): number {
+    return new Set(cells.map(toKey).filter((key) => ROSTER_HEADER_KEYS.has(key))).size;
+}
+
+export function hasNameColumn(headers: readonly string[]): boolean {
+    return findColumn(headers, [...ROSTER_COLUMNS.name, ...ROSTER_COLUMNS.lastName, ...ROSTER_COLUMNS.firstName]) >= 0;
+}
+
+export function isGameChangerExport(headers: readonly string[]): boolean {
+    return ['Last', 'First', 'GP'].every((name) => findColumn(headers, [name]) >= 0);
+}
+
+export function* readRosterTable(csv: CsvText): Task<Roster> {
+    const columnIndexes = new Map(Object.entries(ROSTER_COLUMNS).map(([field, names]) => [field, findColumn(csv.headers, names)]));
+    const typeColumns = (Object.entries(PITCH_TYPE_COLUMNS) as [PitchType, string][]).map(([type, name]) => ({
+        type,
+        index: findColumn(csv.headers, [name]),
+    }));
+    const issueLog = new RowIssueLog();
+    const entries: RosterEntry[] = [];
+    yield* visitCsvRows(csv, issueLog, (cells, rowNumber) => {
+        const getCell = (field: RosterField): string => cleanCell(cells[columnIndexes.get(field) ?? -1]);
+        const name = cleanName(getCell('name') || `${getCell('firstName')} ${getCell('lastName')}`);
+        const jerseyNumber = /^#?(\d{1,3})(?:[.,]0+)?$/.exec(getCell('number'))?.[1] ?? '';
+        const isFooter = [cleanCell(cells[0]), getCell('number'), name].some((label) => FOOTER_LABEL_PATTERN.test(label));
+        if (isFooter || (name === '' && jerseyNumber === '')) return issueLog.addRow('skipped', 'Not a player', rowNumber);
+        const [bats = '', throws = ''] = getCell('batsAndThrows').split(/[/-]/);
+        entries.push({
+            rowNumber,
+            name,
+            jerseyNumber,
+            teamName: cleanName(getCell('teamName')),
+            bats: parseHand(getCell('bats') || bats),
+            throws: parseHand(getCell('throws') || throws),
+            arsenal: typeColumns.filter(({ index }) => parseNumber(cleanCell(cells[index]))).map(({ type }) => type),
+            hasPitched: columnIndexes.get('pitchingVolume') === -1 ? null : Boolean(parseNumber(getCell('pitchingVolume'))),
+        });
+    });
+    return { entries, issues: issueLog.listIssues() };
+}
+
+/** Reads one player a line: "12 Sam Lee L", "Sam Lee #12", "12, Sam Lee, R/L". Two hands are bats, then throws. */
+export function readRosterLines(text: string): Roster {
+    const issueLog = new RowIssueLog();
+    const entries = text.split(/\r\n?|\n/).flatMap((line, index): RosterEntry[] => {
+        if (line.trim() === '') return [];
+        // A comma is kept only between two words, as in "Lee, Sam".
+        const words = cleanName(
+            line.replace(/["\t;|•*]|(?:^|\s)[-–—]\s/g, ' ').replace(/(\d)\s*,|,(?=\s*(?:[#\d]|\S\s*(?:[/,]|$)|$))/g, '$1 ')
+        );
+        const jerseyNumber = NUMBER_PATTERN.exec(words)?.[1] ?? '';
+        const nameAndHands = words.replace(NUMBER_PATTERN, '').trimEnd();
+        const [, bats = '', throws = bats] = HANDS_PATTERN.exec(nameAndHands) ?? [];
+        const name = cleanName(nameAndHands.replace(HANDS_PATTERN, '').replace(/,\s*$/, ''));
+        const rowNumber = index + 1;
+        if (name === '' ? jerseyNumber === '' : /^[\d\s!-@]*$|:$/.test(name)) {
+            issueLog.addRow('skipped', 'Not a player', rowNumber);
+            return [];
+        }
+        return [
+            {
+                rowNumber,
+                name,
+                jerseyNumber,
+                teamName: '',
+                bats: parseHand(bats),
+                throws: parseHand(throws),
+                arsenal: [],
+                hasPitched: null,
+            },
+        ];
+    });
+    return { entries, issues: issueLog.listIssues() };
+}
