@@ -3,6 +3,6 @@ import type { ReactNode } from 'react';
 import { NewGameScreen } from '../../src/components/newGame/NewGameScreen';
 
 export default function NewGameRoute(): ReactNode {
-    const { opponent = '' } = useLocalSearchParams();
-    return <NewGameScreen initialOpponent={String(opponent)} />;
+    const { opponent = '', pitcherId = '' } = useLocalSearchParams();
+    return <NewGameScreen presets={{ opponent: String(opponent), startingPitcherId: String(pitcherId) }} />;
 }

@@ -6,6 +6,7 @@ import { findRecord, getOutingLog } from '../../domain/database';
 import { getGameScore } from '../../domain/game';
 import { formatPitchQuantity } from '../../domain/labels';
 import type { Game } from '../../domain/model';
+import { EMPTY_VALUE_TEXT } from '../../domain/rate';
 import { GAME_RESULT_LABELS, getGameResult, type GameResult } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
 import { SPACING } from '../../styles/metrics';
@@ -18,7 +19,13 @@ interface GameCardProps {
     game: Game;
 }
 
-const RESULT_TONES: Record<GameResult, StatusTone> = { active: 'info', win: 'success', loss: 'error', tie: 'neutral' };
+const RESULT_TONES: Record<GameResult, StatusTone> = {
+    active: 'info',
+    win: 'success',
+    loss: 'error',
+    tie: 'neutral',
+    unscored: 'neutral',
+};
 
 export function GameCard({ game }: GameCardProps): ReactNode {
     const router = useRouter();
@@ -27,6 +34,7 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     const { pitches } = getOutingLog(database.outings, game.id);
     const { ourRuns, theirRuns } = getGameScore(database, game);
     const result = getGameResult(game);
+    const scoreText = result === 'unscored' ? null : `${ourRuns}-${theirRuns}`;
     const title = `vs ${game.opponent}`;
     const facts = [formatDay(game.date, 'withWeekday'), game.level, formatPitchQuantity(pitches.length)].filter(Boolean);
     const pitcherIds = [...new Set(pitches.map(({ pitcherId }) => pitcherId))];
@@ -39,7 +47,7 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     return (
         <ActionCard
             title={title}
-            summary={[`${GAME_RESULT_LABELS[result]} ${ourRuns} to ${theirRuns}`, ...facts].join(', ')}
+            summary={[GAME_RESULT_LABELS[result], scoreText ?? 'no score', ...facts].join(', ')}
             menuActions={menuActions}
             onDelete={() => deleteGame(game.id)}
             onPress={() => router.push(`/game/${game.id}/${game.status === 'active' ? 'live' : 'report'}`)}
@@ -57,9 +65,7 @@ export function GameCard({ game }: GameCardProps): ReactNode {
                 )}
             </View>
             <View style={styles.result}>
-                <AppText variant="figure">
-                    {ourRuns}-{theirRuns}
-                </AppText>
+                <AppText variant="figure">{scoreText ?? EMPTY_VALUE_TEXT}</AppText>
                 <StatusChip label={GAME_RESULT_LABELS[result]} tone={RESULT_TONES[result]} />
             </View>
         </ActionCard>

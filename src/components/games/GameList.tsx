@@ -28,7 +28,9 @@ export function GameList(): ReactNode {
         <CardList
             groups={matchingMonths}
             renderCard={(game: Game) => <GameCard game={game} />}
-            describeGroup={({ items }) => `${formatQuantity(items.length, 'game')} · Record ${formatWinLossRecord(items)}`}
+            describeGroup={({ items }) =>
+                [formatQuantity(items.length, 'game'), formatWinLossRecord(items)].filter(Boolean).join(' · ')
+            }
             header={<SearchField label="Search games" onChange={setQuery} testID="game-search" />}
             emptyState={<EmptyState icon="magnify" title="No games match" message="Try an opponent, a level, a month or a year." />}
         />

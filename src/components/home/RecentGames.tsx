@@ -21,7 +21,7 @@ export function RecentGames(): ReactNode {
                 <SectionHeading title="Recent games" />
                 {recentGames.length > 1 && (
                     <AppText variant="small" tone="muted">
-                        {formatWinLossRecord(recentGames)} in the last {recentGames.length}
+                        {formatWinLossRecord(recentGames)}
                     </AppText>
                 )}
             </Row>

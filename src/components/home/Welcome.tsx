@@ -6,7 +6,7 @@ import { ProgressDialog } from '../backup/ProgressDialog';
 import { useBackupImport } from '../backup/useBackupImport';
 import { useProgress } from '../backup/useProgress';
 import { AppButton, AppIcon, AppText, Notice, Row, type IconName } from '../common';
-import { ADD_PITCHER_HREF } from '../roster/useAddFormParam';
+import { ADD_PITCHER_HREF } from '../roster/rosterRoutes';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 const FEATURES: { icon: IconName; text: string }[] = [

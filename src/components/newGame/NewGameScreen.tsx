@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 import { findActiveGame } from '../../domain/game';
+import type { GameSetupPresets } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
 import { AppButton, Columns, Notice, Screen } from '../common';
 import { GameDetailsCard } from './GameDetailsCard';
@@ -9,14 +10,14 @@ import { LineupCard } from './LineupCard';
 import { useNewGameForm } from './useNewGameForm';
 
 interface NewGameScreenProps {
-    initialOpponent: string;
+    presets: GameSetupPresets;
 }
 
-export function NewGameScreen({ initialOpponent }: NewGameScreenProps): ReactNode {
+export function NewGameScreen({ presets }: NewGameScreenProps): ReactNode {
     const router = useRouter();
     const activeGame = findActiveGame(useDatabase().games);
     const scrollRef = useRef<ScrollViewInstance>(null);
-    const { control, lineupEditor, submitForm } = useNewGameForm(initialOpponent, () => scrollRef.current?.scrollTo({ y: 0 }));
+    const { control, lineupEditor, submitForm } = useNewGameForm(presets, () => scrollRef.current?.scrollTo({ y: 0 }));
     return (
         <Screen
             title="New Game"

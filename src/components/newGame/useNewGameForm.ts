@@ -10,6 +10,7 @@ import {
     isSameHitter,
     resolveLineupEntry,
     type GameSetup,
+    type GameSetupPresets,
     type HitterDetails,
     type LineupEntry,
 } from '../../domain/roster';
@@ -37,10 +38,10 @@ const EMPTY_DRAFT: HitterDetails = { name: '', jerseyNumber: '', bats: 'R', team
 const draftSchema = createHitterDetailsSchema();
 
 /** `onInvalid` is called when a game field has an error. */
-export function useNewGameForm(initialOpponent: string, onInvalid: () => void): NewGameForm {
+export function useNewGameForm(presets: GameSetupPresets, onInvalid: () => void): NewGameForm {
     const database = useDatabase();
     const today = useToday();
-    const [defaultValues] = useState(() => ({ ...createDefaultGameSetup(database, today), opponent: initialOpponent }));
+    const [defaultValues] = useState(() => createDefaultGameSetup(database, today, presets));
     const gameForm = useForm<GameSetup>({ resolver: zodResolver(gameSetupSchema), defaultValues });
     const draftForm = useForm<HitterDetails>({ resolver: zodResolver(draftSchema), defaultValues: EMPTY_DRAFT });
     const [opponent, entries] = useWatch({ control: gameForm.control, name: ['opponent', 'lineup'] });

@@ -25,6 +25,7 @@ export function HitterRoster(): ReactNode {
         <>
             {hitters.length === 0 ? (
                 <EmptyRoster
+                    playerKind="hitter"
                     icon="baseball-bat"
                     title="No opponent hitters yet"
                     message="Hitters appear here as you chart games. Add them now to keep scouting notes before you play."

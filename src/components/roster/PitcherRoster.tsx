@@ -29,6 +29,7 @@ export function PitcherRoster(): ReactNode {
         <>
             {pitchers.length === 0 ? (
                 <EmptyRoster
+                    playerKind="pitcher"
                     icon="baseball"
                     title="No pitchers yet"
                     message="Add a pitcher and the pitches he throws. Every suggested call comes from that arsenal."

@@ -5,9 +5,10 @@ import { formatQuantity } from '../../domain/labels';
 import { groupPlayersByTeam, searchPlayers, type RosterPlayer } from '../../domain/roster';
 import { CardList } from '../cardList';
 import { Chip, EmptyState, Row, SearchField } from '../common';
+import type { PlayerKind } from './rosterRoutes';
 
 interface PlayerListProps<Player> {
-    playerKind: 'pitcher' | 'hitter';
+    playerKind: PlayerKind;
     players: readonly Player[];
     isArchived: (player: Player) => boolean;
     renderCard: (player: Player) => ReactNode;

@@ -1,7 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 
-export const ADD_PITCHER_HREF = '/roster/pitchers?add=true';
-
 /** The add form of a Roster tab is open while its route has the `add` parameter, so that a link can open it. */
 export function useAddFormParam(): { isAddFormOpen: boolean; openAddForm: () => void; closeAddForm: () => void } {
     const router = useRouter();

@@ -11,7 +11,7 @@ const BUCKET_LESSON_TEXTS: Record<CountBucket, string> = {
     even: 'The next pitch makes it 1-2 or 2-1. Throw a strike, away from the middle.',
     behind: 'You need a strike and he knows it. Pick the one that he handles worst.',
     threeBalls: 'A pitch off the plate is a walk. Throw something that this pitcher can land in the zone.',
-    twoStrikes: 'He has to protect the plate, so the edges and the pitches just off it are all open to you.',
+    twoStrikes: 'He has to protect the plate, so you don’t owe him anything good. Stay out of the middle.',
     full: 'A full count is a three-ball count first. Stay in the zone and make him earn it.',
 };
 

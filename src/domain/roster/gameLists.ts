@@ -5,9 +5,15 @@ import { parseCalendarDay, sortNewestFirst } from '../calendar';
 import type { Game } from '../model';
 import { filterByQuery } from './playerLists';
 
-export type GameResult = 'active' | 'win' | 'loss' | 'tie';
+export type GameResult = 'active' | 'win' | 'loss' | 'tie' | 'unscored';
 
-export const GAME_RESULT_LABELS: Record<GameResult, string> = { active: 'In progress', win: 'Win', loss: 'Loss', tie: 'Tie' };
+export const GAME_RESULT_LABELS: Record<GameResult, string> = {
+    active: 'In progress',
+    win: 'Win',
+    loss: 'Loss',
+    tie: 'Tie',
+    unscored: 'Final',
+};
 
 export interface MonthGroup {
     /** "January 2027". */
@@ -15,16 +21,18 @@ export interface MonthGroup {
     readonly items: readonly Game[];
 }
 
+/** A final score of 0-0 is `unscored`: imported charts have no score. */
 export function getGameResult({ status, ourRuns, theirRuns }: Game): GameResult {
     if (status === 'active') return 'active';
-    if (ourRuns === theirRuns) return 'tie';
+    if (ourRuns === theirRuns) return ourRuns === 0 ? 'unscored' : 'tie';
     return ourRuns > theirRuns ? 'win' : 'loss';
 }
 
-/** Formats the wins and losses of the finished `games` as "12-7", or "12-7-1" with ties. */
+/** Formats the wins and losses of the finished `games` as "Record 12-7", or "Record 12-7-1" with ties. Blank without a result. */
 export function formatWinLossRecord(games: readonly Game[]): string {
     const { win = 0, loss = 0, tie = 0 } = countBy(games, getGameResult);
-    return (tie > 0 ? [win, loss, tie] : [win, loss]).join('-');
+    if (win + loss + tie === 0) return '';
+    return `Record ${win}-${loss}${tie > 0 ? `-${tie}` : ''}`;
 }
 
 /** Groups `games` by calendar month, latest first. */

@@ -17,19 +17,26 @@ export const gameSetupSchema = gameSchema.pick({ date: true, opponent: true, lev
 });
 export type GameSetup = z.infer<typeof gameSetupSchema>;
 
+export type GameSetupPresets = Partial<Pick<GameSetup, 'opponent' | 'startingPitcherId'>>;
+
 /** Lists the levels of stored games, latest first, then the standard ones. */
 export function listLevels({ games }: Pick<Database, 'games'>): string[] {
     return listDistinctNames([...sortNewestFirst(games).map(({ level }) => level), ...STANDARD_LEVELS]);
 }
 
-/** Preselects the level of the latest game, and the pitcher of a roster of one. */
-export function createDefaultGameSetup({ games, pitchers }: Database, today: CalendarDay): GameSetup {
+/** Preselects `presets`, the level of the latest game, and the pitcher of a roster of one. */
+export function createDefaultGameSetup(
+    { games, pitchers }: Database,
+    today: CalendarDay,
+    presets: GameSetupPresets = {}
+): GameSetup {
     const [firstPitcher, secondPitcher] = pitchers.filter(({ active }) => active);
+    const starter = findRecord(pitchers, presets.startingPitcherId) ?? (secondPitcher ? undefined : firstPitcher);
     return {
         date: today,
-        opponent: '',
+        opponent: presets.opponent ?? '',
         level: sortNewestFirst(games)[0]?.level ?? '',
-        startingPitcherId: firstPitcher && !secondPitcher ? firstPitcher.id : '',
+        startingPitcherId: starter?.id ?? '',
         lineup: [],
     };
 }

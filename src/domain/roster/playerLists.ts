@@ -39,8 +39,8 @@ export function describeBats(bats: Bats): string {
     return bats === 'S' ? 'Switch hitter' : `Bats ${HAND_LABELS[bats].toLowerCase()}`;
 }
 
-/** Returns the jersey number, or up to two initials when it is unknown. */
+/** Returns the jersey number, or up to two initials when it is unknown. "Batter 10" gives "B10". */
 export function formatPlayerBadge({ name, jerseyNumber }: RosterPlayer): string {
-    const initials = name.split(/\s+/, 2).map(([initial = '']) => initial.toUpperCase());
-    return jerseyNumber || initials.join('');
+    const initials = name.split(/\s+/, 2).map((word) => (/^\d\d$/.test(word) ? word : [...word][0]));
+    return jerseyNumber || initials.join('').toUpperCase();
 }
