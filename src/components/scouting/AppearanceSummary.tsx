@@ -14,13 +14,15 @@ import { PitchTiles } from '../pitch';
 interface AppearanceSummaryProps {
     /** The date is printed when `game` is present. */
     charted: ChartedAppearance & { readonly game?: Game };
+    /** Replaces the name of the outcome. */
+    outcomeText?: string;
     onKeepSequence?: () => void;
 }
 
 const OUTCOME_TONES: Record<OutcomeGroup, StatusTone> = { hit: 'success', out: 'error', other: 'neutral' };
 
 /** A plate appearance: when, against whom, its outcome and its pitch tiles. */
-export function AppearanceSummary({ charted, onKeepSequence }: AppearanceSummaryProps): ReactNode {
+export function AppearanceSummary({ charted, outcomeText, onKeepSequence }: AppearanceSummaryProps): ReactNode {
     const pitchers = useAppSelector((state) => state.pitchers);
     const { appearance, pitches, game } = charted;
     const title = formatAppearanceTitle(appearance, game);
@@ -30,7 +32,7 @@ export function AppearanceSummary({ charted, onKeepSequence }: AppearanceSummary
                 <View style={styles.heading}>
                     <Row wraps style={styles.titleRow}>
                         <StatusChip
-                            label={OUTCOME_LABELS[appearance.outcome]}
+                            label={outcomeText ?? OUTCOME_LABELS[appearance.outcome]}
                             tone={OUTCOME_TONES[getOutcomeGroup(appearance.outcome)]}
                         />
                         <AppText variant="label">{title}</AppText>

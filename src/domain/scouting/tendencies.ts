@@ -16,7 +16,7 @@ export interface Tendency extends Evidence {
 
 /** Both levels are divided by the number of splits examined (Bonferroni). */
 const STRONG_LEVEL = 0.1;
-const EARLY_READ_LEVEL = 4;
+const EARLY_READ_LEVEL = 2;
 const MAX_EARLY_READ_P_VALUE = 0.25;
 /** A tendency with at most this p-value is shown, however many splits were examined. */
 const NOTABLE_P_VALUE = 0.02;

@@ -5,7 +5,7 @@ import type { CountFilter } from './splits';
 import type { Tendency } from './tendencies';
 
 /** The length of the status line in Live Tracking. */
-export const MAX_BRIEF_LENGTH = 52;
+const MAX_BRIEF_LENGTH = 52;
 
 const VERBS: Record<HitterBehavior, { full: string; short: string }> = {
     whiff: { full: 'Whiffs on', short: 'Misses' },

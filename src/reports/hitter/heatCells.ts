@@ -1,7 +1,7 @@
 import type { Pitch, Zone } from '../../domain/model';
 import { formatRate, type Rate } from '../../domain/rate';
 import { computeSwingRate, computeWhiffRate, groupPitchesByZone } from '../../domain/statistics';
-import type { HeatCells } from '../reportParts';
+import type { HeatCell, HeatCells } from '../reportParts';
 
 interface ZoneRate {
     readonly zone: Zone;
@@ -24,13 +24,17 @@ export const HEAT_METRICS = {
 export const WEAKNESS_DEFINITION = 'Whiffs and weak contact over pitches';
 const WEAKNESS_FULL_SCALE = 0.6;
 
+function formatRateLabels(rate: Rate): Omit<HeatCell, 'intensity'> {
+    return { value: formatRate(rate), detail: `${rate.count}/${rate.total}` };
+}
+
 /** Two is added to each denominator of the shade, so that 1 of 1 is fainter than 8 of 10. */
-function buildHeatCells(zoneRates: readonly ZoneRate[], fullScale: number): HeatCells {
+function buildHeatCells(zoneRates: readonly ZoneRate[], fullScale: number, formatLabels = formatRateLabels): HeatCells {
     const cells: HeatCells = {};
     for (const { zone, rate } of zoneRates) {
         if (rate.total === 0) continue;
         const intensity = Math.min(1, rate.count / (rate.total + 2) / fullScale);
-        cells[zone] = { intensity, value: formatRate(rate), detail: `${rate.count}/${rate.total}` };
+        cells[zone] = { intensity, ...formatLabels(rate) };
     }
     return cells;
 }
@@ -40,6 +44,6 @@ export function buildMetricHeatCells(pitches: readonly Pitch[], { computeRate, f
     return buildHeatCells(zoneRates, fullScale);
 }
 
-export function buildWeaknessHeatCells(weaknesses: readonly ZoneRate[]): HeatCells {
-    return buildHeatCells(weaknesses, WEAKNESS_FULL_SCALE);
+export function buildWeaknessHeatCells(weaknesses: readonly ZoneRate[], formatLabels = formatRateLabels): HeatCells {
+    return buildHeatCells(weaknesses, WEAKNESS_FULL_SCALE, formatLabels);
 }

@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { Hitter } from '../../domain/model';
+import { formatPlayerName } from '../../domain/players';
+import { useGoBack } from '../../hooks/useGoBack';
+import { ActionMenuSheet, type MenuAction } from '../cardList';
+import { useDeleteHitter } from '../playerRemoval';
+import { useArchiveAction } from '../roster/useArchiveAction';
+
+interface HitterMenuSheetProps {
+    hitter: Hitter;
+    onEdit: () => void;
+    onMerge: () => void;
+    onClose: () => void;
+}
+
+export function HitterMenuSheet({ hitter, onEdit, onMerge, onClose }: HitterMenuSheetProps): ReactNode {
+    const router = useRouter();
+    const goBack = useGoBack();
+    const deleteHitter = useDeleteHitter();
+    const archiveAction = useArchiveAction(hitter);
+
+    async function requestDeletion(): Promise<void> {
+        if (await deleteHitter(hitter.id)) goBack();
+    }
+
+    const dugoutCardAction: MenuAction = {
+        id: 'dugout-card',
+        label: 'Dugout card',
+        description: 'One page on his whole lineup',
+        icon: 'card-text-outline',
+        onPress: () => router.push({ pathname: '/dugout-card', params: { team: hitter.teamName } }),
+    };
+    const actions: MenuAction[] = [
+        { id: 'edit', label: 'Edit hitter', icon: 'pencil-outline', onPress: onEdit },
+        {
+            id: 'matchup',
+            label: 'Matchup',
+            description: 'A plan for one of your pitchers',
+            icon: 'target',
+            onPress: () => router.push({ pathname: '/matchup', params: { hitterId: hitter.id } }),
+        },
+        ...(hitter.teamName.trim() ? [dugoutCardAction] : []),
+        { id: 'merge', label: 'Merge', description: 'Join two records of the same player', icon: 'call-merge', onPress: onMerge },
+        archiveAction,
+        { id: 'delete', label: 'Delete', icon: 'delete-outline', isDestructive: true, onPress: requestDeletion },
+    ];
+    return <ActionMenuSheet title={formatPlayerName(hitter)} actions={actions} onClose={onClose} />;
+}

@@ -1,0 +1,100 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { findRecord } from '../../../domain/database';
+import { useShareExport } from '../../../hooks/useShareExport';
+import { useDatabase } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { buildDugoutCardPdf, getDugoutLineup } from '../../../reports/dugout';
+import { AppButton, AppText, Columns, PickerSheet, Screen, SectionCard, SegmentedChoice } from '../../common';
+import { FieldFrame, SelectField } from '../../form';
+import { PitcherSelectField } from '../../rest';
+import { LineupChecklist } from './LineupChecklist';
+
+export type DugoutCardParams = { team?: string; pitcherId?: string };
+
+interface DugoutCardFormProps {
+    teamNames: readonly string[];
+    teamName: string;
+    pitcherId: string | null;
+    onChange: (params: DugoutCardParams) => void;
+}
+
+const NOTE_OPTIONS = [
+    { value: false, label: 'Leave out' },
+    { value: true, label: 'Print notes' },
+];
+
+export function DugoutCardForm({ teamNames, teamName, pitcherId, onChange }: DugoutCardFormProps): ReactNode {
+    const database = useDatabase();
+    const today = useToday();
+    const { sharePdf, isSharing } = useShareExport();
+    const [isPickingTeam, setIsPickingTeam] = useState(false);
+    const [includesNotes, setIncludesNotes] = useState(false);
+    const [editedOrder, setEditedOrder] = useState<{ teamName: string; hitterIds: string[] } | null>(null);
+    const { candidates, defaultHitterIds } = useMemo(() => getDugoutLineup(database, teamName), [database, teamName]);
+    const hitterIds =
+        editedOrder?.teamName === teamName ? editedOrder.hitterIds.filter((id) => findRecord(candidates, id)) : defaultHitterIds;
+    return (
+        <Screen
+            title="Dugout card"
+            width="wide"
+            footer={
+                <AppButton
+                    label={hitterIds.length > 0 ? 'Share or print PDF' : 'Pick at least one hitter'}
+                    icon="export-variant"
+                    isBusy={isSharing}
+                    disabled={hitterIds.length === 0}
+                    onPress={() =>
+                        sharePdf(() => buildDugoutCardPdf(database, { teamName, hitterIds, pitcherId, includesNotes, today }))
+                    }
+                    testID="share-dugout-card-button"
+                />
+            }
+        >
+            <Columns
+                first={
+                    <SectionCard>
+                        <AppText tone="muted">
+                            {"One page with each hitter's weak zones, top tendency, first pitch and put-away pitch."}
+                        </AppText>
+                        <SelectField
+                            label="Opponent"
+                            value={teamName}
+                            onPress={() => setIsPickingTeam(true)}
+                            testID="opponent-select"
+                        />
+                        <PitcherSelectField
+                            label="Pitcher"
+                            pitcherId={pitcherId}
+                            placeholder="A typical right-hander"
+                            onChange={(id) => onChange({ pitcherId: id })}
+                        />
+                        <FieldFrame label="Your latest note on each hitter">
+                            <SegmentedChoice
+                                label="Notes"
+                                options={NOTE_OPTIONS}
+                                value={includesNotes}
+                                onChange={setIncludesNotes}
+                            />
+                        </FieldFrame>
+                    </SectionCard>
+                }
+                second={
+                    <LineupChecklist
+                        candidates={candidates}
+                        hitterIds={hitterIds}
+                        onChange={(ids) => setEditedOrder({ teamName, hitterIds: ids })}
+                    />
+                }
+            />
+            {isPickingTeam && (
+                <PickerSheet
+                    title="Opponent"
+                    options={teamNames.map((name) => ({ id: name, title: name }))}
+                    selectedId={teamName}
+                    onSelect={(team) => onChange({ team })}
+                    onClose={() => setIsPickingTeam(false)}
+                />
+            )}
+        </Screen>
+    );
+}

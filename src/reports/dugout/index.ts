@@ -1,0 +1,2 @@
+export * from './dugoutCardPdf';
+export * from './dugoutLineup';

@@ -1,0 +1,3 @@
+export * from './defaultPitcher';
+export * from './matchupReport';
+export * from './planSteps';
