@@ -8,6 +8,6 @@ export const deviceFilePickerService: FilePickerService = {
         const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
         if (!asset) return null;
         const file = new File(asset.uri);
-        return { fileName: asset.name, sizeBytes: asset.size ?? file.size, readBytes: () => file.bytes() };
+        return { fileName: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
     },
 };

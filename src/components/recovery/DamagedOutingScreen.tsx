@@ -3,6 +3,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
+import { deleteBullpen } from '../../state/bullpens/bullpenThunks';
 import { deleteGame } from '../../state/games/gameThunks';
 import { reloadDamagedOutings } from '../../state/persistence/persistenceThunks';
 import { BackupImportRow } from '../backup/BackupImportRow';
@@ -36,7 +37,7 @@ export function DamagedOutingScreen({ outingId }: DamagedOutingScreenProps): Rea
         });
         if (!isConfirmed) return;
         goBack();
-        dispatch(deleteGame(outingId));
+        dispatch(kind === 'game' ? deleteGame(outingId) : deleteBullpen(outingId));
     }
 
     return (
@@ -50,15 +51,13 @@ export function DamagedOutingScreen({ outingId }: DamagedOutingScreenProps): Rea
             <SectionCard title="If it still won’t open">
                 <RawDataRow />
                 <BackupImportRow />
-                {outing.kind === 'game' && (
-                    <ListRow
-                        icon="delete-outline"
-                        title={`Delete this ${outing.kind}`}
-                        isDestructive
-                        onPress={() => deleteOuting(outing)}
-                        testID="damaged-outing-delete-button"
-                    />
-                )}
+                <ListRow
+                    icon="delete-outline"
+                    title={`Delete this ${outing.kind}`}
+                    isDestructive
+                    onPress={() => deleteOuting(outing)}
+                    testID="damaged-outing-delete-button"
+                />
             </SectionCard>
         </Screen>
     );
