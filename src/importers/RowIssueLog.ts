@@ -2,7 +2,8 @@ const MAX_LISTED_ROW_COUNT = 5;
 
 /** One cause for which rows were skipped, or were imported with a value missing or filled in. */
 export interface RowIssue {
-    readonly effect: 'skipped' | 'adjusted';
+    /** An `excluded` row is not meant to be imported; a `skipped` one cannot be. */
+    readonly effect: 'excluded' | 'skipped' | 'adjusted';
     /** Shown to the user. */
     readonly reason: string;
     readonly rowCount: number;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Bats } from '../../domain/model';
-import { getHand } from '../../importers/plan/matchPlayers';
+import { getHand, isHandAssumed } from '../../importers/plan/matchPlayers';
 import type { PlayerRole } from '../../importers/sources/ImportSource';
 import { MIN_TARGET_SIZE } from '../../styles/metrics';
 import { SegmentedChoice } from '../common';
@@ -15,10 +15,10 @@ interface HandsCardProps extends PreviewProps {
 }
 
 const HAND_QUESTIONS: Record<PlayerRole, { title: string; subtitle: string; hands: readonly Bats[] }> = {
-    pitcher: { title: 'No throwing arms in the file', subtitle: 'Right-handed unless you change it.', hands: ['L', 'R'] },
+    pitcher: { title: 'Missing throwing arms', subtitle: 'Right-handed unless you change it.', hands: ['L', 'R'] },
     hitter: {
-        title: 'No batting sides in the file',
-        subtitle: 'Right-handed unless you change it. For a left-hander that would swap inside and away.',
+        title: 'Missing batting sides',
+        subtitle: 'Right-handed unless you change it. His side decides which pitches were inside and which away.',
         hands: ['L', 'R', 'S'],
     },
 };
@@ -29,7 +29,7 @@ export function HandsCard({ role, preview, choices, onChange }: HandsCardProps):
     return (
         <ListCard
             {...heading}
-            items={preview.plan.players.filter(({ source, stored }) => source.role === role && source.hand === null && !stored)}
+            items={preview.plan.players.filter((match) => match.source.role === role && isHandAssumed(match))}
             renderItem={({ source: { key }, record }) => {
                 const choice = choices.players.get(key);
                 const selectedHand = choice?.hand ?? getHand(record);

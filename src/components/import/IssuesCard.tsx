@@ -7,22 +7,21 @@ import { DetailRow } from './DetailRow';
 import { ListCard } from './ListCard';
 
 interface IssuesCardProps {
+    title: string;
     issues: readonly RowIssue[];
-    effect: RowIssue['effect'];
+    testID: string;
 }
-
-const EFFECT_TITLES: Record<RowIssue['effect'], string> = { skipped: 'Skipped', adjusted: 'Imported with gaps' };
 
 function describeRows({ rowCount, rowNumbers }: RowIssue): string {
     const numbersText = [...rowNumbers].sort((first, second) => first - second).join(', ');
     return `${rowCount === 1 ? 'Row' : 'Rows'} ${numbersText}${rowCount > rowNumbers.length ? ' and more' : ''}`;
 }
 
-export function IssuesCard({ issues, effect }: IssuesCardProps): ReactNode {
+export function IssuesCard({ issues, ...cardProps }: IssuesCardProps): ReactNode {
     return (
         <ListCard
-            title={EFFECT_TITLES[effect]}
-            items={issues.filter((issue) => issue.effect === effect)}
+            {...cardProps}
+            items={issues}
             renderItem={(issue) => (
                 <DetailRow title={issue.reason} description={describeRows(issue)}>
                     <View>
@@ -30,7 +29,6 @@ export function IssuesCard({ issues, effect }: IssuesCardProps): ReactNode {
                     </View>
                 </DetailRow>
             )}
-            testID={`import-${effect}-rows`}
         />
     );
 }

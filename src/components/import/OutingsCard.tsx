@@ -25,11 +25,11 @@ const ACTION_DESCRIPTIONS: Record<OutingAction, string> = {
 };
 
 const RELATION_LABELS: Record<OutingRelation, string> = {
-    identical: 'Already on this phone',
-    contained: 'Already on this phone, with more pitches',
-    extended: 'Continues the one on this phone',
-    sided: 'Adds batting sides to the one on this phone',
-    similar: 'Looks like one on this phone',
+    identical: 'Already here',
+    contained: 'Already here, with more pitches',
+    extended: 'Already here; adds later pitches',
+    sided: 'Already here; adds batting sides',
+    similar: 'Looks like one that is already here',
 };
 
 function describeOuting({ outing, relation }: OutingMatch): string {

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { memo, type ReactNode } from 'react';
 import { Columns } from '../common';
 import { ConventionsCard } from './ConventionsCard';
@@ -15,7 +16,8 @@ import { TeamCard } from './TeamCard';
 /** Memoised, because its parent renders on every progress report. */
 export const PreviewCards = memo(function PreviewCards(props: PreviewProps): ReactNode {
     const { preview, choices, onChange } = props;
-    const { reading, roster, issues } = preview;
+    const { reading, roster } = preview;
+    const [adjustedIssues, skippedIssues] = partition(preview.issues, ({ effect }) => effect === 'adjusted');
     return (
         <Columns
             first={
@@ -42,8 +44,8 @@ export const PreviewCards = memo(function PreviewCards(props: PreviewProps): Rea
                     <OutingsCard {...props} />
                     {!roster && <OpponentsCard {...props} />}
                     <PlayersCard {...props} role="hitter" />
-                    <IssuesCard issues={issues} effect="skipped" />
-                    <IssuesCard issues={issues} effect="adjusted" />
+                    <IssuesCard title="Skipped" issues={skippedIssues} testID="import-skipped-rows" />
+                    <IssuesCard title="Imported with gaps" issues={adjustedIssues} testID="import-adjusted-rows" />
                 </>
             }
         />

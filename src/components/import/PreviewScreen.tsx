@@ -17,7 +17,7 @@ import type { PlayerRole } from '../../importers/sources/ImportSource';
 import { applyImport } from '../../state/imports/importThunks';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { ProgressDialog } from '../backup/ProgressDialog';
-import { AppButton, Screen, SectionCard } from '../common';
+import { AppButton, IconAction, Screen, SectionCard } from '../common';
 import { DetailRow } from './DetailRow';
 import { describeTotals } from './importLabels';
 import { PreviewCards } from './PreviewCards';
@@ -48,6 +48,9 @@ const QUESTION_LABELS: Record<OpenQuestion, string> = {
     speedUnit: 'Choose mph or km/h first',
     team: 'Choose your team first',
 };
+
+const CHANGE_FILE_ACTION = { icon: 'folder-open-outline', label: 'Choose another file', testID: 'import-file-button' } as const;
+const EDIT_TEXT_ACTION = { icon: 'pencil-outline', label: 'Edit the text', testID: 'import-paste-button' } as const;
 
 function getSubmitLabel({ openQuestion, plan }: ImportPreview): string {
     if (openQuestion) return QUESTION_LABELS[openQuestion];
@@ -100,12 +103,7 @@ export function PreviewScreen({ source, initialRole, onReplace, onFinish, onErro
                     title={title}
                     description={[session.document.formatName, statusText].filter(Boolean).join(' · ')}
                 >
-                    <AppButton
-                        label={pastedText === undefined ? 'Change' : 'Edit'}
-                        mode="text"
-                        onPress={onReplace}
-                        testID={pastedText === undefined ? 'import-file-button' : 'import-paste-button'}
-                    />
+                    <IconAction {...(pastedText === undefined ? CHANGE_FILE_ACTION : EDIT_TEXT_ACTION)} onPress={onReplace} />
                 </DetailRow>
                 {isReading && (
                     <View style={styles.progress}>

@@ -7,7 +7,7 @@ export function SupportedSourcesCard(): ReactNode {
     return (
         <SectionCard title="What you can import">
             <View>
-                <DetailRow icon="radar" title="Tracking devices" description="TrackMan, Yakkertech, Rapsodo and Statcast CSV" />
+                <DetailRow icon="radar" title="Tracking devices" description="TrackMan, Yakkertech, Rapsodo, Statcast" />
                 <DetailRow icon="table-large" title="Your own pitch chart" description="Any CSV with one row for each pitch" />
                 <DetailRow
                     icon="account-group-outline"

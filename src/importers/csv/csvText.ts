@@ -17,6 +17,8 @@ export interface CsvText {
     /** The rows above the header. */
     readonly titleRows: readonly string[][];
     readonly headers: readonly string[];
+    /** The first rows below the header. */
+    readonly sampleRows: readonly string[][];
 }
 
 interface ParsedRow {
@@ -33,16 +35,13 @@ export function findCsvHeader(fileText: string, scoreHeaders: (cells: readonly s
     const candidates = DELIMITERS.flatMap((delimiter) => {
         const config = { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT } as const;
         const rows = Papa.parse<string[]>(text.slice(0, SLICE_LENGTH), config).data;
-        return rows.map((cells, rowIndex) => ({
-            delimiter,
-            cells,
-            titleRows: rows.slice(0, rowIndex),
-            score: scoreHeaders(cells),
-        }));
+        return rows.map((cells, rowIndex) => ({ delimiter, rows, cells, rowIndex, score: scoreHeaders(cells) }));
     });
     const best = maxBy(candidates, ({ score }) => score);
     if (!best || best.score === 0) return null;
-    return { text, delimiter: best.delimiter, titleRows: best.titleRows, headers: best.cells.map((cell) => cell.trim()) };
+    const { delimiter, rows, cells, rowIndex } = best;
+    const headers = cells.map((cell) => cell.trim());
+    return { text, delimiter, titleRows: rows.slice(0, rowIndex), headers, sampleRows: rows.slice(rowIndex + 1) };
 }
 
 /** Parses the whole rows in about `sliceLength` characters from `offset`, and at least one row. */

@@ -22,6 +22,11 @@ export interface PlayerMatch {
     readonly record: StoredPlayer;
 }
 
+/** Whether a new player's hand comes from the user or the default, because the file has none. */
+export function isHandAssumed({ source, stored }: PlayerMatch): boolean {
+    return source.hand === null && !stored;
+}
+
 export function getHand(player: StoredPlayer): Bats {
     return 'throws' in player ? player.throws : player.bats;
 }

@@ -75,7 +75,8 @@ export function* readRosterTable(csv: CsvText): Task<Roster> {
         const name = cleanName(getCell('name') || `${getCell('firstName')} ${getCell('lastName')}`);
         const jerseyNumber = /^#?(\d{1,3})(?:[.,]0+)?$/.exec(getCell('number'))?.[1] ?? '';
         const isFooter = [cleanCell(cells[0]), getCell('number'), name].some((label) => FOOTER_LABEL_PATTERN.test(label));
-        if (isFooter || (name === '' && jerseyNumber === '')) return issueLog.addRow('skipped', 'Not a player', rowNumber);
+        if (isFooter) return issueLog.addRow('excluded', 'Totals or glossary', rowNumber);
+        if (name === '' && jerseyNumber === '') return issueLog.addRow('skipped', 'No name or number', rowNumber);
         const [bats = '', throws = ''] = getCell('batsAndThrows').split(/[/-]/);
         entries.push({
             rowNumber,

@@ -1,7 +1,9 @@
 import type { FileMapping } from '../../domain/model';
 import { cleanCell, toKey } from '../csv/cells';
 import { visitCsvRows, type CsvText } from '../csv/csvText';
+import { UNKNOWN_CHART_FORMAT } from '../formats/chartFormats';
 import { assignColumns, detectFormat, type FieldColumns } from '../formats/detectFormat';
+import { guessColumnsByValue } from '../formats/guessColumns';
 import type { PitchField, PitchFormat } from '../formats/PitchFormat';
 import { RowIssueLog, type RowIssue } from '../RowIssueLog';
 import type { Task } from '../task';
@@ -28,7 +30,6 @@ export interface SourceTable {
     getCell(record: SourceRecord, field: PitchField): string;
 }
 
-const SAMPLE_ROW_COUNT = 50;
 const NO_CELLS: readonly string[] = [];
 
 function readFirstFilledCell(cells: readonly string[], columnIndexes: readonly number[]): string {
@@ -47,13 +48,15 @@ export function* readSourceTable(
 ): Task<SourceTable> {
     const { headers } = csv;
     const format = detectFormat(headers);
-    const columns = assignColumns(format, headers, columnOverrides);
+    const namedColumns = assignColumns(format, headers, columnOverrides);
+    const columns =
+        format === UNKNOWN_CHART_FORMAT ? guessColumnsByValue(csv, namedColumns, Object.keys(columnOverrides)) : namedColumns;
     const fieldColumns = Object.values(columns);
     const cellIndexes = new Map(Object.keys(columns).map((field, index) => [field, index]));
     const extraIndexes = extraHeaders.map((header) => headers.map(toKey).indexOf(toKey(header)));
     const issueLog = new RowIssueLog();
     const records: SourceRecord[] = [];
-    let sampleCells = headers.map(() => '');
+    const sampleCells = headers.map((_header, index) => csv.sampleRows.map((cells) => cleanCell(cells[index])).find(Boolean) ?? '');
     let titlePitcher = '';
 
     function readTitleRow([label = '', value]: readonly string[]): boolean {
@@ -65,7 +68,6 @@ export function* readSourceTable(
     csv.titleRows.forEach(readTitleRow);
     yield* visitCsvRows(csv, issueLog, (cells, rowNumber) => {
         if (readTitleRow(cells)) return;
-        if (records.length < SAMPLE_ROW_COUNT) sampleCells = sampleCells.map((text, index) => text || cleanCell(cells[index]));
         records.push({
             rowNumber,
             cells: fieldColumns.map((columnIndexes) => readFirstFilledCell(cells, columnIndexes)),

@@ -12,7 +12,8 @@ import { getHitterKey, getPitcherKey, PlayerTally } from './PlayerTally';
 function selectSourceGame(rows: RowGroup, teamName: string, issueLog: RowIssueLog): SourceGame | null {
     const [[firstRow, ...otherRows], theirRows] = partition(rows, ({ pitcherTeam }) => pitcherTeam === teamName);
     for (const { pitcherTeam, rowNumber } of theirRows) {
-        issueLog.addRow('skipped', pitcherTeam ? 'Thrown by another team’s pitchers' : 'The pitcher has no team', rowNumber);
+        if (pitcherTeam) issueLog.addRow('excluded', 'Thrown by another team’s pitchers', rowNumber);
+        else issueLog.addRow('skipped', 'The pitcher has no team', rowNumber);
     }
     if (!firstRow) return null;
     const ourRows: RowGroup = [firstRow, ...otherRows];
@@ -57,12 +58,9 @@ function createBullpenOuting(rows: RowGroup, tally: PlayerTally, issueLog: RowIs
 }
 
 function describeMissingScore({ ourRows, theirRows }: SourceGame): string | null {
-    if (!hasRunData(ourRows))
-        return 'The file has no score, so runs allowed are estimated from the hits and walks. You can enter each final score on its game report.';
+    if (!hasRunData(ourRows)) return 'The file has no score, so runs allowed are estimates. Enter each score on its game report.';
     const hasOurRuns = theirRows.length > 0 || ourRows[0].fieldingScore !== null;
-    return hasOurRuns
-        ? null
-        : 'The file does not show the runs that your team scored. You can enter each final score on its game report.';
+    return hasOurRuns ? null : 'The file does not have your team’s runs. Enter each score on its game report.';
 }
 
 /** Offers every bullpen, and the games in which `teamName` pitched. `teamName` is empty for a file without teams. */

@@ -20,7 +20,7 @@ export function* createRosterSource(roster: Roster, { role, omitsNonPitchers }: 
         const key = [role, entry.teamName, toNameKey(name), jerseyNumber].join('\n');
         if (playersByKey.has(key)) return issueLog.addRow('skipped', 'Listed twice', rowNumber);
         if (isPitcher && omitsNonPitchers && entry.hasPitched === false)
-            return issueLog.addRow('skipped', 'Did not pitch', rowNumber);
+            return issueLog.addRow('excluded', 'Did not pitch', rowNumber);
         playersByKey.set(key, {
             key,
             role,
