@@ -1,10 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { velocitySchema } from '../../domain/model';
-import { EMPTY_VALUE_TEXT } from '../../domain/rate';
-import { RADIUS } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
-import { AppIcon, AppText, Row, Sheet, Touchable } from '../common';
+import type { ReactNode } from 'react';
+import { Sheet } from '../common';
+import { VelocityKeypad } from './VelocityKeypad';
 
 interface VelocitySheetProps {
     /** Names the pitch that the velocity belongs to. */
@@ -15,69 +11,15 @@ interface VelocitySheetProps {
     onClose: () => void;
 }
 
-const DIGIT_ROWS = ['123', '456', '789'];
-
-/** A keypad that saves as soon as the digits form a valid velocity. */
 export function VelocitySheet({ subtitle, initialVelocity, onSave, onClose }: VelocitySheetProps): ReactNode {
-    const { colors } = useAppTheme();
-    const [digits, setDigits] = useState('');
-    const [error, setError] = useState<string | null>(null);
-    const keyStyle = [styles.key, { backgroundColor: colors.surfaceVariant }];
-
     function saveVelocity(velocity: number | null): void {
         onClose();
         onSave(velocity);
     }
 
-    function appendDigit(digit: string): void {
-        const nextDigits = digits + digit;
-        const parsed = velocitySchema.safeParse(Number(nextDigits));
-        if (parsed.success) return saveVelocity(parsed.data);
-        const isPrefix = nextDigits.length === 1 || velocitySchema.safeParse(Number(`${nextDigits}0`)).success;
-        setDigits(isPrefix ? nextDigits : '');
-        setError(isPrefix ? null : `${nextDigits} is out of range. ${parsed.error.issues[0]?.message}.`);
-    }
-
-    function renderDigitKey(digit: string): ReactNode {
-        return (
-            <Touchable
-                key={digit}
-                label={digit}
-                onPress={() => appendDigit(digit)}
-                style={keyStyle}
-                testID={`velocity-key-${digit}`}
-            >
-                <AppText variant="figure">{digit}</AppText>
-            </Touchable>
-        );
-    }
-
     return (
         <Sheet title="Velocity" subtitle={subtitle} onClose={onClose} testID="velocity-sheet">
-            <AppText variant="display" align="center" tone={digits ? 'default' : 'muted'}>
-                {digits || (initialVelocity ?? EMPTY_VALUE_TEXT)} mph
-            </AppText>
-            <AppText variant="small" align="center" tone={error ? 'error' : 'muted'} aria-live="polite">
-                {error ?? 'Saves on the last digit'}
-            </AppText>
-            {DIGIT_ROWS.map((row) => (
-                <Row key={row}>{[...row].map(renderDigitKey)}</Row>
-            ))}
-            <Row>
-                <Touchable label="No reading" onPress={() => saveVelocity(null)} style={styles.key} testID="velocity-clear-button">
-                    <AppText variant="label" tone="primary">
-                        No reading
-                    </AppText>
-                </Touchable>
-                {renderDigitKey('0')}
-                <Touchable label="Delete digit" onPress={() => setDigits(digits.slice(0, -1))} style={styles.key}>
-                    <AppIcon name="backspace-outline" tone="primary" />
-                </Touchable>
-            </Row>
+            <VelocityKeypad initialVelocity={initialVelocity} onSave={saveVelocity} />
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    key: { flex: 1, minHeight: 56, alignItems: 'center', borderRadius: RADIUS.card },
-});

@@ -6,4 +6,5 @@ export * from './PitchTiles';
 export * from './PitchTypeRow';
 export * from './PlayButtons';
 export * from './ResultRow';
+export * from './VelocityKeypad';
 export * from './VelocitySheet';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import type { Side } from '../../domain/model';
@@ -41,17 +41,22 @@ export function ZonePanel({
 }: ZonePanelProps): ReactNode {
     const theme = useAppTheme();
     const orientation = useGridOrientation(batterSide);
+    const [panelHeight, setPanelHeight] = useState<number>();
     const grid = <ZoneGrid orientation={orientation} {...gridProps} />;
     const panelColors = isHighlighted
         ? { backgroundColor: theme.status.error.fill, borderColor: theme.colors.error }
         : { backgroundColor: theme.zone.panel, borderColor: theme.colors.outlineVariant };
     return (
-        <View style={[styles.panel, panelColors, style]} testID="zone-panel">
+        <View
+            style={[styles.panel, panelColors, style]}
+            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height || undefined)}
+            testID="zone-panel"
+        >
             <View style={styles.sideColumn}>
                 <BatterBox edge="left" orientation={orientation} onToggleSide={onToggleSide} />
                 <View style={styles.corner}>{cornerControl}</View>
             </View>
-            <View style={styles.gridColumn}>
+            <View style={[styles.gridColumn, { maxWidth: panelHeight }]}>
                 <View style={styles.grid}>{renderGrid ? renderGrid(grid) : grid}</View>
                 <View aria-hidden style={styles.plate}>
                     <Svg width="100%" height="100%" viewBox="0 0 100 12" preserveAspectRatio="none">

@@ -1,0 +1,121 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { findUndoableStep } from '../../domain/game';
+import { isResumePending } from '../../domain/gameEditing';
+import { formatQuantity } from '../../domain/labels';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch } from '../../hooks/useStore';
+import { undoGameEntry } from '../../state/games/gameThunks';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { AppIcon, AppText, Row, Touchable } from '../common';
+import { findDroppedThirdStrike, getLiveStatus, type LiveStatus } from './liveStatus';
+import type { OpenSheet } from './sheets/liveSheet';
+import type { LiveGame } from './useLiveGame';
+import type { PitchEntry } from './usePitchEntry';
+import { findVelocityStep } from './velocityTarget';
+
+interface LastEntryBarProps {
+    live: LiveGame;
+    entry: PitchEntry;
+    openSheet: OpenSheet;
+}
+
+const ZONE_REQUEST: LiveStatus = { headline: 'Where did it go?', detail: 'Tap a zone first, or Not seen' };
+
+/** Returns the action that the last entry makes likely. It is offered without blocking the next pitch. */
+function findFollowUp(live: LiveGame, now: Date, openSheet: OpenSheet): { label: string; onPress: () => void } | null {
+    if (isResumePending(live, now)) return { label: 'Resuming today?', onPress: () => openSheet('resume') };
+    const command = findDroppedThirdStrike(live);
+    return command && { label: 'Dropped 3rd strike', onPress: () => live.runCommand(command) };
+}
+
+/** The bottom row: Undo, what was just recorded, and its velocity. */
+export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): ReactNode {
+    const { colors } = useAppTheme();
+    const dispatch = useAppDispatch();
+    const playHaptic = useHaptics();
+    const followUp = findFollowUp(live, useServices().clock.getNow(), openSheet);
+    const { headline, detail } = entry.isZoneRequested ? ZONE_REQUEST : getLiveStatus(live);
+    const { velocity } = findVelocityStep(live, entry)?.entry ?? entry;
+    const buttonStyle = [styles.button, { borderColor: colors.outline, backgroundColor: colors.surface }];
+    const { balls, strikes } = live.state;
+    const announcement = [headline, detail, `${formatQuantity(balls, 'ball')}, ${formatQuantity(strikes, 'strike')}`]
+        .filter(Boolean)
+        .join('. ');
+    useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement, live.steps.length]);
+
+    function undoEntry(): void {
+        dispatch(undoGameEntry(live.game.id));
+        entry.clearDraft();
+        playHaptic('saved');
+    }
+
+    return (
+        <Row gap={SPACING.liveGap} style={styles.bar}>
+            <Touchable
+                label="Undo"
+                disabled={!findUndoableStep(live.steps)}
+                onPress={undoEntry}
+                style={buttonStyle}
+                testID="undo-button"
+            >
+                <AppIcon name="undo" size={20} tone="error" />
+                <AppText variant="caption" weight="bold" tone="error">
+                    Undo
+                </AppText>
+            </Touchable>
+            <View style={styles.status} testID="live-status">
+                {headline ? (
+                    <AppText variant="label" weight="bold" tone={entry.isZoneRequested ? 'error' : 'default'} numberOfLines={1}>
+                        {headline}
+                    </AppText>
+                ) : null}
+                <AppText variant={headline ? 'caption' : 'small'} tone="muted" numberOfLines={headline ? 1 : 2}>
+                    {detail}
+                </AppText>
+            </View>
+            {followUp && (
+                <Touchable
+                    label={followUp.label}
+                    onPress={followUp.onPress}
+                    style={[styles.followUpButton, { backgroundColor: colors.primaryContainer }]}
+                    testID="follow-up-button"
+                >
+                    <AppText
+                        variant="caption"
+                        weight="bold"
+                        align="center"
+                        color={colors.onPrimaryContainer}
+                        maxFontSizeMultiplier={1}
+                    >
+                        {followUp.label}
+                    </AppText>
+                </Touchable>
+            )}
+            <Touchable
+                label={velocity === null ? 'Add velocity' : `Velocity ${Math.round(velocity)} mph. Change`}
+                onPress={() => openSheet('velocity')}
+                style={buttonStyle}
+                testID="velocity-button"
+            >
+                {velocity === null ? (
+                    <AppIcon name="speedometer" size={20} tone="primary" />
+                ) : (
+                    <AppText weight="bold">{Math.round(velocity)}</AppText>
+                )}
+                <AppText variant="caption" weight="bold" tone="primary">
+                    mph
+                </AppText>
+            </Touchable>
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { height: MIN_TARGET_SIZE },
+    button: { width: 57, alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.control },
+    status: { flex: 1, gap: 1, paddingLeft: 2 },
+    followUpButton: { width: 68, paddingHorizontal: 4, borderRadius: RADIUS.control },
+});

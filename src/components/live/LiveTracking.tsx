@@ -1,0 +1,148 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Database } from '../../domain/database';
+import type { GameCommand } from '../../domain/game';
+import type { Game, Pitcher } from '../../domain/model';
+import type { RecommendationSet } from '../../engine';
+import { useKeepScreenAwake } from '../../hooks/useKeepScreenAwake';
+import { SPACING } from '../../styles/metrics';
+import { FontScaleLimitContext, Screen, type IconActionProps } from '../common';
+import { PitchTypeRow, ResultRow } from '../pitch';
+import { InPlaySheet } from '../pitch/InPlaySheet';
+import { WhyThisCallSheet } from '../recommendation/WhyThisCallSheet';
+import { LastEntryBar } from './LastEntryBar';
+import { LatestAppearanceCard } from './LatestAppearanceCard';
+import { LiveZonePanel } from './LiveZonePanel';
+import { RecommendationCard } from './RecommendationCard';
+import { Scoreboard } from './scoreboard/Scoreboard';
+import { LIVE_SHEETS } from './sheets';
+import type { LiveSheetName } from './sheets/liveSheet';
+import { TabletSidebar } from './TabletSidebar';
+import { useFlickHint } from './useFlickHint';
+import { useLiveGame } from './useLiveGame';
+import { useLiveLayout } from './useLiveLayout';
+import { usePitchEntry } from './usePitchEntry';
+
+interface LiveTrackingProps {
+    database: Database;
+    game: Game;
+    pitcher: Pitcher;
+    recommendations: RecommendationSet;
+}
+
+export function LiveTracking({ database, game, pitcher, recommendations }: LiveTrackingProps): ReactNode {
+    const router = useRouter();
+    const layout = useLiveLayout();
+    const live = useLiveGame(database, game, pitcher);
+    const entry = usePitchEntry(live);
+    const [sheetName, setSheetName] = useState<LiveSheetName | null>(null);
+    const [explainedCallIndex, setExplainedCallIndex] = useState<number | null>(null);
+    useKeepScreenAwake();
+    useFlickHint(live.steps.some((step) => step.closesAppearance));
+
+    function submitCommand(command: GameCommand): void {
+        setSheetName(null);
+        live.runCommand(command);
+    }
+
+    function explainCall(callIndex: number): void {
+        setSheetName(null);
+        setExplainedCallIndex(callIndex);
+    }
+
+    const actions: IconActionProps[] = [
+        {
+            icon: 'playlist-edit',
+            label: 'Pitch log',
+            onPress: () => router.push(`/game/${game.id}/log`),
+            testID: 'pitch-log-button',
+        },
+        { icon: 'flag-checkered', label: 'End game', onPress: () => setSheetName('endGame'), testID: 'end-game-button' },
+        { icon: 'dots-vertical', label: 'Game menu', onPress: () => setSheetName('menu'), testID: 'game-menu-button' },
+    ];
+    const hasSidebar = layout === 'tablet' || layout === 'tallTablet';
+    const rowStyles = ROW_STYLES[hasSidebar ? 'tablet' : layout];
+    const ActiveSheet = sheetName && LIVE_SHEETS[sheetName];
+    return (
+        <FontScaleLimitContext value={1}>
+            <Screen title={`vs ${game.opponent}`} isLive scrolls={false} actions={actions}>
+                <View style={[styles.page, rowStyles.page]}>
+                    {hasSidebar && <TabletSidebar live={live} openSheet={setSheetName} />}
+                    <View style={[styles.column, rowStyles.column]}>
+                        {layout === 'tallTablet' && <LatestAppearanceCard live={live} />}
+                        {!hasSidebar && (
+                            <Scoreboard live={live} openSheet={setSheetName} showsStatusLines style={styles.scoreboard} />
+                        )}
+                        <RecommendationCard
+                            live={live}
+                            entry={entry}
+                            recommendations={recommendations}
+                            isCompact={layout === 'compact'}
+                            onExplain={explainCall}
+                            style={rowStyles.calls}
+                        />
+                        <PitchTypeRow
+                            types={entry.types}
+                            selectedType={entry.type}
+                            onSelect={entry.selectType}
+                            style={styles.types}
+                        />
+                        <LiveZonePanel live={live} entry={entry} style={styles.zones} />
+                        <ResultRow onSelect={(result) => entry.submitResult(result)} style={styles.results} />
+                        <LastEntryBar live={live} entry={entry} openSheet={setSheetName} />
+                    </View>
+                </View>
+                {entry.isOutcomeRequested && (
+                    <InPlaySheet state={live.state} onSelect={entry.submitPlay} onClose={entry.cancelPlay} />
+                )}
+                {ActiveSheet && (
+                    <ActiveSheet
+                        live={live}
+                        entry={entry}
+                        openSheet={setSheetName}
+                        onExplain={explainCall}
+                        onSubmit={submitCommand}
+                        onClose={() => setSheetName(null)}
+                    />
+                )}
+                {explainedCallIndex !== null && (
+                    <WhyThisCallSheet
+                        recommendations={recommendations}
+                        callIndex={explainedCallIndex}
+                        batterSide={live.batterSide}
+                        onClose={() => setExplainedCallIndex(null)}
+                    />
+                )}
+            </Screen>
+        </FontScaleLimitContext>
+    );
+}
+
+// Each row has a fixed basis and a share of the spare height, so no row's size depends on its content.
+const styles = StyleSheet.create({
+    page: { flex: 1, flexDirection: 'row', gap: SPACING.list },
+    column: { flex: 1 },
+    scoreboard: { flexBasis: 139, flexGrow: 6, maxHeight: 170 },
+    types: { flexBasis: 44, flexGrow: 0.5, maxHeight: 60 },
+    zones: { flexBasis: 242, flexGrow: 4, zIndex: 1 },
+    results: { flexBasis: 44, flexGrow: 1.5, minHeight: 44, maxHeight: 72 },
+});
+
+const ROW_STYLES = {
+    compact: StyleSheet.create({
+        page: { paddingHorizontal: SPACING.inline, paddingVertical: SPACING.tight },
+        column: { gap: 3 },
+        calls: { flexBasis: 65, flexGrow: 1, maxHeight: 80 },
+    }),
+    standard: StyleSheet.create({
+        page: { paddingHorizontal: SPACING.livePage, paddingVertical: SPACING.liveGap },
+        column: { gap: SPACING.liveGap },
+        calls: { flexBasis: 136, flexGrow: 0.5, maxHeight: 160 },
+    }),
+    tablet: StyleSheet.create({
+        page: { padding: SPACING.list },
+        column: { gap: SPACING.inline },
+        calls: { flexBasis: 136, flexGrow: 1, maxHeight: 190 },
+    }),
+};

@@ -1,0 +1,26 @@
+import { describeOutcome, describeStep, findUndoableStep, isPlayPossible, resolvePlay, type GameCommand } from '../../domain/game';
+import { formatOrdinal } from '../../domain/labels';
+import type { LiveGame } from './useLiveGame';
+
+export interface LiveStatus {
+    readonly headline?: string;
+    readonly detail: string;
+}
+
+/** Describes the last entry, and announces the next hitter when it ended an appearance or an inning. */
+export function getLiveStatus({ database, steps, state, hitterName }: LiveGame): LiveStatus {
+    const step = findUndoableStep(steps);
+    if (!step) return { detail: 'Tap the pitch, where it went, then the result.' };
+    const hasInningEnded = step.after.inning === step.before.inning + 1 && !state.openAppearance;
+    if (!step.closesAppearance && !hasInningEnded) return { detail: describeStep(database, step) };
+    const headline = step.appearance ? describeOutcome(step.appearance) : describeStep(database, step);
+    return { headline, detail: `${hasInningEnded ? `Up in the ${formatOrdinal(state.inning)}` : 'Next hitter'}: ${hitterName}` };
+}
+
+/** Returns the command that turns the strikeout just recorded into a dropped third strike, when the rules allow one. */
+export function findDroppedThirdStrike({ steps }: LiveGame): GameCommand | null {
+    const step = steps.at(-1);
+    if (!step?.closesAppearance || step.appearance?.outcome !== 'K' || !isPlayPossible('droppedThirdStrike', step.before))
+        return null;
+    return { kind: 'correctPlay', effect: resolvePlay('droppedThirdStrike', step.before) };
+}

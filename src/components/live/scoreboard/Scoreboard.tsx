@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { countGamePitches, markTopOfOrder } from '../../../domain/game';
+import { formatOrdinal } from '../../../domain/labels';
+import { STANDARD_LINEUP_SIZE } from '../../../domain/model';
+import { formatPlayerName } from '../../../domain/players';
+import { getLiveWorkload } from '../../../domain/rest';
+import { getHitterBrief } from '../../../domain/scouting';
+import { RADIUS } from '../../../styles/metrics';
+import { SCOREBOARD_COLORS } from '../../../styles/palette';
+import { AppIcon, AppText, Touchable } from '../../common';
+import { PitchCountChip } from '../../pitch';
+import type { OpenSheet } from '../sheets/liveSheet';
+import type { LiveGame } from '../useLiveGame';
+import { PlayerRow, type StatusLine } from './PlayerRow';
+import { SituationRow } from './SituationRow';
+
+interface ScoreboardProps {
+    live: LiveGame;
+    openSheet: OpenSheet;
+    /** The tablet leaves them out, because its side panels show the same messages in full. */
+    showsStatusLines: boolean;
+    style: StyleProp<ViewStyle>;
+}
+
+function describeHitter({ state, batterSide, hitter, appearances }: LiveGame): string {
+    const outcomes = appearances
+        .filter(({ appearance }) => appearance.hitterId === hitter?.id && appearance.outcome !== 'incomplete')
+        .map(({ appearance }) => appearance.outcome);
+    return [`${batterSide}HB`, `bats ${formatOrdinal(state.order.lineupIndex + 1)}`, outcomes.join(', ')]
+        .filter(Boolean)
+        .join(' · ');
+}
+
+export function Scoreboard({ live, openSheet, showsStatusLines, style }: ScoreboardProps): ReactNode {
+    const { database, game, state, pitcher, hitter, hitterName } = live;
+    const workload = getLiveWorkload(database, game);
+    const brief = hitter && getHitterBrief(database, hitter.id, game.id);
+    const pitchCount = countGamePitches(live.steps, pitcher.id);
+    const pitcherLines: StatusLine[] = [
+        { text: workload?.warningText, icon: 'alert', isWarning: true, testID: 'workload-warning' },
+        { text: workload?.restText, testID: 'workload-rest' },
+    ];
+    const hitterLines: StatusLine[] = [
+        { text: brief?.tendencyText, icon: 'target', testID: 'hitter-tendency' },
+        { text: brief?.noteText, icon: 'note-text-outline', testID: 'hitter-note' },
+    ];
+    return (
+        <View style={[styles.board, style]}>
+            <SituationRow state={state} onEditState={() => openSheet('scoreboard')} onEditRunners={() => openSheet('runners')} />
+            <View style={styles.playerRow}>
+                <PlayerRow
+                    label={`Pitching: ${pitcher.name}, ${pitchCount} of ${pitcher.pitchLimit} pitches`}
+                    name={formatPlayerName(pitcher)}
+                    detail={`${pitcher.throws}HP`}
+                    lines={showsStatusLines ? pitcherLines : []}
+                    trailing={
+                        <PitchCountChip
+                            pitchCount={pitchCount}
+                            limit={pitcher.pitchLimit}
+                            level={workload?.limitLevel ?? 'normal'}
+                        />
+                    }
+                    onPress={() => openSheet('pitcher')}
+                    testID="live-pitcher"
+                />
+            </View>
+            <View style={styles.playerRow}>
+                <PlayerRow
+                    label={`At bat: ${hitterName}`}
+                    name={hitterName}
+                    detail={describeHitter(live)}
+                    lines={showsStatusLines ? hitterLines : []}
+                    trailing={<AppIcon name="chevron-right" size={20} color={SCOREBOARD_COLORS.mutedText} />}
+                    onPress={() => openSheet('hitter')}
+                    testID="live-hitter"
+                />
+                {!state.order.isLineupComplete && state.order.lineupIndex >= STANDARD_LINEUP_SIZE && (
+                    <Touchable
+                        label="Top of the order"
+                        onPress={() => live.runCommand({ kind: 'changeOrder', order: markTopOfOrder(state.order) })}
+                        style={styles.topOfOrderButton}
+                        testID="top-of-order-button"
+                    >
+                        <AppText variant="label" weight="bold" align="center" color={SCOREBOARD_COLORS.warningChip.text}>
+                            Top of the order?
+                        </AppText>
+                    </Touchable>
+                )}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    board: { backgroundColor: SCOREBOARD_COLORS.background, borderRadius: RADIUS.card, overflow: 'hidden', gap: 1 },
+    playerRow: { flex: 1, flexDirection: 'row', backgroundColor: SCOREBOARD_COLORS.inset },
+    topOfOrderButton: { width: 96, backgroundColor: SCOREBOARD_COLORS.warningText },
+});

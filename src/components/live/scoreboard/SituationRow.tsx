@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../domain/count';
+import { describeRunners, type GameState } from '../../../domain/game';
+import { formatOrdinal, formatQuantity } from '../../../domain/labels';
+import { SCOREBOARD_COLORS } from '../../../styles/palette';
+import { AppText, Row, Touchable } from '../../common';
+import { BaseDiamond } from '../../pitch';
+import { CountDots } from './CountDots';
+
+interface SituationRowProps {
+    state: GameState;
+    onEditState: () => void;
+    onEditRunners: () => void;
+}
+
+interface ScoreCellProps {
+    caption: string;
+    value: string | number;
+    testID: string;
+}
+
+function ScoreCell({ caption, value, testID }: ScoreCellProps): ReactNode {
+    return (
+        <View style={styles.cell}>
+            <AppText variant="title" weight="bold" color={SCOREBOARD_COLORS.text} testID={testID}>
+                {value}
+            </AppText>
+            <AppText variant="caption" color={SCOREBOARD_COLORS.mutedText}>
+                {caption}
+            </AppText>
+        </View>
+    );
+}
+
+/** Score, inning, count, outs and runners. */
+export function SituationRow({ state, onEditState, onEditRunners }: SituationRowProps): ReactNode {
+    const { ourRuns, theirRuns, inning, balls, strikes, outs, runners } = state;
+    const summary = [
+        `Us ${ourRuns}, them ${theirRuns}`,
+        `${formatOrdinal(inning)} inning`,
+        formatQuantity(balls, 'ball'),
+        formatQuantity(strikes, 'strike'),
+        formatQuantity(outs, 'out'),
+    ];
+    return (
+        <View style={styles.row}>
+            <Touchable
+                label={`${summary.join(', ')}. Edit the scoreboard`}
+                onPress={onEditState}
+                style={styles.stateButton}
+                testID="scoreboard-button"
+            >
+                <Row gap={10}>
+                    <ScoreCell caption="Us" value={ourRuns} testID="live-our-runs" />
+                    <ScoreCell caption="Them" value={theirRuns} testID="live-their-runs" />
+                </Row>
+                <ScoreCell caption="Inning" value={formatOrdinal(inning)} testID="live-inning" />
+                <Row gap={6}>
+                    <AppText variant="display" color={SCOREBOARD_COLORS.text} maxFontSizeMultiplier={1} testID="live-count">
+                        {formatCount(state)}
+                    </AppText>
+                    <View>
+                        <CountDots letter="B" filledCount={balls} dotCount={3} color={SCOREBOARD_COLORS.ball} />
+                        <CountDots letter="S" filledCount={strikes} dotCount={2} color={SCOREBOARD_COLORS.strike} />
+                    </View>
+                </Row>
+                <View style={styles.cell}>
+                    <View style={styles.outDots}>
+                        <CountDots filledCount={outs} dotCount={2} color={SCOREBOARD_COLORS.out} />
+                    </View>
+                    <AppText variant="caption" color={SCOREBOARD_COLORS.mutedText} testID="live-outs">
+                        {outs} out
+                    </AppText>
+                </View>
+            </Touchable>
+            <Touchable
+                label={`${describeRunners(runners)}. Move runners`}
+                onPress={onEditRunners}
+                style={styles.runnersButton}
+                testID="runners-button"
+            >
+                <BaseDiamond
+                    runners={runners}
+                    width={46}
+                    outlineColor={SCOREBOARD_COLORS.text}
+                    occupiedColor={SCOREBOARD_COLORS.out}
+                />
+            </Touchable>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flex: 1, flexDirection: 'row' },
+    stateButton: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        paddingLeft: 10,
+        paddingRight: 4,
+    },
+    cell: { alignItems: 'center' },
+    outDots: { paddingVertical: 3 },
+    runnersButton: { width: 60, alignItems: 'center' },
+});

@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
+import {
+    balancePlayEffect,
+    countRunners,
+    describeOutcome,
+    findCorrectablePlay,
+    getPlayEffect,
+    type GameCommand,
+    type PlayEffect,
+} from '../../../domain/game';
+import { AppButton, AppText, Sheet, Stepper } from '../../common';
+import { BaseSelector } from '../../pitch';
+import type { LiveSheetProps } from './liveSheet';
+import { RunnerPlayChips } from './RunnerPlayChips';
+
+function createMoveCommand(effect: PlayEffect): GameCommand {
+    return { kind: 'moveRunners', cause: effect.outsOnPlay > 0 ? 'thrownOut' : 'correction', effect };
+}
+
+/** Corrects the runners of the play just recorded, or moves runners between pitches. */
+export function RunnersSheet({ live: { state, steps }, onSubmit, onClose }: LiveSheetProps): ReactNode {
+    const lastPlay = findCorrectablePlay(steps);
+    const before = lastPlay?.before ?? state;
+    const initialEffect = lastPlay
+        ? getPlayEffect(lastPlay.appearance, before)
+        : { outsOnPlay: 0, runsOnPlay: 0, runnersAfter: state.runners };
+    const playerCount = countRunners(before.runners) + Number(lastPlay !== null && lastPlay.appearance.outcome !== 'incomplete');
+    const [editedEffect, setEditedEffect] = useState<PlayEffect | null>(null);
+    const effect = editedEffect ?? initialEffect;
+    const updateEffect = (changes: Partial<PlayEffect>): void =>
+        setEditedEffect(balancePlayEffect(playerCount, { ...effect, ...changes }));
+    return (
+        <Sheet
+            title="Runners"
+            subtitle={lastPlay ? `Last play: ${describeOutcome(lastPlay.appearance).toLowerCase()}` : undefined}
+            onClose={onClose}
+            footer={
+                <AppButton
+                    label="Save"
+                    disabled={!editedEffect}
+                    onPress={() => onSubmit(lastPlay ? { kind: 'correctPlay', effect } : createMoveCommand(effect))}
+                    testID="save-button"
+                />
+            }
+        >
+            <BaseSelector runners={effect.runnersAfter} onChange={(runnersAfter) => updateEffect({ runnersAfter })} />
+            <AppText variant="small" tone="muted" align="center">
+                Tap where they ended up. Anyone else scored or is out.
+            </AppText>
+            <Stepper
+                label="Runs on the play"
+                value={effect.runsOnPlay}
+                max={playerCount}
+                onChange={(runsOnPlay) => setEditedEffect({ ...effect, runsOnPlay })}
+                testID="play-runs"
+            />
+            <Stepper
+                label="Outs on the play"
+                value={effect.outsOnPlay}
+                max={3 - before.outs}
+                onChange={(outsOnPlay) => updateEffect({ outsOnPlay })}
+                testID="play-outs"
+            />
+            {state.runners !== 0 && (
+                <>
+                    <Divider />
+                    <RunnerPlayChips runners={state.runners} onSubmit={onSubmit} />
+                </>
+            )}
+        </Sheet>
+    );
+}
