@@ -1,6 +1,7 @@
 export * from './BaseDiamond';
 export * from './BaseSelector';
 export * from './CallRow';
+export * from './InPlaySheet';
 export * from './PitchCountChip';
 export * from './PitchTiles';
 export * from './PitchTypeRow';

@@ -4,8 +4,7 @@ import { countGamePitches, type PitchCommand } from '../../../domain/game';
 import type { EntryResult } from '../../../domain/labels';
 import { useRepeatGuard } from '../../../hooks/useRepeatGuard';
 import { AppButton, AppText, FigureGrid, Sheet } from '../../common';
-import { ResultRow } from '../../pitch';
-import { InPlaySheet } from '../../pitch/InPlaySheet';
+import { InPlaySheet, ResultRow } from '../../pitch';
 import type { LiveSheetProps } from './liveSheet';
 
 /** Records pitches by their result alone, one tap each. */
