@@ -13,7 +13,8 @@ export function simulateBullpen(
     const plannedPitches = 20 + 5 * Math.floor(random() * 4);
     const session = bullpenSessionSchema.parse({ id: context.createId(), pitcherId: pitcher.id, date, plannedPitches, notes: '' });
     const pitches = Array.from({ length: plannedPitches }, (_, index) => {
-        const delivery = simulateDelivery(pitcher, { balls: 0, strikes: index % 3 }, 0.55, random);
+        const missDeviation = index % 4 === 3 ? 1.4 : 0.45;
+        const delivery = simulateDelivery(pitcher, { balls: 0, strikes: index % 3 }, missDeviation, random);
         return createBullpenPitch(session, index + 1, delivery, context);
     });
     return { session, log: { ...EMPTY_OUTING_LOG, pitches } };

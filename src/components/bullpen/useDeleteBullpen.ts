@@ -14,10 +14,18 @@ export function useDeleteBullpen(): (session: BullpenSession, onConfirmed?: () =
     const confirm = useConfirm();
     const showToast = useToast();
     return async ({ id, pitcherId, date, notes }, onConfirmed) => {
-        const contents = `${formatPitchQuantity(getOutingLog(outings, id).pitches.length)} from ${formatDay(date, 'long')}`;
+        const pitchCount = getOutingLog(outings, id).pitches.length;
+        const losses = [
+            pitchCount > 0 &&
+                `${formatPitchQuantity(pitchCount)} from ${formatDay(date, 'long')} will be removed from analytics and rest days.`,
+            notes !== '' && 'Your notes will be deleted.',
+        ].filter(Boolean);
         const isConfirmed = await confirm({
             title: `Delete ${getRecord(pitchers, pitcherId).name}'s bullpen?`,
-            message: `${contents} will be removed from analytics and rest days${notes ? ', along with your notes' : ''}. This can't be undone.`,
+            message:
+                losses.length > 0
+                    ? `${losses.join(' ')} This can't be undone.`
+                    : 'It has no pitches or notes, so there is nothing to keep.',
             confirmLabel: 'Delete bullpen',
             isDestructive: true,
         });

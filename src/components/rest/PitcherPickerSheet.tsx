@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import type { CalendarDay } from '../../domain/model';
 import { formatPlayerName, sortByName } from '../../domain/players';
 import { describeRestStatus, formatShortRestStatus, getRestStatus } from '../../domain/rest';
-import { useDatabase } from '../../hooks/useStore';
+import { useAppSelector, useDatabase } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { PickerSheet, StatusChip, type PickerOption } from '../common';
 import { REST_APPEARANCE } from './restAppearance';
@@ -29,6 +29,7 @@ export function PitcherPickerSheet({
 }: PitcherPickerSheetProps): ReactNode {
     const database = useDatabase();
     const today = useToday();
+    const hasDamagedOutings = useAppSelector((state) => state.persistence.damagedOutingIds.length > 0);
     const { selectedId } = sheetProps;
     const options = useMemo(() => {
         const pitchers = database.pitchers.filter(({ id, active }) => active || includesArchived || id === selectedId);
@@ -43,5 +44,13 @@ export function PitcherPickerSheet({
             };
         });
     }, [database, day, today, includesArchived, selectedId]);
-    return <PickerSheet {...sheetProps} title={title} options={options} emptyMessage="No pitchers yet. Add one in Roster." />;
+    return (
+        <PickerSheet
+            {...sheetProps}
+            title={title}
+            subtitle={hasDamagedOutings ? "Some outings can't be read, so rest days leave them out." : undefined}
+            options={options}
+            emptyMessage="No pitchers yet. Add one in Roster."
+        />
+    );
 }

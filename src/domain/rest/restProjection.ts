@@ -69,7 +69,10 @@ export function describeNextTier(context: RestContext, status: RestStatus, kind:
     const [pitchTier] = listRestTiers(context, status, kind, 'pitch');
     const [outTier] = listRestTiers(context, status, kind, 'out');
     const tier = outTier && (!pitchTier || outTier.outCount < estimateOutCount(pitchTier.pitchCount)) ? outTier : pitchTier;
-    if (!tier && status.level !== 'resting') return { text: 'No rest day needed', shortText: 'No rest day needed' };
+    if (!tier && status.level !== 'resting') {
+        const text = context.ruleSet.inningLimits ? 'Rest counts game innings only' : 'No rest day needed';
+        return { text, shortText: text };
+    }
     const { availableOn } = tier ?? status;
     const dayText = formatNearbyDay(availableOn, status.day);
     const shortDayText = formatNearbyDay(availableOn, status.day, 'shortWeekday');

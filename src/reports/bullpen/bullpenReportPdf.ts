@@ -25,8 +25,10 @@ interface BullpenPdfOptions {
     readonly today: CalendarDay;
 }
 
-const GRID_OPTIONS = { width: 185 };
-const TREND_CHART_SIZE = { width: 800, height: 150 };
+const GRID_OPTIONS = { width: 205 };
+const TREND_CHART_SIZE = { width: 300, height: 170 };
+/** The table needs more width than the chart beside it. */
+const STYLES = '.table-and-chart .columns > :first-child { flex: 1.6; }';
 
 function renderMissDiagram({ sectors, texts, hitCount, caption }: MissDiagram): Html {
     const { viewBox, fontSize, targetRadius } = MISS_DIAGRAM_FRAME;
@@ -54,16 +56,20 @@ export function buildBullpenReportPdf(database: Database, { sessionId, includesN
         command &&
             renderSection('Where he misses', [html`<h3>${command.missPattern}</h3>`, renderMissDiagram(command.missDiagram)]),
     ];
+    const breakdowns = [
+        renderSection('By pitch type', renderTable(typeTable)),
+        trend && renderSection('Progress', [html`<p>${trend.summary}</p>`, renderLineChart(trend.chart, TREND_CHART_SIZE)]),
+    ];
     return buildPdfDocument({
         fileNameParts: ['Bullpen', pitcher.name, session.date],
         title: formatPlayerName(pitcher),
         subtitle,
         today,
+        styles: STYLES,
         body: [
             renderSection('This bullpen', renderFigures(figures)),
             renderColumns(...pictures.filter(Boolean)),
-            renderSection('By pitch type', renderTable(typeTable)),
-            trend && renderSection('Progress', renderLineChart(trend.chart, TREND_CHART_SIZE), { subtitle: trend.summary }),
+            html`<div class="table-and-chart">${renderColumns(...breakdowns.filter(Boolean))}</div>`,
             renderSection('Rest', html`<p>${describeDatedRest(restStatus)}</p>`, {
                 subtitle: getRuleSet(database, pitcher.restRuleSetId).name,
             }),

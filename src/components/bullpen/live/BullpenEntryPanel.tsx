@@ -5,7 +5,7 @@ import { listAllowedPitchTypes } from '../../../domain/pitches';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { toggleBullpenSide } from '../../../state/bullpens/bullpenThunks';
 import { RADIUS } from '../../../styles/metrics';
-import { PITCH_TYPE_COLORS, TARGET_COLORS } from '../../../styles/palette';
+import { RESULT_COLORS, TARGET_COLORS } from '../../../styles/palette';
 import { useAppTheme } from '../../../styles/theme';
 import { AppText, Touchable } from '../../common';
 import { PitchTypeRow } from '../../pitch';
@@ -28,7 +28,7 @@ export function BullpenEntryPanel({ bullpen }: BullpenEntryPanelProps): ReactNod
     const { session, pitcher, pitches } = bullpen;
     const markers = pitches
         .slice(-MARKER_COUNT)
-        .map(({ zone, seq, type }) => ({ zone, label: String(seq), colors: PITCH_TYPE_COLORS[type] }));
+        .map(({ zone, seq, result }) => ({ zone, label: String(seq), colors: RESULT_COLORS[result] }));
     return (
         <>
             <CallStrip bullpen={bullpen} selection={selection} onChange={changeSelection} />

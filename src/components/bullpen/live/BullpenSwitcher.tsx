@@ -20,20 +20,20 @@ interface BullpenSwitcherProps {
 
 const MAX_FIXED_TAB_COUNT = 3;
 
-/** One tab per open bullpen, and a button that opens the same bullpen for another pitcher. */
+/** One tab per open bullpen of that day, and a button that opens the same bullpen for another pitcher. */
 export function BullpenSwitcher({ session }: BullpenSwitcherProps): ReactNode {
     const { colors } = useAppTheme();
     const router = useRouter();
     const dispatch = useAppDispatch();
     const database = useDatabase();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
-    const openSessions = listOpenBullpens(database.bullpenSessions);
+    const openSessions = listOpenBullpens(database.bullpenSessions).filter(({ date }) => date === session.date);
     const scrolls = openSessions.length > MAX_FIXED_TAB_COUNT;
 
     function addPitcher(pitcherId: string): void {
         const { date, batterSide, plannedPitches } = session;
         const id =
-            openSessions.find((other) => other.pitcherId === pitcherId && other.date === date)?.id ??
+            openSessions.find((other) => other.pitcherId === pitcherId)?.id ??
             dispatch(startBullpen({ pitcherId, date, batterSide, plannedPitches, plan: getSessionPlan(database, session) }))
                 .sessionId;
         router.setParams({ id });

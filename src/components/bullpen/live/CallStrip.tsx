@@ -64,7 +64,11 @@ export function CallStrip({ bullpen, selection, onChange }: CallStripProps): Rea
                     testID="clear-target-button"
                 />
             </Row>
-            {planSteps.length > 0 && <PlanBar steps={planSteps} thrownCount={bullpen.pitches.length} />}
+            {planSteps.length > 0 && (
+                <View style={isChoosingTarget && styles.hidden}>
+                    <PlanBar steps={planSteps} thrownCount={bullpen.pitches.length} />
+                </View>
+            )}
         </View>
     );
 }
@@ -79,4 +83,5 @@ const styles = StyleSheet.create({
     },
     choosingCard: { backgroundColor: TARGET_COLORS.fill, borderColor: TARGET_COLORS.fill },
     text: { flex: 1, gap: 2 },
+    hidden: { opacity: 0 },
 });

@@ -40,6 +40,7 @@ export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNod
     const closeSheet = (): void => setOpenSheet(null);
 
     async function endBullpen(): Promise<void> {
+        if (bullpen.pitches.length === 0 && session.notes === '') return deleteBullpen(session, goBack);
         const isConfirmed = await confirm({
             title: 'End this bullpen?',
             message: `${bullpen.pitcher.name} has thrown ${formatPitchQuantity(bullpen.pitches.length)}. You can reopen it from the summary.`,

@@ -8,7 +8,7 @@ import { bullpenPlanSchema, type PlanStep } from '../../../domain/model';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { saveBullpenPlan } from '../../../state/bullpens/bullpenThunks';
 import { SPACING } from '../../../styles/metrics';
-import { AppButton, IconAction, Row, Touchable } from '../../common';
+import { IconAction, Row, Touchable } from '../../common';
 import { FieldFrame, FormSheet, TextField } from '../../form';
 import { CallRow } from '../../pitch';
 import { PlanStepSheet } from './PlanStepSheet';
@@ -55,6 +55,7 @@ export function PlanFormSheet({ draft, onClose }: PlanFormSheetProps): ReactNode
                 title={draft.id ? 'Edit plan' : 'New plan'}
                 subtitle={formatPitchQuantity(countPlanPitches(steps))}
                 isDirty={formState.isDirty}
+                secondaryAction={{ label: 'Add step', onPress: () => setEditedIndex(steps.length), testID: 'add-step-button' }}
                 onSubmit={submitForm}
                 onClose={onClose}
             >
@@ -81,13 +82,6 @@ export function PlanFormSheet({ draft, onClose }: PlanFormSheetProps): ReactNode
                             </Row>
                         ))}
                     </View>
-                    <AppButton
-                        label="Add step"
-                        icon="plus"
-                        mode="outlined"
-                        onPress={() => setEditedIndex(steps.length)}
-                        testID="add-step-button"
-                    />
                 </FieldFrame>
             </FormSheet>
             {editedIndex !== null && (

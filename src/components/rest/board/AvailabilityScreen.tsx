@@ -10,6 +10,7 @@ import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
 import { AppButton, ChoiceChips, getPageStyle, Screen, SectionHeading, Sheet } from '../../common';
+import { DamagedOutingsNotice } from '../../recovery/DamagedOutingsNotice';
 import { NoPitchersState } from '../NoPitchersState';
 import type { OutingDraft } from '../outingForm';
 import { OutingFormSheet } from '../OutingFormSheet';
@@ -55,7 +56,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
     }
 
     const openNewOuting = (): void =>
-        setOutingDraft({ date: today, pitcherId: pitchers.length === 1 ? pitchers[0]?.id : pitcher?.id });
+        setOutingDraft({ date: today, pitcherId: pitchers.length === 1 ? pitchers[0]?.id : undefined });
     const details = pitcher && (
         <PitcherAvailability
             database={database}
@@ -84,6 +85,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
         >
             <View style={styles.columns}>
                 <View style={styles.board}>
+                    <DamagedOutingsNotice />
                     {teamNames.length > 0 && (
                         <View style={styles.teamFilter}>
                             <ChoiceChips

@@ -14,6 +14,8 @@ interface DayLabelsProps {
 
 interface DayCellsProps {
     statuses: readonly RestStatus[];
+    /** The day of a projected outing, drawn as a ball. */
+    outingDay?: CalendarDay;
 }
 
 /** Seven columns beside a name leave about 30 points each. */
@@ -50,10 +52,18 @@ export function DayLabels({ days }: DayLabelsProps): ReactNode {
 }
 
 /** One cell per day: the pitches or innings allowed, or a bed on a day of rest. A limited day is outlined. */
-export function DayCells({ statuses }: DayCellsProps): ReactNode {
+export function DayCells({ statuses, outingDay }: DayCellsProps): ReactNode {
     const theme = useAppTheme();
 
     function renderCell({ day, level, allowedPitchCount, allowedOutCount }: RestStatus): ReactNode {
+        if (day === outingDay) {
+            const { primary, onPrimary } = theme.colors;
+            return (
+                <View key={day} style={[styles.column, styles.cell, { backgroundColor: primary, borderColor: primary }]}>
+                    <AppIcon name="baseball" size={18} color={onPrimary} />
+                </View>
+            );
+        }
         const { tone, icon } = REST_APPEARANCE[level];
         const { fill, text } = theme.status[tone];
         return (

@@ -43,7 +43,7 @@ export function ProjectionCard({ database, pitcher, today }: ProjectionCardProps
     const statuses = days.map((day) => projectRestStatus(database, pitcher.id, day, projection));
     const currentStatus = getRestStatus(database, pitcher.id, date);
     const exceedsAllowance = pitchCount > currentStatus.allowedPitchCount || outCount > (currentStatus.allowedOutCount ?? 0);
-    const allowanceText = currentStatus.level === 'resting' ? 'That is a rest day' : 'That is more than he has';
+    const allowanceText = currentStatus.level === 'resting' ? 'That is a rest day' : 'That is over his limit';
     const warnings = [
         ...(exceedsAllowance ? [`${allowanceText}. ${explainRestStatus(currentStatus)}`] : []),
         ...currentStatus.cautions,
@@ -91,7 +91,7 @@ export function ProjectionCard({ database, pitcher, today }: ProjectionCardProps
             </AppText>
             <View accessible role="img" aria-label={describeDays(statuses)} style={styles.week}>
                 <DayLabels days={days} />
-                <DayCells statuses={statuses} />
+                <DayCells statuses={statuses} outingDay={date} />
             </View>
             {warnings.length > 0 && <Notice tone="warning" message={`${warnings.join('. ')}.`} />}
             {tierRows.length > 0 && <DataTable table={{ columns: [`If he throws ${dayText}`, 'He is back'], rows: tierRows }} />}

@@ -1,16 +1,24 @@
 import type { ReactNode } from 'react';
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { USSSA_INNING_LIMITS } from '../../../domain/rest';
-import { Chip } from '../../common';
-import { FieldFrame, TextField } from '../../form';
+import { TextField } from '../../form';
+import { SwitchRow } from '../../settings/SwitchRow';
 import { formatInningLimits, type RuleSetFormOutput, type RuleSetFormValues } from './ruleSetForm';
 
 type LeagueLimitFieldsProps = Pick<UseFormReturn<RuleSetFormValues, unknown, RuleSetFormOutput>, 'control' | 'setValue'>;
 
 const OPTIONS = [
-    { name: 'usesLastHitterCount', label: 'Count to the first pitch to his last hitter' },
-    { name: 'warnsOnThirdDay', label: 'Warn on a third day in a row' },
-    { name: 'warnsOnSecondGame', label: 'Warn on a second game in one day' },
+    {
+        name: 'usesLastHitterCount',
+        title: 'He may finish the hitter',
+        description: 'Rest follows the count at the first pitch to his last hitter.',
+    },
+    { name: 'warnsOnThirdDay', title: 'Third day in a row', description: 'Warn before a game on a third straight day.' },
+    {
+        name: 'warnsOnSecondGame',
+        title: 'Second game in one day',
+        description: 'Warn when he has already pitched in a game that day.',
+    },
 ] as const;
 
 const INNING_FIELDS = [
@@ -34,24 +42,23 @@ export function LeagueLimitFields({ control, setValue }: LeagueLimitFieldsProps)
                 inputMode="numeric"
                 testID="daily-max-input"
             />
-            <FieldFrame label="League options">
-                {OPTIONS.map(({ name, label }) => (
-                    <Controller
-                        key={name}
-                        control={control}
-                        name={name}
-                        render={({ field }) => (
-                            <Chip
-                                role="checkbox"
-                                label={label}
-                                isSelected={field.value}
-                                onPress={() => field.onChange(!field.value)}
-                            />
-                        )}
-                    />
-                ))}
-                <Chip role="checkbox" label="Limit innings" isSelected={hasInningLimits} onPress={toggleInningLimits} />
-            </FieldFrame>
+            {OPTIONS.map(({ name, ...texts }) => (
+                <Controller
+                    key={name}
+                    control={control}
+                    name={name}
+                    render={({ field }) => (
+                        <SwitchRow {...texts} value={field.value} onChange={field.onChange} testID={`${name}-switch`} />
+                    )}
+                />
+            ))}
+            <SwitchRow
+                title="Limit innings"
+                description="Enter 3.1 for three innings and one out."
+                value={hasInningLimits}
+                onChange={toggleInningLimits}
+                testID="inning-limits-switch"
+            />
             {hasInningLimits &&
                 INNING_FIELDS.map(({ name, label }) => (
                     <TextField key={name} control={control} name={`inningLimits.${name}`} label={label} inputMode="decimal" />
