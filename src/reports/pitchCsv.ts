@@ -2,18 +2,13 @@ import Papa from 'papaparse';
 import { findRecord, getOutingLog, type Database } from '../domain/database';
 import { getGameReplay, getGameScore, listChartedAppearances, type GameEntry } from '../domain/game';
 import { pitchSchema, type Game, type Pitch } from '../domain/model';
+import type { TextFile } from '../services/types';
 import { createFileName } from './fileNames';
 
 /** Some or all pitches of one game or bullpen. */
 export interface OutingPitches {
     readonly outingId: string;
     readonly pitches: readonly Pitch[];
-}
-
-export interface CsvFile {
-    readonly fileName: string;
-    readonly mimeType: 'text/csv';
-    readonly content: string;
 }
 
 const PITCH_COLUMNS = pitchSchema.keyof().options;
@@ -74,7 +69,7 @@ function listDetailedRows(database: Database, { outingId, pitches }: OutingPitch
 }
 
 /** One row per pitch with the Pitch model's columns, followed by `DETAIL_COLUMNS` when `settings.includesCsvDetails` is set. */
-export function buildPitchCsv(database: Database, outings: readonly OutingPitches[], fileNameParts: readonly string[]): CsvFile {
+export function buildPitchCsv(database: Database, outings: readonly OutingPitches[], fileNameParts: readonly string[]): TextFile {
     const { includesCsvDetails } = database.settings;
     const fields = includesCsvDetails ? [...PITCH_COLUMNS, ...DETAIL_COLUMNS] : PITCH_COLUMNS;
     const data = outings.flatMap((outing) => (includesCsvDetails ? listDetailedRows(database, outing) : outing.pitches));

@@ -1,20 +1,18 @@
-import groupBy from 'lodash/groupBy';
 import { COUNT_BUCKETS, getCountBucket, type CountBucket } from '../count';
 import { PITCH_TYPES, ZONES, type Pitch, type PitchType, type Zone } from '../model';
 
 export type PitchGroups<Key> = [key: Key, pitches: Pitch[]][];
 
 /** Returns the non-empty groups in the order of `keys`. A pitch whose key is not in `keys` is omitted. */
-function groupPitches<Key extends string | number>(
+function groupPitches<Key>(
     pitches: readonly Pitch[],
     keys: readonly Key[],
     getKey: (pitch: Pitch) => Key | null
 ): PitchGroups<Key> {
-    const groups = groupBy(pitches, getKey);
-    return keys.flatMap((key): PitchGroups<Key> => {
-        const group = groups[key];
-        return group ? [[key, group]] : [];
-    });
+    const groups = keys.map((key): [Key, Pitch[]] => [key, []]);
+    const pitchesByKey = new Map<Key | null, Pitch[]>(groups);
+    for (const pitch of pitches) pitchesByKey.get(getKey(pitch))?.push(pitch);
+    return groups.filter(([, group]) => group.length > 0);
 }
 
 export function groupPitchesByType(pitches: readonly Pitch[]): PitchGroups<PitchType> {

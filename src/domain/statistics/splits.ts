@@ -54,13 +54,15 @@ export function splitByTimeThroughOrder({ log, pitcherId }: GameOuting): Pitcher
 /** Returns the innings in which `pitcherId` threw a pitch, in ascending order. */
 export function splitByInning(steps: readonly GameStep[], pitcherId: string): InningSplit[] {
     const splits = new Map<number, InningSplit>();
-    for (const { entry, before } of steps) {
+    for (const { entry, before, after } of steps) {
         const pitchCount = countEntryPitches(entry, pitcherId);
         if (pitchCount === 0) continue;
-        const split = splits.get(before.inning) ?? { inning: before.inning, pitchCount: 0, pitches: [] };
+        // A pitch can end its inning, whereas a `removedPitches` event restores the inning in which it occurred.
+        const { inning } = isGameEvent(entry) ? after : before;
+        const split = splits.get(inning) ?? { inning, pitchCount: 0, pitches: [] };
         split.pitchCount += pitchCount;
         if (!isGameEvent(entry)) split.pitches.push(entry);
-        splits.set(before.inning, split);
+        splits.set(inning, split);
     }
     return sortBy([...splits.values()], 'inning');
 }

@@ -1,33 +1,23 @@
 import uniq from 'lodash/uniq';
-import { findRecord, getOutingLog, getRecord, type Database } from '../../domain/database';
-import { describeRunners, getGameReplay, listChartedAppearances, type ChartedAppearance } from '../../domain/game';
-import { formatOrdinal, formatQuantity, OUTCOME_LABELS } from '../../domain/labels';
+import { getOutingLog, getRecord, type Database } from '../../domain/database';
+import { getGameReplay, listChartedAppearances, type ChartedAppearance } from '../../domain/game';
+import { formatQuantity, OUTCOME_LABELS } from '../../domain/labels';
 import type { Game, PlateAppearance } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
-import type { Insight } from '../reportParts';
+import { formatBattingLine } from '../hitter';
 
 export interface AppearanceSequence {
     readonly charted: ChartedAppearance;
     /** "Double, 2 runs". */
     readonly outcomeText: string;
-    readonly tone: Insight['tone'];
-    /** "3rd inning, 1 out, runner on first". */
-    readonly situationText: string;
-    /** Everyone who pitched in the appearance. */
-    readonly pitcherNames: string;
 }
 
 export interface HitterSequences {
     readonly hitterId: string;
     readonly name: string;
-    /** "Batted left". */
-    readonly sideText: string;
+    /** "1 for 3, 1 K · Batted left". */
+    readonly summaryText: string;
     readonly appearances: readonly AppearanceSequence[];
-}
-
-function getOutcomeTone({ outcome }: PlateAppearance): Insight['tone'] {
-    if (outcome === 'K' || outcome === 'out') return 'positive';
-    return outcome === 'ROE' || outcome === 'incomplete' ? 'neutral' : 'negative';
 }
 
 function describeOutcome({ outcome, outsOnPlay, runsOnPlay }: PlateAppearance): string {
@@ -37,19 +27,6 @@ function describeOutcome({ outcome, outsOnPlay, runsOnPlay }: PlateAppearance): 
         runsOnPlay > 0 && formatQuantity(runsOnPlay, 'run'),
     ];
     return [OUTCOME_LABELS[outcome], ...details].filter(Boolean).join(', ');
-}
-
-function createSequence(database: Database, charted: ChartedAppearance, isAtBat: boolean): AppearanceSequence {
-    const { appearance, pitches } = charted;
-    const { inning, outsStart, runners } = appearance;
-    const pitcherIds = uniq([...pitches, appearance].map(({ pitcherId }) => pitcherId));
-    return {
-        charted,
-        outcomeText: isAtBat ? 'At bat' : describeOutcome(appearance),
-        tone: getOutcomeTone(appearance),
-        situationText: `${formatOrdinal(inning)} inning, ${formatQuantity(outsStart, 'out')}, ${describeRunners(runners).toLowerCase()}`,
-        pitcherNames: pitcherIds.flatMap((pitcherId) => findRecord(database.pitchers, pitcherId)?.name ?? []).join(', then '),
-    };
 }
 
 /** Groups the game's plate appearances by hitter, in the order in which the hitters first came up. */
@@ -62,8 +39,11 @@ export function listHitterSequences(database: Database, game: Game): HitterSeque
         return {
             hitterId,
             name: formatPlayerName(getRecord(database.hitters, hitterId)),
-            sideText: `Batted ${sides.join(' and ')}`,
-            appearances: hitterCharted.map((charted) => createSequence(database, charted, charted.appearance === openAppearance)),
+            summaryText: [formatBattingLine(hitterCharted), `Batted ${sides.join(' and ')}`].filter(Boolean).join(' · '),
+            appearances: hitterCharted.map((charted) => ({
+                charted,
+                outcomeText: charted.appearance === openAppearance ? 'At bat' : describeOutcome(charted.appearance),
+            })),
         };
     });
 }

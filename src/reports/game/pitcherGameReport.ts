@@ -20,10 +20,12 @@ import { buildPitchBreakdown, type PitchBreakdown } from '../pitching/pitchBreak
 import { listLineFigures } from '../pitching/pitchFigures';
 import { buildVelocityChart, type PitchPeriod } from '../pitching/velocityChart';
 import { createRateCell, type Figure, type Insight, type Table } from '../reportParts';
+import { summarizeRest, type RestSummary } from './restSummary';
 import { listTakeaways } from './takeaways';
 
 export interface PitcherGameReport extends PitcherWork {
     readonly lineFigures: readonly Figure[];
+    readonly rest: RestSummary;
     readonly takeaways: readonly Insight[];
     /** Says what the takeaways are compared with. */
     readonly baselineText: string;
@@ -78,6 +80,7 @@ export function buildPitcherGameReport(database: Database, game: Game, pitcher: 
         line,
         pitches,
         lineFigures: listLineFigures(line),
+        rest: summarizeRest(database, game, pitcher.id),
         takeaways: listTakeaways({ pitches, line, innings, baselinePitches, baselineLabel }),
         baselineText: previousOutings.length === 0 ? 'His first charted game' : `Compared with ${baselineLabel}`,
         breakdown: buildPitchBreakdown([outing]),

@@ -1,13 +1,11 @@
 import { formatDay } from '../../domain/calendar';
 import type { CalendarDay } from '../../domain/model';
+import type { HtmlDocument } from '../../services/types';
 import { createFileName } from '../fileNames';
 import { DOCUMENT_STYLES } from './documentStyles';
 import { html, type Html, type HtmlContent } from './template';
 
-export interface HtmlDocument {
-    readonly fileName: string;
-    readonly html: string;
-}
+export type { HtmlDocument };
 
 interface DocumentOptions {
     /** The arguments of `createFileName`: the kind of report first. */

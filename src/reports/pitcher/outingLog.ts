@@ -2,7 +2,6 @@ import { formatDay } from '../../domain/calendar';
 import { computeCommandRate, computeStrikeRate, getOutingLine, type PitcherOuting } from '../../domain/statistics';
 import { formatPitcherLine } from '../pitching/pitchFigures';
 import { createRateFigure, type Figure } from '../reportParts';
-import { formatOutingName } from './trendCharts';
 
 export interface OutingSummary {
     /** "vs Owls" or "Bullpen". */
@@ -13,6 +12,10 @@ export interface OutingSummary {
     readonly lineText: string | null;
     /** Strike % for a game, command for a bullpen. */
     readonly rateFigure: Figure;
+}
+
+export function formatOutingName(outing: PitcherOuting): string {
+    return outing.kind === 'game' ? `vs ${outing.game.opponent}` : 'Bullpen';
 }
 
 export function summarizeOuting(outing: PitcherOuting): OutingSummary {

@@ -16,6 +16,8 @@ interface PitchPattern extends Insight {
 const MAX_PATTERN_COUNT = 5;
 const MIN_SAMPLE_SIZE = 5;
 const MIN_OCCURRENCE_COUNT = 4;
+/** A hitter gains nothing from a pitch that is still this unlikely. */
+const MIN_SHARE = 0.35;
 const MIN_DIFFERENCE = 0.15;
 /** High, because about 50 pairs of a situation and a type are examined. */
 const MIN_Z_SCORE = 2.6;
@@ -37,8 +39,10 @@ function findPattern({ phrase, topic }: PitchSituation, type: PitchType, share: 
             tone: 'negative',
         };
     }
-    const isPredictable = share.count / share.total >= PREDICTABLE_SHARE;
-    if (share.count < MIN_OCCURRENCE_COUNT || difference < MIN_DIFFERENCE || (!isPredictable && zScore < MIN_Z_SCORE)) return null;
+    const proportion = share.count / share.total;
+    if (share.count < MIN_OCCURRENCE_COUNT || proportion < MIN_SHARE || difference < MIN_DIFFERENCE) return null;
+    const isPredictable = proportion >= PREDICTABLE_SHARE;
+    if (!isPredictable && zScore < MIN_Z_SCORE) return null;
     return {
         topic,
         strength: isPredictable ? zScore + MIN_Z_SCORE : zScore,

@@ -4,13 +4,10 @@ import { computeStrikeRate, type GameOuting, type PitcherOuting } from '../../do
 import { createRatePoint, type ChartData } from '../charts';
 import { formatDateRange } from '../dateRanges';
 import { buildVelocityChart, type PitchPeriod } from '../pitching/velocityChart';
+import { formatOutingName } from './outingLog';
 
-export const MAX_TREND_POINT_COUNT = 20;
+const MAX_TREND_POINT_COUNT = 20;
 const DAYS_PER_YEAR = 365;
-
-export function formatOutingName(outing: PitcherOuting): string {
-    return outing.kind === 'game' ? `vs ${outing.game.opponent}` : 'Bullpen';
-}
 
 /** One period per outing. Beyond `MAX_TREND_POINT_COUNT`, consecutive outings are pooled, so that no pitch is dropped. */
 function listPeriods(outings: readonly PitcherOuting[], outingNoun: string): { xAxisLabel: string; periods: PitchPeriod[] } {

@@ -8,6 +8,7 @@ import {
     formatVelocity,
     groupPitchesByType,
     isHit,
+    listVelocityOutliers,
     splitByBatterSide,
     summarizeVelocity,
     type GameOuting,
@@ -23,6 +24,8 @@ export interface PitchBreakdown {
     readonly rateFigures: readonly Figure[];
     readonly mix: PitchMix;
     readonly typeRateTable: Table;
+    /** Says which readings the velocity figures omit; null when they omit none. */
+    readonly velocityNote: string | null;
     readonly typeResultTable: Table;
     readonly sideSplits: SideSplits;
 }
@@ -63,6 +66,14 @@ function buildTypeResultTable(groups: PitchGroups<PitchType>, outings: readonly 
     };
 }
 
+function describeVelocityOutliers(pitches: readonly Pitch[]): string | null {
+    const outliers = listVelocityOutliers(pitches);
+    const [example] = outliers;
+    if (!example) return null;
+    const exampleText = `${outliers.length > 1 ? 'such as ' : ''}a ${PITCH_TYPE_LABELS[example.type].toLowerCase()} at ${example.velocity}`;
+    return `Velocity leaves out ${formatQuantity(outliers.length, 'unlikely reading')}, ${exampleText}.`;
+}
+
 export function buildPitchBreakdown(outings: readonly GameOuting[]): PitchBreakdown {
     const pitches = outings.flatMap((outing) => outing.pitches);
     const groups = groupPitchesByType(pitches);
@@ -70,6 +81,7 @@ export function buildPitchBreakdown(outings: readonly GameOuting[]): PitchBreakd
         rateFigures: listRateFigures(pitches),
         mix: buildPitchMix('All counts', pitches),
         typeRateTable: buildTypeRateTable(groups),
+        velocityNote: describeVelocityOutliers(pitches),
         typeResultTable: buildTypeResultTable(groups, outings),
         sideSplits: splitByBatterSide(outings),
     };

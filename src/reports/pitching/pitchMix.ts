@@ -28,3 +28,6 @@ export function groupByNamedType(pitches: readonly Pitch[]): PitchGroups<PitchTy
 export function findMostUsedType(pitches: readonly Pitch[]): PitchGroups<PitchType>[number] | undefined {
     return maxBy(groupByNamedType(pitches), ([, group]) => group.length);
 }
+
+/** A narrower part of a mix bar has no room for its type's code. */
+export const MIN_LABELLED_SHARE = 0.14;

@@ -14,5 +14,6 @@ const MAX_TAKEAWAY_COUNT = 5;
 export function listTakeaways(input: TakeawayInput): Insight[] {
     const takeaways = compact([...listRateTakeaways(input), ...listPitchTypeTakeaways(input), ...listLineTakeaways(input)]);
     const notableCount = takeaways.filter(({ weight }) => weight >= NOTABLE_WEIGHT).length;
-    return orderBy(takeaways, 'weight', 'desc').slice(0, clamp(notableCount, MIN_TAKEAWAY_COUNT, MAX_TAKEAWAY_COUNT));
+    // One plain fact follows the notable takeaways when there is room.
+    return orderBy(takeaways, 'weight', 'desc').slice(0, clamp(notableCount + 1, MIN_TAKEAWAY_COUNT, MAX_TAKEAWAY_COUNT));
 }

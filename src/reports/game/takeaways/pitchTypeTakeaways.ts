@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import round from 'lodash/round';
@@ -5,7 +6,13 @@ import { formatPitchQuantity, PITCH_TYPE_LABELS, PITCH_TYPE_PLURALS } from '../.
 import type { Pitch, PitchType } from '../../../domain/model';
 import { isFastball } from '../../../domain/pitches';
 import { formatRate, formatSample, type Rate } from '../../../domain/rate';
-import { computeCswRate, computeStrikeRate, formatVelocity, summarizeVelocity } from '../../../domain/statistics';
+import {
+    computeCswRate,
+    computeStrikeRate,
+    formatVelocity,
+    listVelocityOutliers,
+    summarizeVelocity,
+} from '../../../domain/statistics';
 import { findMostUsedType, groupByNamedType } from '../../pitching/pitchMix';
 import type { Takeaway, TakeawayInput } from './takeaway';
 
@@ -105,7 +112,8 @@ function subtractPrintedVelocities(first: number, second: number): number {
 
 export function listPitchTypeTakeaways(input: TakeawayInput): (Takeaway | null)[] {
     const wildRates = listTypeRates(input, computeStrikeRate).filter(({ proportion }) => proportion <= MAX_WILD_STRIKE_PROPORTION);
-    const fastballs = findMostUsedType(input.pitches.filter(({ type, velocity }) => isFastball(type) && velocity !== null));
+    const measuredFastballs = input.pitches.filter(({ type, velocity }) => isFastball(type) && velocity !== null);
+    const fastballs = findMostUsedType(difference(measuredFastballs, listVelocityOutliers(measuredFastballs)));
     return [
         findEffectivePitch(input, wildRates),
         findWildPitch(wildRates),

@@ -17,5 +17,5 @@ export interface Takeaway extends Insight {
     readonly weight: number;
 }
 
-/** A takeaway below this weight is shown only to reach the minimum count. */
+/** A takeaway below this weight is a plain fact with no verdict. */
 export const NOTABLE_WEIGHT = 1;

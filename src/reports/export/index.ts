@@ -1,0 +1,2 @@
+export * from './exportPlan';
+export * from './exportSubjects';
