@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useShareExport } from '../../hooks/useShareExport';
+import { useDatabase } from '../../hooks/useStore';
+import type { ExportPlan } from '../../reports/export';
+import { buildPitchCsv } from '../../reports/pitchCsv';
+import { AppButton, Row } from '../common';
+
+interface ExportButtonsProps {
+    plan: ExportPlan | undefined;
+    includesNotes: boolean;
+}
+
+/** One button per format, so that choosing the format also starts the export. */
+export function ExportButtons({ plan, includesNotes }: ExportButtonsProps): ReactNode {
+    const database = useDatabase();
+    const csvExport = useShareExport();
+    const pdfExport = useShareExport();
+    const buildPdf = plan?.buildPdf;
+    return (
+        <Row wraps>
+            <AppButton
+                label="Export CSV"
+                icon="table"
+                mode="contained-tonal"
+                disabled={!buildPdf}
+                isBusy={csvExport.isSharing}
+                onPress={() => plan && csvExport.shareFile(() => buildPitchCsv(database, plan.outings, plan.fileNameParts))}
+                style={styles.button}
+                testID="export-csv-button"
+            />
+            <AppButton
+                label="Export PDF"
+                icon="file-document-outline"
+                disabled={!buildPdf}
+                isBusy={pdfExport.isSharing}
+                onPress={() => buildPdf && pdfExport.sharePdf(() => buildPdf(includesNotes))}
+                style={styles.button}
+                testID="export-pdf-button"
+            />
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { flexGrow: 1 },
+});
