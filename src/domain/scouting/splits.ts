@@ -112,8 +112,7 @@ function qualifySample(sample: SplitSample, dimension: 'countClass' | 'side'): S
 export function listSplitSamples(tallies: readonly PitchTally[], pitchCount: number): SplitSample[] {
     let samples: SplitSample[] = [{ split: { type: null, location: null, countClass: null, side: null }, tallies, pitchCount }];
     for (const dimension of ['type', 'location'] as const) {
-        const narrowedSamples = samples.flatMap((sample) => narrowSample(sample, dimension));
-        samples = samples.concat(narrowedSamples.filter((sample) => sample.pitchCount < pitchCount));
+        samples = samples.concat(samples.flatMap((sample) => narrowSample(sample, dimension)));
     }
     for (const dimension of ['countClass', 'side'] as const) {
         const hasSeveralValues = tallies.some((tally) => tally[dimension] !== tallies[0]?.[dimension]);

@@ -1,7 +1,6 @@
 import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import type { Side } from '../model';
 import { createEvidenceTest, type Evidence, type EvidenceTest } from './evidence';
 import { HITTER_BEHAVIORS, type HitterBehavior, type PitchTally } from './pitchTallies';
 import { listSplitSamples, measureSplitBreadth, type Split, type SplitSample } from './splits';
@@ -17,7 +16,7 @@ export interface Tendency extends Evidence {
 /** Both levels are divided by the number of splits examined (Bonferroni). */
 const STRONG_LEVEL = 0.1;
 const EARLY_READ_LEVEL = 2;
-const MAX_EARLY_READ_P_VALUE = 0.25;
+const MAX_EARLY_READ_P_VALUE = 0.15;
 /** A tendency with at most this p-value is shown, however many splits were examined. */
 const NOTABLE_P_VALUE = 0.02;
 const MIN_LEADING_COUNT = 3;
@@ -101,9 +100,4 @@ export function findTendencies(tallies: readonly PitchTally[]): Tendency[] {
 /** Returns the sorted `tendencies` that a screen shows unexpanded: the first three, and every notable one. */
 export function selectLeadingTendencies(tendencies: readonly Tendency[]): Tendency[] {
     return tendencies.filter((tendency, index) => index < MIN_LEADING_COUNT || isNotable(tendency));
-}
-
-/** Drops the tendencies that a switch hitter shows only from the other side. */
-export function filterTendenciesBySide(tendencies: readonly Tendency[], batterSide: Side): Tendency[] {
-    return tendencies.filter(({ split }) => (split.side ?? batterSide) === batterSide);
 }

@@ -61,13 +61,13 @@ function renderHitter(hitter: Hitter, slotIndex: number, { database, pitcher, in
     }));
     const note = includesNotes && listHitterNotes(database, hitter.id)[0];
     return html`<div class="hitter">
-        ${renderHeatGrid(cells, { batterSide, viewpoint: database.settings.viewpoint }, { width: layout.gridWidth })}
-        <div class="facts">
             <h3>
                 <span class="slot">${slotIndex + 1}</span>
                 <span class="single-line">${formatPlayerName(hitter)}</span>
                 <span class="side">${hitter.bats === 'S' ? `S (${batterSide})` : batterSide}</span>
             </h3>
+        ${renderHeatGrid(cells, { batterSide, viewpoint: database.settings.viewpoint }, { width: layout.gridWidth })}
+        <div class="facts">
             ${!layout.isCompact && html`<p class="single-line muted">${formatBattingLine(appearances) ?? 'Not faced yet'}</p>`}
             ${renderTendency(tallies)} ${note && html`<p class="note">${note.text}</p>`}
             <div class="calls">
@@ -89,7 +89,7 @@ export function buildDugoutCardPdf(database: Database, options: DugoutCardOption
         renderHitter(getRecord(database.hitters, hitterId), slotIndex, { database, pitcher, includesNotes, layout })
     );
     return buildPdfDocument({
-        fileNameParts: ['Dugout card', teamName, today],
+        fileNameParts: ['Dugout card', today, `vs ${teamName}`],
         title: `vs ${teamName}`,
         subtitle: `Dugout card · Calls for ${pitcher ? `${formatPlayerName(pitcher)} (${pitcher.throws}HP)` : 'a typical right-hander'}`,
         today,

@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp';
 import { GRAY, NAVY, WHITE } from '../../styles/palette';
 
 /** Sizes in CSS pixels. */
@@ -7,7 +6,7 @@ export interface DugoutLayout {
     readonly rowHeight: number;
     readonly fontSize: number;
     readonly gridWidth: number;
-    /** A compact entry has one line for each fact. */
+    /** A compact entry omits the batting line and the samples in its grid. */
     readonly isCompact: boolean;
 }
 
@@ -15,17 +14,20 @@ const COLUMN_COUNT = 2;
 /** With the heading and the footer this stays under 900 pixels, a margin against print engines that scale the page. */
 const TABLE_HEIGHT = 810;
 const MAX_ROW_HEIGHT = 162;
+const MAX_COMPACT_GRID_WIDTH = 84;
 const MIN_SPACIOUS_ROW_HEIGHT = 130;
 
 export function computeDugoutLayout(hitterCount: number): DugoutLayout {
     const rowCount = Math.ceil(hitterCount / COLUMN_COUNT);
     const rowHeight = Math.min(MAX_ROW_HEIGHT, Math.floor(TABLE_HEIGHT / rowCount));
+    const isCompact = rowHeight < MIN_SPACIOUS_ROW_HEIGHT;
     return {
         rowCount,
         rowHeight,
-        fontSize: clamp(Math.floor(rowHeight / 16) + 5, 10, 11) + Number(rowHeight === MAX_ROW_HEIGHT),
-        gridWidth: Math.min(112, rowHeight - 18),
-        isCompact: rowHeight < MIN_SPACIOUS_ROW_HEIGHT,
+        fontSize: isCompact ? 10 : 11 + Number(rowHeight === MAX_ROW_HEIGHT),
+        // The remainder of the row holds its padding, the grid's legend and, in a spacious entry, the name.
+        gridWidth: isCompact ? Math.min(MAX_COMPACT_GRID_WIDTH, rowHeight - 18) : rowHeight - 43,
+        isCompact,
     };
 }
 
@@ -40,15 +42,15 @@ export function formatDugoutStyles({ rowCount, rowHeight, fontSize, isCompact }:
 header > div { min-width: 0; }
 h1, header p, .single-line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .lineup { display: grid; grid-auto-flow: column; grid-template: repeat(${rowCount}, ${rowHeight}px) / repeat(${COLUMN_COUNT}, minmax(0, 1fr)); column-gap: 14px; }
-.hitter { display: flex; gap: 8px; padding: ${padding}px 0; overflow: hidden; border-bottom: 1px solid ${GRAY[400]}; font-size: ${fontSize}px; line-height: ${lineHeight}px; }
-.hitter .heat-grid { flex: none; align-self: center; }
+.hitter { display: grid; grid-template: '${isCompact ? 'grid' : 'name'} name' auto 'grid facts' minmax(0, 1fr) / auto minmax(0, 1fr); gap: ${isCompact ? 0 : 4}px 8px; padding: ${padding}px 0; overflow: hidden; border-bottom: 1px solid ${GRAY[400]}; font-size: ${fontSize}px; line-height: ${lineHeight}px; }
+.hitter .heat-grid { grid-area: grid; align-self: center; }
 .hitter text { font-size: ${isCompact ? 19 : 14}px; }
 .hitter text + text { font-size: 10px; }
 .hitter .heat-legend { font-size: 8px; line-height: 10px; }
 .hitter .heat-legend .muted { display: ${isCompact ? 'none' : 'inline'}; }
-.facts { display: flex; flex: 1; flex-direction: column; gap: ${isCompact ? 0 : 2}px; min-width: 0; }
+.facts { grid-area: facts; display: flex; flex-direction: column; gap: ${isCompact ? 0 : 2}px; }
 .facts > * { flex: none; }
-.facts h3 { display: flex; gap: 5px; font-size: ${fontSize + 1}px; line-height: ${lineHeight + 2}px; }
+.hitter h3 { grid-area: name; display: flex; gap: 4px; font-size: ${isCompact ? 10 : 12.5}px; line-height: ${lineHeight + 2}px; }
 .slot, .side { flex: none; min-width: 17px; padding: 0 3px; border-radius: 3px; text-align: center; }
 .slot { background: ${NAVY[700]}; color: ${WHITE}; }
 .side { margin-left: auto; background: ${GRAY[200]}; }

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import type { Pitch, Zone } from '../../domain/model';
 import { formatRate, type Rate } from '../../domain/rate';
 import { computeSwingRate, computeWhiffRate, groupPitchesByZone } from '../../domain/statistics';
@@ -22,19 +23,21 @@ export const HEAT_METRICS = {
 } satisfies Record<string, HeatMetric>;
 
 export const WEAKNESS_DEFINITION = 'Whiffs and weak contact over pitches';
-const WEAKNESS_FULL_SCALE = 0.6;
+const WEAKNESS_FULL_SCALE = 0.65;
+const SHADE_PRIOR_COUNT = 2;
 
 function formatRateLabels(rate: Rate): Omit<HeatCell, 'intensity'> {
     return { value: formatRate(rate), detail: `${rate.count}/${rate.total}` };
 }
 
-/** Two is added to each denominator of the shade, so that 1 of 1 is fainter than 8 of 10. */
+/** The shade of a high rate is smoothed toward the rate of the whole grid, so that 1 of 1 is fainter than 9 of 10. */
 function buildHeatCells(zoneRates: readonly ZoneRate[], fullScale: number, formatLabels = formatRateLabels): HeatCells {
+    const gridRate = sumBy(zoneRates, ({ rate }) => rate.count) / sumBy(zoneRates, ({ rate }) => rate.total);
     const cells: HeatCells = {};
     for (const { zone, rate } of zoneRates) {
         if (rate.total === 0) continue;
-        const intensity = Math.min(1, rate.count / (rate.total + 2) / fullScale);
-        cells[zone] = { intensity, ...formatLabels(rate) };
+        const smoothedRate = (rate.count + SHADE_PRIOR_COUNT * gridRate) / (rate.total + SHADE_PRIOR_COUNT);
+        cells[zone] = { intensity: Math.min(smoothedRate, rate.count / rate.total, fullScale) / fullScale, ...formatLabels(rate) };
     }
     return cells;
 }

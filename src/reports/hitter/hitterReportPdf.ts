@@ -1,7 +1,7 @@
 import type { DateRange } from '../../domain/calendar';
 import { getRecord, type Database } from '../../domain/database';
-import { formatPitchCall, OUTCOME_LABELS, PITCH_TYPE_LABELS } from '../../domain/labels';
-import type { CalendarDay, Pitcher, Viewpoint } from '../../domain/model';
+import { formatPitchCall, OUTCOME_LABELS } from '../../domain/labels';
+import type { CalendarDay, Pitcher } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
 import {
     describeEvidence,
@@ -11,13 +11,11 @@ import {
     formatNoteDate,
     groupAppearancesBySide,
     listAppearancePitches,
-    listFieldMarkers,
     listHitterNotes,
     tallyPitches,
-    type SideGroup,
 } from '../../domain/scouting';
 import { describeSequenceOwners, listSequences } from '../../domain/sequences';
-import { groupPitchesByType, listHitterAppearances, type HitterAppearance } from '../../domain/statistics';
+import { listHitterAppearances, type HitterAppearance } from '../../domain/statistics';
 import { GRAY, NAVY, WHITE } from '../../styles/palette';
 import { formatDateRange } from '../dateRanges';
 import {
@@ -25,8 +23,6 @@ import {
     html,
     renderColumns,
     renderFigures,
-    renderHeatGrid,
-    renderHeatGridRow,
     renderNotes,
     renderPitchTiles,
     renderSection,
@@ -35,17 +31,10 @@ import {
     type HtmlContent,
     type HtmlDocument,
 } from '../html';
-import { buildMetricHeatCells, HEAT_METRICS } from './heatCells';
 import { buildHitterFigures } from './hitterFigures';
-import {
-    describeAppearance,
-    describeHitterProfile,
-    formatAppearanceTitle,
-    formatBattingSide,
-    NO_TENDENCY_TEXT,
-} from './hitterText';
+import { describeAppearance, describeHitterProfile, formatAppearanceTitle, NO_TENDENCY_TEXT } from './hitterText';
+import { renderLocationOverview, renderTypeHeatSections } from './locationSections';
 import { buildCountTable, buildTypeTable } from './resultTables';
-import { renderSprayChart } from './sprayChartHtml';
 
 export interface HitterReportOptions {
     readonly hitterId: string;
@@ -62,6 +51,10 @@ const STYLES = `
 .entry > :last-child { flex: 1; min-width: 0; }
 .entry small { display: block; }
 .entry > .strength { width: 70px; align-self: flex-start; border: 1px solid ${NAVY[700]}; border-radius: 9px; font-size: 10px; font-weight: 700; text-align: center; }
+.call { display: inline-block; margin-right: 12px; }
+.spray { flex: 1; text-align: center; }
+.spray > svg { height: 162px; }
+.spray .figures b { display: inline; font-size: 13px; }
 .strong { background: ${NAVY[700]}; color: ${WHITE}; }
 `;
 
@@ -73,7 +66,7 @@ function renderEntrySection(title: string, entries: readonly Html[], subtitle?: 
     return entries.length > 0 && renderSection(title, entries, { subtitle, isBreakable: true });
 }
 
-function renderTendencies(appearances: readonly HitterAppearance[]): Html {
+function renderTendencies(appearances: readonly HitterAppearance[]): HtmlContent {
     const entries = findTendencies(tallyPitches(appearances)).map(
         (tendency) =>
             html`<div class="entry">
@@ -81,35 +74,7 @@ function renderTendencies(appearances: readonly HitterAppearance[]): Html {
                 <p><b>${describeTendency(tendency)}</b> <span class="muted">· ${describeEvidence(tendency)}</span></p>
             </div>`
     );
-    return renderSection('Tendencies', entries.length > 0 ? entries : html`<p class="muted">${NO_TENDENCY_TEXT}</p>`);
-}
-
-function renderHeatSections({ side, appearances }: SideGroup<HitterAppearance>, viewpoint: Viewpoint): HtmlContent {
-    const pitches = listAppearancePitches(appearances).filter(({ zone }) => zone !== null);
-    if (pitches.length === 0) return null;
-    const groups = [
-        { title: 'All pitches', pitches },
-        ...groupPitchesByType(pitches).map(([type, typePitches]) => ({ title: PITCH_TYPE_LABELS[type], pitches: typePitches })),
-    ];
-    return Object.values(HEAT_METRICS).map((metric) => {
-        const grids = groups.map((group) =>
-            renderHeatGrid(
-                buildMetricHeatCells(group.pitches, metric),
-                { batterSide: side, viewpoint },
-                { title: group.title, width: 158 }
-            )
-        );
-        return renderSection(`${metric.label} by zone`, renderHeatGridRow(grids), {
-            subtitle: `${metric.definition} · ${formatBattingSide(side)}`,
-        });
-    });
-}
-
-function renderSpraySection({ side, appearances }: SideGroup<HitterAppearance>): HtmlContent {
-    const markers = listFieldMarkers(appearances);
-    return (
-        markers.length > 0 && renderSection('Spray chart', renderSprayChart(markers, side), { subtitle: formatBattingSide(side) })
-    );
+    return renderEntrySection('Tendencies', entries.length > 0 ? entries : [html`<p class="muted">${NO_TENDENCY_TEXT}</p>`]);
 }
 
 function renderAppearance(charted: HitterAppearance, pitchers: readonly Pitcher[]): Html {
@@ -128,7 +93,7 @@ function renderCoachSections(database: Database, { hitterId, includesNotes }: Hi
     const sequenceEntries = listSequences(database.pitchSequences, { hitterId, pitcherId: null }).map((sequence) =>
         renderEntry(
             html`<b>${sequence.name}</b><small>${describeSequenceOwners(database, sequence)}</small>`,
-            sequence.calls.map((call, index) => html`<b>${index + 1}</b>&nbsp;${formatPitchCall(call)}&emsp;`)
+            sequence.calls.map((call, index) => html`<span class="call"><b>${index + 1}</b> ${formatPitchCall(call)}</span>`)
         )
     );
     return [renderEntrySection('Notes', noteEntries), renderEntrySection('Saved sequences', sequenceEntries)];
@@ -147,15 +112,14 @@ function renderBody(database: Database, options: HitterReportOptions): HtmlConte
     );
     const typeSection = renderSection('Results by pitch', renderTable(buildTypeTable(appearances)));
     const countSection = renderSection('Results by count', renderTable(buildCountTable(appearances, 'exact')));
-    const [firstSpray, secondSpray] = sideGroups.map(renderSpraySection).filter(Boolean);
+    const { viewpoint } = database.settings;
     return [
         renderSection('Summary', renderFigures(figures)),
         renderTendencies(appearances),
+        sideGroups.map((group) => renderLocationOverview(group, viewpoint)),
         coachSections,
-        secondSpray
-            ? [renderColumns(typeSection, countSection), renderColumns(firstSpray, secondSpray)]
-            : renderColumns([typeSection, firstSpray], countSection),
-        sideGroups.map((group) => renderHeatSections(group, database.settings.viewpoint)),
+        renderColumns(typeSection, countSection),
+        sideGroups.map((group) => renderTypeHeatSections(group, viewpoint)),
         renderEntrySection(
             'Appearances',
             appearances.map((charted) => renderAppearance(charted, database.pitchers)),
@@ -167,7 +131,7 @@ function renderBody(database: Database, options: HitterReportOptions): HtmlConte
 export function buildHitterReportPdf(database: Database, options: HitterReportOptions): HtmlDocument {
     const hitter = getRecord(database.hitters, options.hitterId);
     return buildPdfDocument({
-        fileNameParts: ['Scouting', hitter.name, hitter.teamName, options.today],
+        fileNameParts: ['Scouting', hitter.name, options.today],
         title: formatPlayerName(hitter),
         subtitle: `Scouting report · ${describeHitterProfile(hitter)} · ${formatDateRange(options.range)}`,
         today: options.today,

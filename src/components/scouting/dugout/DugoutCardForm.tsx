@@ -4,9 +4,10 @@ import { useShareExport } from '../../../hooks/useShareExport';
 import { useDatabase } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { buildDugoutCardPdf, getDugoutLineup } from '../../../reports/dugout';
-import { AppButton, AppText, Columns, PickerSheet, Screen, SectionCard, SegmentedChoice } from '../../common';
-import { FieldFrame, SelectField } from '../../form';
+import { AppButton, AppText, Columns, PickerSheet, Screen, SectionCard } from '../../common';
+import { SelectField } from '../../form';
 import { PitcherSelectField } from '../../rest';
+import { SwitchRow } from '../../settings/SwitchRow';
 import { LineupChecklist } from './LineupChecklist';
 
 export type DugoutCardParams = { team?: string; pitcherId?: string };
@@ -17,11 +18,6 @@ interface DugoutCardFormProps {
     pitcherId: string | null;
     onChange: (params: DugoutCardParams) => void;
 }
-
-const NOTE_OPTIONS = [
-    { value: false, label: 'Leave out' },
-    { value: true, label: 'Print notes' },
-];
 
 export function DugoutCardForm({ teamNames, teamName, pitcherId, onChange }: DugoutCardFormProps): ReactNode {
     const database = useDatabase();
@@ -68,14 +64,12 @@ export function DugoutCardForm({ teamNames, teamName, pitcherId, onChange }: Dug
                             placeholder="A typical right-hander"
                             onChange={(id) => onChange({ pitcherId: id })}
                         />
-                        <FieldFrame label="Your latest note on each hitter">
-                            <SegmentedChoice
-                                label="Notes"
-                                options={NOTE_OPTIONS}
-                                value={includesNotes}
-                                onChange={setIncludesNotes}
-                            />
-                        </FieldFrame>
+                        <SwitchRow
+                            title="Print my notes"
+                            description="The latest note on each hitter"
+                            value={includesNotes}
+                            onChange={setIncludesNotes}
+                        />
                     </SectionCard>
                 }
                 second={
