@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ActiveGameRedirect } from '../src/components/live/ActiveGameRedirect';
 import { AppProviders } from '../src/components/shell/AppProviders';
 import { RenderErrorScreen } from '../src/components/shell/RenderErrorScreen';
 import { StartupGate } from '../src/components/shell/StartupGate';
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactNode {
         <AppProviders>
             <StartupGate>
                 <Stack screenOptions={{ headerShown: false }} />
+                <ActiveGameRedirect />
             </StartupGate>
         </AppProviders>
     );
