@@ -1,5 +1,4 @@
 import unionBy from 'lodash/unionBy';
-import type { z } from 'zod';
 import {
     COLLECTION_NAMES,
     COLLECTION_SCHEMAS,
@@ -31,8 +30,7 @@ export interface DatabaseReadResult extends Omit<OutingReadResult, 'logs'> {
 
 async function readCollection(storage: KeyValueStorage, values: ValueLocations, name: CollectionName): Promise<unknown[]> {
     const location = values[name];
-    const schema: z.ZodType = COLLECTION_SCHEMAS[name];
-    return location ? parseStoredCollection(schema, await readValue(storage, name, location)) : [];
+    return location ? parseStoredCollection(COLLECTION_SCHEMAS[name], await readValue(storage, name, location)) : [];
 }
 
 async function readSettings(storage: KeyValueStorage, { settings }: ValueLocations): Promise<Settings> {

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { OutingLog } from '../domain/database';
 import { hitterSchema, type GameEvent, type Hitter, type Pitch, type PlateAppearance } from '../domain/model';
+import type { JsonObject } from './jsonValues';
 
 /** The value stored for one outing. */
 export interface StoredOuting extends OutingLog {
@@ -20,9 +21,28 @@ export function parseStoredRecord<Item>(schema: z.ZodType<Item>, value: unknown)
     throw result.error;
 }
 
-export function parseStoredCollection<Item>(schema: z.ZodType<Item>, value: unknown): Item[] {
+/** Returns the JSON types of the fields `fieldNames`, or null when one is absent. */
+function getTypeSignature(record: JsonObject, fieldNames: readonly string[]): string | null {
+    let signature = '';
+    for (const fieldName of fieldNames) {
+        const value = record[fieldName];
+        if (value === undefined) return null;
+        signature += value === null ? 'null' : Array.isArray(value) ? 'array' : typeof value;
+    }
+    return signature;
+}
+
+/** Runs `schema` once for each type signature, because running it on every record would dominate the start-up time. */
+export function parseStoredCollection<Schema extends z.ZodObject>(schema: Schema, value: unknown): z.output<Schema>[] {
     if (!Array.isArray(value)) throw new TypeError('A stored collection is not an array.');
-    return value.map((record) => parseStoredRecord(schema, record));
+    const fieldNames = Object.keys(schema.shape);
+    const checkedSignatures = new Set<string | null>();
+    return value.map((record) => {
+        const signature = getTypeSignature(record, fieldNames);
+        if (signature !== null && checkedSignatures.has(signature)) return record;
+        checkedSignatures.add(signature);
+        return parseStoredRecord(schema, record);
+    });
 }
 
 function hasPitchShape(pitch: Pitch): boolean {
@@ -43,7 +63,7 @@ function hasEventShape(event: GameEvent): boolean {
     return typeof event.kind === 'string' && typeof event.afterPitchSeq === 'number';
 }
 
-/** Checks the identifying fields only: running the schemas on every pitch would dominate the start-up time. */
+/** Checks only the identifying fields of each record, for the same reason as `parseStoredCollection`. */
 export function parseStoredOuting(value: unknown): { log: OutingLog; newHitters: Hitter[] } {
     // A null record, or a field that is not an array, throws a TypeError here too.
     const { pitches, plateAppearances, events, newHitters = [] } = value as StoredOuting;
