@@ -11,3 +11,4 @@ export { isOutcomeOfEnding } from './recountAppearance';
 export * from './reopenGame';
 export * from './revertGameEdit';
 export * from './velocities';
+export { inferPlayKind } from './propagateSituations';

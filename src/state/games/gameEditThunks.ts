@@ -1,3 +1,4 @@
+import { getOutingLog, type OutingLog } from '../../domain/database';
 import {
     applyGameEdits,
     assignPitchVelocities,
@@ -16,8 +17,12 @@ export const reopenGame = createChangeThunk('games/reopened', reactivateGame);
 const commitEdits = createChangeThunk('games/edited', applyGameEdits);
 const commitRevert = createChangeThunk('games/editUndone', revertGameEdit);
 
-export function editGame(input: GameEditInput): AppThunk {
-    return (dispatch) => void dispatch(editRecordAdded(dispatch(commitEdits(input)).record));
+/** Does nothing unless `baseLog`, on which the edits were chosen, is still the game's log. A repeated press is thus ignored. */
+export function editGame(input: GameEditInput, baseLog: OutingLog): AppThunk {
+    return (dispatch, getState) => {
+        if (getOutingLog(getState().outings, input.gameId) !== baseLog) return;
+        dispatch(editRecordAdded(dispatch(commitEdits(input)).record));
+    };
 }
 
 /** `record` must be the last record of the edit history. */

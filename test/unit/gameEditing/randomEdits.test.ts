@@ -35,7 +35,7 @@ function isHitterMove(edit: GameEdit) {
 function applyRandomEdits(store: AppStore, game: Game, random: RandomSource) {
     const previousHitterIds = mapPitchesToHitters(store.getState(), game);
     const edits = createRandomEdits(store.getState(), getGameReplay(store.getState(), game), random);
-    store.dispatch(editGame({ gameId: game.id, edits, label: 'Edit' }));
+    store.dispatch(editGame({ gameId: game.id, edits, label: 'Edit' }, getOutingLog(store.getState().outings, game.id)));
 
     const hitterIds = mapPitchesToHitters(store.getState(), game);
     const insertedCount = edits.filter(({ kind }) => kind === 'insertPitch' || kind === 'insertAppearance').length;

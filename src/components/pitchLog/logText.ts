@@ -1,0 +1,31 @@
+import { findRecord, type Database } from '../../domain/database';
+import type { AppearanceSpan } from '../../domain/gameEditing';
+import { formatOrdinal, formatQuantity, PITCH_TYPE_LABELS } from '../../domain/labels';
+import type { Pitch } from '../../domain/model';
+import { formatPlayerName } from '../../domain/players';
+import { formatShortZone } from '../../domain/zones';
+
+export function getHitterName({ hitters }: Pick<Database, 'hitters'>, hitterId: string | undefined): string {
+    const hitter = findRecord(hitters, hitterId);
+    return hitter ? formatPlayerName(hitter) : 'Deleted hitter';
+}
+
+export function getPitcherName({ pitchers }: Pick<Database, 'pitchers'>, pitcherId: string | null): string {
+    return findRecord(pitchers, pitcherId)?.name ?? 'Deleted pitcher';
+}
+
+export function formatSpanSituation({ appearance }: AppearanceSpan): string {
+    return `${formatOrdinal(appearance.inning)} inning, ${formatQuantity(appearance.outsStart, 'out')}`;
+}
+
+/** Formats "low-away · target low", or the location alone when no target was called. */
+export function describePitchLocation({ zone, intendedZone }: Pitch): string {
+    const location = zone === null ? 'location not seen' : formatShortZone(zone);
+    if (intendedZone === null) return location;
+    return `${location} · ${intendedZone === zone ? 'on target' : `target ${formatShortZone(intendedZone)}`}`;
+}
+
+/** Formats "Slider 74", or "Slider" without a velocity. */
+export function formatPitchName({ type, velocity }: Pitch): string {
+    return velocity === null ? PITCH_TYPE_LABELS[type] : `${PITCH_TYPE_LABELS[type]} ${Math.round(velocity)}`;
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeStep, getEntryResult, isGameEvent } from '../../domain/game';
+import { BATTED_BALL_LABELS, capitalizeText, CONTACT_QUALITY_LABELS } from '../../domain/labels';
+import type { Contact } from '../../domain/model';
+import { describeFieldLocation } from '../../domain/scouting';
+import { useDatabase } from '../../hooks/useStore';
+import { SPACING } from '../../styles/metrics';
+import { AppText, Row, useCardStyle } from '../common';
+import { describePitchLocation, formatPitchName } from '../pitchLog/logText';
+import { OutcomeChip } from '../pitchLog/OutcomeChip';
+import { ResultTag } from '../pitchLog/ResultTag';
+import type { ReplayFrame } from './replayFrames';
+
+interface ReplayCaptionProps {
+    frame: ReplayFrame;
+}
+
+function describeContact({ contactQuality, battedBallType, fieldLocation }: Contact): string {
+    const details = [
+        contactQuality && CONTACT_QUALITY_LABELS[contactQuality],
+        battedBallType && BATTED_BALL_LABELS[battedBallType],
+        fieldLocation && capitalizeText(describeFieldLocation(fieldLocation)),
+    ];
+    return details.filter(Boolean).join(' · ');
+}
+
+export function ReplayCaption({ frame: { step, span } }: ReplayCaptionProps): ReactNode {
+    const database = useDatabase();
+    const { entry, closesAppearance } = step;
+    return (
+        <View aria-live="polite" style={[useCardStyle(), styles.card]} testID="replay-caption">
+            {isGameEvent(entry) ? (
+                <AppText variant="title">{describeStep(database, step)}</AppText>
+            ) : (
+                <>
+                    <Row>
+                        <AppText variant="title" weight="bold" style={styles.title}>
+                            {`${span.pitches.indexOf(entry) + 1}. ${formatPitchName(entry)}`}
+                        </AppText>
+                        <ResultTag result={getEntryResult(entry, span)} />
+                    </Row>
+                    <AppText variant="small" tone="muted">
+                        {capitalizeText(describePitchLocation(entry))}
+                    </AppText>
+                    {closesAppearance && (
+                        <Row wraps>
+                            <OutcomeChip appearance={span.appearance} />
+                            <AppText variant="small" tone="muted">
+                                {describeContact(span.appearance)}
+                            </AppText>
+                        </Row>
+                    )}
+                </>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { minHeight: 98, gap: SPACING.tight, paddingHorizontal: SPACING.list, paddingVertical: 10 },
+    title: { flex: 1 },
+});

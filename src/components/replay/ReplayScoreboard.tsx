@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../domain/count';
+import { isGameEvent } from '../../domain/game';
+import { formatOrdinal } from '../../domain/labels';
+import { useDatabase } from '../../hooks/useStore';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { SCOREBOARD_COLORS } from '../../styles/palette';
+import { AppText, Row } from '../common';
+import { BaseDiamond } from '../pitch';
+import { getHitterName, getPitcherName } from '../pitchLog/logText';
+import type { ReplayFrame } from './replayFrames';
+
+interface ReplayScoreboardProps {
+    frame: ReplayFrame;
+}
+
+/** Shows the situation in which a pitch was thrown, or the one that an event left. */
+export function ReplayScoreboard({ frame: { step, span } }: ReplayScoreboardProps): ReactNode {
+    const database = useDatabase();
+    const state = isGameEvent(step.entry) && !step.appearance ? step.after : step.before;
+    const figures = {
+        Inning: formatOrdinal(state.inning),
+        Count: formatCount(state),
+        Outs: state.outs,
+        'Runs in': state.theirRuns,
+    };
+    return (
+        <View style={styles.board}>
+            <Row style={styles.figures}>
+                {Object.entries(figures).map(([label, value]) => (
+                    <View key={label} accessible style={styles.figure}>
+                        <AppText variant="figure" color={SCOREBOARD_COLORS.text} testID={`replay-${label}`}>
+                            {value}
+                        </AppText>
+                        <AppText variant="caption" color={SCOREBOARD_COLORS.mutedText}>
+                            {label}
+                        </AppText>
+                    </View>
+                ))}
+                <BaseDiamond
+                    runners={state.runners}
+                    width={52}
+                    outlineColor={SCOREBOARD_COLORS.text}
+                    occupiedColor={SCOREBOARD_COLORS.out}
+                />
+            </Row>
+            <AppText variant="label" align="center" color={SCOREBOARD_COLORS.text} style={styles.matchup}>
+                {`${getPitcherName(database, state.pitcherId)}  vs  ${getHitterName(database, span.appearance.hitterId)}`}
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    board: { borderRadius: RADIUS.card, backgroundColor: SCOREBOARD_COLORS.background, overflow: 'hidden' },
+    figures: { paddingVertical: SPACING.inline, paddingRight: SPACING.page },
+    figure: { flex: 1, alignItems: 'center' },
+    matchup: { padding: SPACING.inline, backgroundColor: SCOREBOARD_COLORS.inset },
+});

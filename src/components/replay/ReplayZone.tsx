@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { isGameEvent } from '../../domain/game';
+import { listPitchMarkers, ZonePanel } from '../zone';
+import { getFramePitchSeq, type ReplayFrame } from './replayFrames';
+
+interface ReplayZoneProps {
+    frame: ReplayFrame;
+    style: StyleProp<ViewStyle>;
+}
+
+/** The pitches of the appearance up to `frame`, with the location and the target of its own pitch highlighted. */
+export function ReplayZone({ frame, style }: ReplayZoneProps): ReactNode {
+    const { step, span } = frame;
+    const pitch = isGameEvent(step.entry) ? null : step.entry;
+    const lastSeq = getFramePitchSeq(frame);
+    return (
+        <ZonePanel
+            batterSide={span.appearance.batterSide}
+            markers={listPitchMarkers(span).slice(0, span.pitches.filter(({ seq }) => seq <= lastSeq).length)}
+            selectedZones={pitch?.zone && pitch.zone !== pitch.intendedZone ? [pitch.zone] : []}
+            targetZone={pitch?.intendedZone}
+            style={style}
+        />
+    );
+}

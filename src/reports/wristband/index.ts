@@ -1,0 +1,1 @@
+export { buildWristbandPdf } from './wristbandPdf';
