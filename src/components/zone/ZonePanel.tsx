@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import type { Side } from '../../domain/model';
 import { GRID_UNIT_COUNT, VIEWPOINT_LABELS } from '../../domain/zoneGeometry';
@@ -25,6 +25,8 @@ interface ZonePanelProps extends Omit<ZoneGridProps, 'orientation'> {
 }
 
 const MIN_GRID_SIZE = GRID_UNIT_COUNT * MIN_TARGET_SIZE;
+/** Relative to the window's height. It keeps the grid about square on a tablet in landscape. */
+const MAX_GRID_WIDTH_RATIO = 0.44;
 
 /** The plate's point faces the catcher. */
 const PLATE_POINTS = { pitcher: '2,11 98,11 94,5 50,1 6,5', catcher: '6,1 94,1 98,6 50,11 2,6' };
@@ -41,22 +43,18 @@ export function ZonePanel({
 }: ZonePanelProps): ReactNode {
     const theme = useAppTheme();
     const orientation = useGridOrientation(batterSide);
-    const [panelHeight, setPanelHeight] = useState<number>();
+    const maxGridWidth = useWindowDimensions().height * MAX_GRID_WIDTH_RATIO;
     const grid = <ZoneGrid orientation={orientation} {...gridProps} />;
     const panelColors = isHighlighted
         ? { backgroundColor: theme.status.error.fill, borderColor: theme.colors.error }
         : { backgroundColor: theme.zone.panel, borderColor: theme.colors.outlineVariant };
     return (
-        <View
-            style={[styles.panel, panelColors, style]}
-            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height || undefined)}
-            testID="zone-panel"
-        >
+        <View style={[styles.panel, panelColors, style]} testID="zone-panel">
             <View style={styles.sideColumn}>
                 <BatterBox edge="left" orientation={orientation} onToggleSide={onToggleSide} />
                 <View style={styles.corner}>{cornerControl}</View>
             </View>
-            <View style={[styles.gridColumn, { maxWidth: panelHeight }]}>
+            <View style={[styles.gridColumn, { maxWidth: maxGridWidth }]}>
                 <View style={styles.grid}>{renderGrid ? renderGrid(grid) : grid}</View>
                 <View aria-hidden style={styles.plate}>
                     <Svg width="100%" height="100%" viewBox="0 0 100 12" preserveAspectRatio="none">

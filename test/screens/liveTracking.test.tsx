@@ -1,0 +1,44 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { getOutingLog } from '../../src/domain/database';
+import { GameBuilder } from '../builders/GameBuilder';
+import { readStoredDatabase } from '../builders/stores';
+import { renderApp } from './renderApp';
+
+async function pressLabels(...labels: string[]) {
+    for (const label of labels) await fireEvent.press(screen.getByLabelText(label));
+}
+
+test('a start with an active game opens it, and an at-bat is charted by accessibility labels alone', async () => {
+    const { database, gameId } = new GameBuilder().recordPitch('ball');
+    const { storage } = await renderApp('/', database);
+    expect(await screen.findByTestId('live-count')).toHaveTextContent('1-0');
+    expect(screen.getAllByLabelText(/^Call \d: /)).toHaveLength(3);
+
+    await pressLabels('Slider', 'Low-away off the plate', 'Swinging strike', 'Middle', 'Foul', 'Undo');
+    expect(screen.getByLabelText(/1 ball, 1 strike, 0 outs/)).toBeOnTheScreen();
+    await pressLabels('High', 'In play', 'Double');
+    expect(screen.getByLabelText(/^At bat: Hitter 2/)).toBeOnTheScreen();
+
+    expect(getOutingLog((await readStoredDatabase(storage)).outings, gameId)).toMatchObject({
+        pitches: [
+            { result: 'ball' },
+            { type: 'SL', zone: 13, result: 'swingingStrike' },
+            { type: 'SL', zone: 2, result: 'inPlay' },
+        ],
+        plateAppearances: [{ outcome: '2B' }],
+    });
+});
+
+test('a failed write keeps the pitch on screen and marks it unsaved until the next write succeeds', async () => {
+    const { database, gameId } = new GameBuilder();
+    const { storage } = await renderApp(`/game/${gameId}/live`, database);
+    storage.shouldFail = ({ method }) => method === 'setItem';
+    await pressLabels('Middle', 'Called strike');
+    expect(await screen.findByTestId('unsaved-marker')).toBeOnTheScreen();
+    expect(screen.getByTestId('live-count')).toHaveTextContent('0-1');
+
+    storage.shouldFail = () => false;
+    await pressLabels('Middle', 'Foul');
+    expect(screen.queryByTestId('unsaved-marker')).toBeNull();
+    expect(getOutingLog((await readStoredDatabase(storage)).outings, gameId).pitches).toHaveLength(2);
+});
