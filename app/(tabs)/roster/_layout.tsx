@@ -6,6 +6,8 @@ import { ROSTER_IMPORT_HREFS, type PlayerKind } from '../../../src/components/ro
 import { RosterTabBar } from '../../../src/components/roster/RosterTabBar';
 import { useAddFormParam } from '../../../src/components/roster/useAddFormParam';
 
+export const unstable_settings = { anchor: 'pitchers' };
+
 export default function RosterLayout(): ReactNode {
     const router = useRouter();
     const { openAddForm } = useAddFormParam();

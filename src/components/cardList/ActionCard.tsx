@@ -13,7 +13,7 @@ interface ActionCardProps {
     summary: string;
     /** Listed in the menu, before the swipe actions. */
     menuActions: readonly MenuAction[];
-    /** Revealed beside Delete by a swipe to the left. */
+    /** Revealed beside Delete by a swipe to the left. It must remove the card from its list. */
     swipeAction?: MenuAction;
     onDelete: () => void;
     onPress: () => void;
@@ -53,7 +53,8 @@ export function ActionCard({
                 key={action.id}
                 label={action.label}
                 onPress={() => {
-                    swipeable.close();
+                    // Closing a card that `swipeAction` unmounts would update a dropped gesture handler on the next frame.
+                    if (action === deleteAction) swipeable.close();
                     action.onPress();
                 }}
                 style={[styles.swipeAction, { backgroundColor }]}

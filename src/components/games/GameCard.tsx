@@ -47,7 +47,7 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     return (
         <ActionCard
             title={title}
-            summary={[GAME_RESULT_LABELS[result], scoreText ?? 'no score', ...facts].join(', ')}
+            summary={[GAME_RESULT_LABELS[result], scoreText, ...facts].filter(Boolean).join(', ')}
             menuActions={menuActions}
             onDelete={() => deleteGame(game.id)}
             onPress={() => router.push(`/game/${game.id}/${game.status === 'active' ? 'live' : 'report'}`)}

@@ -55,10 +55,11 @@ export function useNewGameForm(presets: GameSetupPresets, onInvalid: () => void)
     }
 
     async function addDraftHitter(): Promise<boolean> {
+        const typedField = draftForm.getValues('name').trim() === '' ? 'jerseyNumber' : 'name';
         let isAdded = false;
         await draftForm.handleSubmit((details) => {
             if (lineup.some((entry) => isSameHitter(entry.details, details))) {
-                draftForm.setError('name', { message: 'He is already in the lineup' }, { shouldFocus: true });
+                draftForm.setError(typedField, { message: 'Already in the lineup' }, { shouldFocus: true });
                 return;
             }
             setLineup([...lineup, resolveLineupEntry(database, details, opponent)]);

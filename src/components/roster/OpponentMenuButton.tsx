@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionMenuButton, type MenuAction } from '../cardList';
+import { useSendToPhone } from '../import/useSendToPhone';
 
 interface OpponentMenuButtonProps {
     teamName: string;
@@ -10,6 +11,7 @@ interface OpponentMenuButtonProps {
 
 export function OpponentMenuButton({ teamName, onAddHitter, onRename }: OpponentMenuButtonProps): ReactNode {
     const router = useRouter();
+    const { sendOpponent } = useSendToPhone();
     const actions: MenuAction[] = [
         {
             id: 'new-game',
@@ -23,6 +25,12 @@ export function OpponentMenuButton({ teamName, onAddHitter, onRename }: Opponent
             description: 'One page on how to pitch each hitter',
             icon: 'card-text-outline',
             onPress: () => router.push({ pathname: '/dugout-card', params: { team: teamName } }),
+        },
+        {
+            id: 'send',
+            label: 'Send scouting to another phone',
+            icon: 'cellphone-arrow-down',
+            onPress: () => sendOpponent(teamName),
         },
         { id: 'add-hitter', label: 'Add hitters', icon: 'account-plus-outline', onPress: onAddHitter },
         { id: 'rename', label: 'Rename team', icon: 'pencil-outline', onPress: onRename },

@@ -12,7 +12,7 @@ export const GAME_RESULT_LABELS: Record<GameResult, string> = {
     win: 'Win',
     loss: 'Loss',
     tie: 'Tie',
-    unscored: 'Final',
+    unscored: 'No score',
 };
 
 export interface MonthGroup {
