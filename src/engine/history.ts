@@ -1,59 +1,61 @@
-import { findRecord, type OutingLog, type OutingLogs } from '../domain/database';
-import { listChartedAppearances } from '../domain/game';
+import { getAllOutingLogs, getOtherOutingLogs, type Database, type OutingLogs } from '../domain/database';
+import { listChartedAppearances, type ChartedAppearance } from '../domain/game';
 import { memoizeByIdentity } from '../domain/memoize';
 import type { BullpenSession } from '../domain/model';
-import { addDelivery, addGamePitch, addHitterPitch, createHitterTally, createPitcherTally } from './tallies';
-import type { HitterTally, PitcherTally } from './tallies';
+import { listHitterAppearances, listPitcherOutings } from '../domain/statistics';
+import {
+    addDelivery,
+    addGamePitch,
+    addHitterPitch,
+    createHitterTally,
+    createPitcherTally,
+    type HitterTally,
+    type PitcherTally,
+} from './tallies';
 
-export function tallyPitcher(logs: readonly OutingLog[], sessions: readonly BullpenSession[], pitcherId: string): PitcherTally {
-    const tally = createPitcherTally();
-    for (const log of logs) {
-        const session = findRecord(sessions, log.pitches[0]?.bullpenSessionId);
-        if (session?.pitcherId === pitcherId) for (const pitch of log.pitches) addDelivery(tally, pitch, session.batterSide);
-        if (session) continue;
-        for (const { appearance, pitches } of listChartedAppearances(log)) {
-            for (const pitch of pitches) if (pitch.pitcherId === pitcherId) addGamePitch(tally, pitch, appearance.batterSide);
-        }
+/** Tallies a player over every outing except `excludedGameId`. */
+type HistoryLookup<Tally> = (database: Database, playerId: string, excludedGameId: string | null) => Tally;
+
+/** Adds the pitches that `pitcherId` threw in `appearances` to `tally`, and returns it. */
+export function tallyPitcher(
+    appearances: readonly ChartedAppearance[],
+    pitcherId: string,
+    tally = createPitcherTally()
+): PitcherTally {
+    for (const { appearance, pitches } of appearances) {
+        for (const pitch of pitches) if (pitch.pitcherId === pitcherId) addGamePitch(tally, pitch, appearance.batterSide);
     }
     return tally;
 }
 
-export function tallyHitter(logs: readonly OutingLog[], hitterId: string): HitterTally {
+/** Every element of `appearances` must belong to the same hitter. */
+export function tallyHitter(appearances: readonly ChartedAppearance[]): HitterTally {
     const tally = createHitterTally();
-    for (const { appearance, pitches } of logs.flatMap(listChartedAppearances)) {
-        if (appearance.hitterId === hitterId) for (const pitch of pitches) addHitterPitch(tally, pitch, appearance);
-    }
+    for (const { appearance, pitches } of appearances) for (const pitch of pitches) addHitterPitch(tally, pitch, appearance);
     return tally;
 }
 
-function memoizeById<Value>(compute: (id: string) => Value): (id: string) => Value {
-    const cache: Record<string, Value> = {};
-    return (id) => (cache[id] ??= compute(id));
+/** Caches `computeTally` on the identity of the logs that it reads, and of the sessions, which hold a bullpen's batting side. */
+function cacheHistory<Tally>(computeTally: HistoryLookup<Tally>): HistoryLookup<Tally> {
+    const getCache = memoizeByIdentity((_logs: OutingLogs) =>
+        memoizeByIdentity((_sessions: readonly BullpenSession[]): Record<string, Tally> => ({}))
+    );
+    return (database, playerId, excludedGameId) => {
+        const { outings, bullpenSessions } = database;
+        const logs = excludedGameId ? getOtherOutingLogs(outings, excludedGameId) : getAllOutingLogs(outings);
+        return (getCache(logs)(bullpenSessions)[playerId] ??= computeTally(database, playerId, excludedGameId));
+    };
 }
 
-/** A session's batting side decides the physical zones of its pitches, so `sessions` is part of the cache key. */
-const getPitcherTallyLookup = memoizeByIdentity((logs: OutingLogs) =>
-    memoizeByIdentity((sessions: readonly BullpenSession[]) =>
-        memoizeById((pitcherId) => {
-            const ownLogs = Object.values(logs).filter(({ pitches }) => pitches.some((pitch) => pitch.pitcherId === pitcherId));
-            return tallyPitcher(ownLogs, sessions, pitcherId);
-        })
-    )
+export const getPitcherHistory = cacheHistory((database, pitcherId, excludedGameId) => {
+    const tally = createPitcherTally();
+    for (const outing of listPitcherOutings(database, pitcherId)) {
+        if (outing.kind === 'bullpen') for (const pitch of outing.pitches) addDelivery(tally, pitch, outing.session.batterSide);
+        else if (outing.outingId !== excludedGameId) tallyPitcher(listChartedAppearances(outing.log), pitcherId, tally);
+    }
+    return tally;
+});
+
+export const getHitterHistory = cacheHistory((database, hitterId, excludedGameId) =>
+    tallyHitter(listHitterAppearances(database, hitterId).filter(({ game }) => game.id !== excludedGameId))
 );
-
-const getHitterTallyLookup = memoizeByIdentity((logs: OutingLogs) =>
-    memoizeById((hitterId) => {
-        const ownLogs = Object.values(logs).filter((log) => log.plateAppearances.some((item) => item.hitterId === hitterId));
-        return tallyHitter(ownLogs, hitterId);
-    })
-);
-
-/** Cached on the identity of `logs` and `sessions`. */
-export function getPitcherHistory(logs: OutingLogs, sessions: readonly BullpenSession[], pitcherId: string): PitcherTally {
-    return getPitcherTallyLookup(logs)(sessions)(pitcherId);
-}
-
-/** Cached on the identity of `logs`. */
-export function getHitterHistory(logs: OutingLogs, hitterId: string): HitterTally {
-    return getHitterTallyLookup(logs)(hitterId);
-}

@@ -1,7 +1,7 @@
 export { DEFAULT_PITCHER, getLiveRecommendations, getMatchup } from './matchups';
 export { recommendForScenario, scorePracticeAnswer, type PracticeResult } from './practiceScoring';
 export { FIRST_PITCH_SITUATION, recommendPitches } from './recommend';
-export { BUCKET_PHRASES } from './reasons/playerReasons';
+export { BUCKET_PHRASES } from './reasons/phrases';
 export { describeFirstCallRule, describeZoneRule } from './reasons/ruleTexts';
 export { REPEAT_PENALTY, TERM_WEIGHTS } from './scorePairs';
 export { buildSequencePlan, type SequencePlan } from './sequencePlan';

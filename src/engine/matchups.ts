@@ -1,4 +1,4 @@
-import { findRecord, getAllOutingLogs, getOtherOutingLogs, getOutingLog, type Database } from '../domain/database';
+import { findRecord, getOutingLog, type Database } from '../domain/database';
 import { getBatterSide, getCurrentHitterId, getGameReplay, listChartedAppearances } from '../domain/game';
 import type { Game, Hitter, Pitcher } from '../domain/model';
 import { resolveBatterSide } from '../domain/players';
@@ -11,12 +11,11 @@ export const DEFAULT_PITCHER: Matchup['pitcher'] = { id: '', throws: 'R', arsena
 
 /** Collects the records of two players over every stored outing. A null `hitter` is an unknown right-hander. */
 export function getMatchup(database: Database, pitcher: Pitcher | null, hitter: Hitter | null): Matchup {
-    const logs = getAllOutingLogs(database.outings);
     return {
         pitcher: pitcher ?? DEFAULT_PITCHER,
         batterSide: resolveBatterSide(hitter?.bats ?? 'R', (pitcher ?? DEFAULT_PITCHER).throws),
-        pitcherTallies: pitcher ? [getPitcherHistory(logs, database.bullpenSessions, pitcher.id)] : [],
-        hitterTallies: hitter ? [getHitterHistory(logs, hitter.id)] : [],
+        pitcherTallies: pitcher ? [getPitcherHistory(database, pitcher.id, null)] : [],
+        hitterTallies: hitter ? [getHitterHistory(database, hitter.id, null)] : [],
     };
 }
 
@@ -28,21 +27,15 @@ export function getLiveRecommendations(database: Database, game: Game): Recommen
     const { state } = getGameReplay(database, game);
     const pitcher = findRecord(database.pitchers, state.pitcherId);
     if (!pitcher) return null;
-    const { outings, bullpenSessions } = database;
     const hitterId = getCurrentHitterId(state.order);
-    const otherLogs = getOtherOutingLogs(outings, game.id);
-    const log = getOutingLog(outings, game.id);
+    const appearances = listChartedAppearances(getOutingLog(database.outings, game.id));
+    const hitterAppearances = appearances.filter(({ appearance }) => appearance.hitterId === hitterId);
     const matchup = {
         pitcher,
         batterSide: getBatterSide(database, state),
-        pitcherTallies: [
-            getPitcherHistory(otherLogs, bullpenSessions, pitcher.id),
-            tallyPitcher([log], bullpenSessions, pitcher.id),
-        ],
-        hitterTallies: hitterId ? [getHitterHistory(otherLogs, hitterId), tallyHitter([log], hitterId)] : [],
+        pitcherTallies: [getPitcherHistory(database, pitcher.id, game.id), tallyPitcher(appearances, pitcher.id)],
+        hitterTallies: hitterId ? [getHitterHistory(database, hitterId, game.id), tallyHitter(hitterAppearances)] : [],
     };
-    const previousPitches = listChartedAppearances(log)
-        .filter(({ appearance }) => appearance.hitterId === hitterId)
-        .flatMap(({ pitches }) => pitches);
+    const previousPitches = hitterAppearances.flatMap(({ pitches }) => pitches);
     return recommendPitches(matchup, { balls: state.balls, strikes: state.strikes, runners: state.runners, previousPitches });
 }

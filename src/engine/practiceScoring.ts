@@ -25,7 +25,7 @@ export interface PracticeResult {
 /** Recommends for `scenario` with the record of `pitcher`, or with `DEFAULT_PITCHER`. The result is never the generic plan. */
 export function recommendForScenario(
     database: Database,
-    scenario: HitterProfile & Pick<PracticeScenario, 'balls' | 'strikes' | 'runners' | 'hitterBats'>,
+    scenario: HitterProfile & Pick<PracticeScenario, 'balls' | 'strikes' | 'runners' | 'hitterBats' | 'previousPitches'>,
     pitcher: Pitcher | null
 ): RecommendationSet {
     const { throws, arsenal } = pitcher ?? DEFAULT_PITCHER;
@@ -33,7 +33,7 @@ export function recommendForScenario(
     const getAimValue = createAimValueLookup(LEAGUE_AVERAGES, { ...scenario, platoon: getPlatoon(throws, batterSide) });
     const hitterTallies = [createProfileTally(scenario, listRecommendableTypes(arsenal), batterSide, getAimValue)];
     const matchup = { ...getMatchup(database, pitcher, null), batterSide, hitterTallies };
-    return buildRecommendationSet(matchup, { ...scenario, previousPitches: [] }, 'profile', LEAGUE_AVERAGES);
+    return buildRecommendationSet(matchup, scenario, 'profile', LEAGUE_AVERAGES);
 }
 
 /** The fit is the pair's score over the first call's, limited to 0 to 1, and halved when the count excludes the zone. */

@@ -41,7 +41,7 @@ export function buildRecommendationSet(
     const firstCallRule = filter && firstIndex > 0 ? filter.rule : null;
     const selectedPairs = sortDescending(candidates, (pair) => Number(pair === candidates[firstIndex])).slice(0, CALL_COUNT);
     const count = { balls: situation.balls, strikes: situation.strikes };
-    const [firstCall, ...otherCalls] = explainCalls(selectedPairs, { count, evidenceSource, firstCallRule, pairs, getAimValue });
+    const [firstCall, ...otherCalls] = explainCalls(selectedPairs, { count, evidenceSource, pairs, getAimValue });
     if (!firstCall) throw new Error(`No candidate exists at count ${formatCount(count)}.`);
     return { isGeneric, evidenceSource, count, calls: [firstCall, ...otherCalls], firstCallRule, candidates, pairs };
 }

@@ -1,16 +1,16 @@
 import { ZONES, type PitchType, type PracticeScenario, type Side, type Zone } from '../domain/model';
 import type { PairLookup } from './league';
 import { sortDescending } from './ranking';
-import { createHitterTally, type HitterCounter, type HitterTally } from './tallies';
+import { createHitterCounter, createHitterTally, type HitterTally } from './tallies';
 
 export type HitterProfile = Pick<PracticeScenario, 'hitterWeakZones' | 'hitterWeakTypes'>;
 
 /** Meets the tendency threshold, so the pair becomes a candidate. */
-const FULL_MATCH_SAMPLE: HitterCounter = { count: 7, total: 8, whiffCount: 7 };
+const FULL_MATCH_SAMPLE = { ...createHitterCounter(), count: 7, total: 8 };
 /** Raises a score, but is too small to add a candidate: a weak type does not make every zone a sensible target. */
-const PARTIAL_MATCH_SAMPLE: HitterCounter = { count: 3, total: 4, whiffCount: 3 };
+const PARTIAL_MATCH_SAMPLE = { ...createHitterCounter(), count: 3, total: 4 };
 /** The record against which a full match is compared. */
-const OVERALL_SAMPLE: HitterCounter = { count: 20, total: 100, whiffCount: 20 };
+const OVERALL_SAMPLE = { ...createHitterCounter(), count: 20, total: 100 };
 
 /**
  * Converts `profile` to hitter evidence over `types`. A weak zone fully matches each weak type or, when `types` has none, the

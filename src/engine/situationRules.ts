@@ -6,7 +6,7 @@ import { isChaseZone } from '../domain/zones';
 import { sortDescending } from './ranking';
 import type { FirstCallRule, ScoredPair, Situation, ZoneRule } from './types';
 
-export const MIDDLE_ZONE = 5;
+const MIDDLE_ZONE = 5;
 const BOUNCE_ZONES: readonly Zone[] = [12, 13];
 
 /** The pitches of one type that are needed before its strike rate can decide the first call with three balls. */

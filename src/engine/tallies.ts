@@ -1,6 +1,7 @@
 import { getCountBucket, type CountBucket } from '../domain/count';
 import type { Pitch, PitchType, PlateAppearance, Side, Zone } from '../domain/model';
 import { isStrike } from '../domain/pitches';
+import { isWeakContact } from '../domain/scouting/criteria';
 import { mirrorZone } from '../domain/zones';
 
 export type TalliedPitch = Pick<Pitch, 'pitcherId' | 'type' | 'zone' | 'intendedZone' | 'result' | 'balls' | 'strikes'>;
@@ -11,9 +12,10 @@ interface RateCounter {
     total: number;
 }
 
-/** `count` is whiffs plus weak contact; `whiffCount` is the whiffs alone. */
+/** `count` is whiffs plus weak contact; of those, `whiffCount` were whiffs and `markedWeakCount` were marked as weak. */
 export interface HitterCounter extends RateCounter {
     whiffCount: number;
+    markedWeakCount: number;
 }
 
 /** The running totals of one pitcher. Their size does not depend on the number of pitches. */
@@ -39,7 +41,7 @@ export interface HitterTally {
 }
 
 export function createHitterCounter(): HitterCounter {
-    return { count: 0, total: 0, whiffCount: 0 };
+    return { count: 0, total: 0, whiffCount: 0, markedWeakCount: 0 };
 }
 
 export function createPitcherTally(): PitcherTally {
@@ -59,10 +61,8 @@ export function getPhysicalZone(zone: Zone, batterSide: Side): Zone {
     return batterSide === 'R' ? zone : mirrorZone(zone);
 }
 
-/** Contact is weak when it is marked so or, unmarked, when it made an out. */
-export function isWhiffOrWeakContact({ result }: Pick<Pitch, 'result'>, { contactQuality, outcome }: TalliedAppearance): boolean {
-    if (result !== 'inPlay') return result === 'swingingStrike';
-    return contactQuality === null ? outcome === 'out' : contactQuality === 'weak';
+export function isWhiffOrWeakContact({ result }: Pick<Pitch, 'result'>, appearance: TalliedAppearance): boolean {
+    return result === 'inPlay' ? isWeakContact(appearance) : result === 'swingingStrike';
 }
 
 function addTrial(counter: RateCounter, isSuccess: boolean): void {
@@ -94,5 +94,6 @@ export function addHitterPitch(tally: HitterTally, pitch: TalliedPitch, appearan
     for (const counter of counters) {
         addTrial(counter, isWhiffOrWeakContact(pitch, appearance));
         if (pitch.result === 'swingingStrike') counter.whiffCount += 1;
+        if (pitch.result === 'inPlay' && appearance.contactQuality === 'weak') counter.markedWeakCount += 1;
     }
 }

@@ -1,15 +1,13 @@
 import type { CountBucket } from '../domain/count';
 import type { PitchType, Zone } from '../domain/model';
 import type { Rate } from '../domain/rate';
+import { meetsTendencyThreshold } from '../domain/scouting/criteria';
 import { CHASE_ZONES, INNER_ZONES } from '../domain/zones';
 import type { LeagueAverages, PairLookup } from './league';
 import { createHitterCounter, getPhysicalZone } from './tallies';
 import type { HitterTerm, Matchup, PitcherTerm } from './types';
 
 export const PRIOR_PITCH_COUNT = 5;
-
-const MIN_TENDENCY_PITCH_COUNT = 5;
-const MIN_TENDENCY_DIFFERENCE = 0.15;
 
 /** The share of pitches that land in their target under a Gaussian miss of 8 inches per axis. */
 const COMMAND_GROUPS = [
@@ -31,10 +29,9 @@ function sumRates(rates: readonly (Rate | undefined)[]): Rate {
 }
 
 /** Compares `sample` with the hitter's other pitches, so that a weakness is found even when it is his whole record. */
-function meetsTendencyThreshold(sample: Rate, overall: Rate, leagueRate: number): boolean {
-    if (sample.total < MIN_TENDENCY_PITCH_COUNT) return false;
-    const baseline = smoothRate({ count: overall.count - sample.count, total: overall.total - sample.total }, leagueRate);
-    return sample.count / sample.total - baseline >= MIN_TENDENCY_DIFFERENCE;
+function isWeaknessSample(sample: Rate, overall: Rate, leagueRate: number): boolean {
+    const otherPitches = { count: overall.count - sample.count, total: overall.total - sample.total };
+    return meetsTendencyThreshold(sample, smoothRate(otherPitches, leagueRate));
 }
 
 /** Returns the function that computes the hitter's whiffs plus weak contact per pitch, from the side on which he stands. */
@@ -53,9 +50,10 @@ export function createHitterTermLookup(
             sample.count += counter.count;
             sample.total += counter.total;
             sample.whiffCount += counter.whiffCount;
+            sample.markedWeakCount += counter.markedWeakCount;
         }
         const prior = getLeagueRate(type, zone);
-        const isWeakness = meetsTendencyThreshold(sample, overall, overallLeagueRate);
+        const isWeakness = sample.count > 0 && isWeaknessSample(sample, overall, overallLeagueRate);
         return { sample, leagueRate: prior, prior, value: smoothRate(sample, prior), isWeakness };
     };
 }

@@ -1,7 +1,7 @@
 import type { PairLookup } from '../league';
 import type { Reason, RecommendationSet } from '../types';
 
-export interface ReasonContext extends Pick<RecommendationSet, 'count' | 'evidenceSource' | 'firstCallRule' | 'pairs'> {
+export interface ReasonContext extends Pick<RecommendationSet, 'count' | 'evidenceSource' | 'pairs'> {
     readonly getAimValue: PairLookup;
 }
 

@@ -1,0 +1,35 @@
+import { getCountBucket } from '../../domain/count';
+import type { Rate } from '../../domain/rate';
+import type { ScoredPair } from '../types';
+import { BUCKET_PHRASES, formatEvidence, formatTypeEvidence } from './phrases';
+import type { ReasonContext, ReasonOption } from './reasonOption';
+
+const MIN_QUOTED_SUCCESS_COUNT = 3;
+const MIN_QUOTED_RATE = 0.5;
+
+/** Whether `sample` exceeds `leagueRate` and is large and good enough to read as a reason. */
+function isQuotable({ count, total }: Rate, leagueRate: number): boolean {
+    return count >= MIN_QUOTED_SUCCESS_COUNT && count / total >= MIN_QUOTED_RATE && count / total > leagueRate;
+}
+
+/** Quotes the pitcher's strikes with the type in this count bucket or, failing that, in all counts. */
+export function findStrikeReason({ type, terms: { strike } }: ScoredPair, { count }: ReasonContext): ReasonOption | null {
+    const describeSample = (sample: Rate, scope: string): ReasonOption => ({
+        key: `strike ${type}`,
+        reason: `Pitcher lands ${formatTypeEvidence(sample, type)} ${scope}`,
+        shortReason: `${formatEvidence(sample)} strikes ${scope}`,
+    });
+    if (isQuotable(strike.sample, strike.leagueRate)) return describeSample(strike.sample, BUCKET_PHRASES[getCountBucket(count)]);
+    // A raw rate exceeds its smoothed value exactly when it exceeds the league's.
+    return isQuotable(strike.overallSample, strike.overallValue) ? describeSample(strike.overallSample, 'in all counts') : null;
+}
+
+export function findCommandReason({ zone, terms: { command } }: ScoredPair): ReasonOption | null {
+    if (!isQuotable(command.sample, command.leagueRate)) return null;
+    const evidence = formatEvidence(command.sample);
+    return {
+        key: `command ${zone}`,
+        reason: `Pitcher commands this spot: ${evidence} on target`,
+        shortReason: `Pitcher on target ${evidence} there`,
+    };
+}
