@@ -1,0 +1,91 @@
+import sortBy from 'lodash/sortBy';
+import { clampCount } from '../../src/domain/count';
+import { BASES_LOADED, resolvePlay } from '../../src/domain/game';
+import type { Outcome, Side } from '../../src/domain/model';
+import { getPlatoon } from '../../src/engine/league';
+import { readPitchRows, type PitchRow } from '../../src/importers';
+import { parseNumber } from '../../src/importers/csv/cells';
+import { ZONE_HEIGHT, type PlateLocation, type StatcastPitch } from './StatcastPitch';
+
+/** The count is read here too, because Statcast has a few pitches at four balls, which the pipeline reads as missing. */
+const EXTRA_HEADERS = ['balls', 'strikes', 'plate_x', 'plate_z', 'sz_top', 'sz_bot', 'delta_run_exp'] as const;
+
+function readNumber(row: PitchRow, header: (typeof EXTRA_HEADERS)[number]): number | null {
+    return parseNumber(row.extraCells[EXTRA_HEADERS.indexOf(header)] ?? '');
+}
+
+function readCountValue(row: PitchRow, header: 'balls' | 'strikes'): number | null {
+    const value = readNumber(row, header);
+    return value !== null && Number.isInteger(value) && value >= 0 ? value : null;
+}
+
+function readLocation(row: PitchRow, batterSide: Side): PlateLocation | null {
+    const [x, z] = [readNumber(row, 'plate_x'), readNumber(row, 'plate_z')];
+    const [top, bottom] = [readNumber(row, 'sz_top'), readNumber(row, 'sz_bot')];
+    if (x === null || z === null || top === null || bottom === null || top <= bottom) return null;
+    return { x: batterSide === 'R' ? x : -x, z: ((z - bottom) / (top - bottom) - 0.5) * ZONE_HEIGHT };
+}
+
+function readOutcome({ result, play }: PitchRow): Outcome {
+    if (result === 'hitByPitch') return 'HBP';
+    // Only the outcome is used, and every ball in play is possible with the bases loaded and no outs.
+    return result === 'inPlay' && play ? resolvePlay(play, { outs: 0, runners: BASES_LOADED }).outcome : 'incomplete';
+}
+
+/** Returns null for an automatic ball or strike, which is not a pitch. */
+function convertRow(row: PitchRow): StatcastPitch | null {
+    function requireValue<Value>(value: Value | null, header: string): Value {
+        if (value === null || value === '') throw new Error(`Row ${row.rowNumber} has no valid value in column "${header}".`);
+        return value;
+    }
+    const result = requireValue(row.result, 'description');
+    if (result === 'automaticBall' || result === 'automaticStrike') return null;
+    const batterSide = requireValue(row.batterSide === 'S' ? null : row.batterSide, 'stand');
+    const pitcherThrows = requireValue(row.pitcherThrows, 'p_throws');
+    const { balls, strikes } = clampCount({
+        balls: requireValue(readCountValue(row, 'balls'), 'balls'),
+        strikes: requireValue(readCountValue(row, 'strikes'), 'strikes'),
+    });
+    return {
+        day: row.day,
+        gameId: requireValue(row.outingKey, 'game_pk'),
+        appearanceNumber: requireValue(row.appearanceNumber, 'at_bat_number'),
+        pitchNumber: requireValue(row.pitchNumber, 'pitch_number'),
+        pitcherTeam: row.pitcherTeam,
+        pitcherId: row.pitcherName,
+        pitcherThrows,
+        hitterId: requireValue(row.batterName, 'batter'),
+        batterSide,
+        platoon: getPlatoon(pitcherThrows, batterSide),
+        runners: row.runners ?? 0,
+        balls,
+        strikes,
+        type: row.type,
+        zone: row.zone?.[batterSide] ?? null,
+        intendedZone: null,
+        result: result === 'hitByPitch' ? 'ball' : result,
+        outcome: readOutcome(row),
+        contactQuality: null,
+        location: readLocation(row, batterSide),
+        runValue: readNumber(row, 'delta_run_exp'),
+    };
+}
+
+function selectTeamRows(rows: readonly PitchRow[], team: string): PitchRow[] {
+    const teamRows = rows.filter(({ pitcherTeam }) => pitcherTeam.toUpperCase() === team.toUpperCase());
+    if (teamRows.length > 0) return teamRows;
+    const teams = [...new Set(rows.map(({ pitcherTeam }) => pitcherTeam))].sort();
+    throw new Error(`No pitch was thrown by team "${team}". Teams in the file: ${teams.join(', ') || 'none'}.`);
+}
+
+/** Returns the pitches of a Statcast CSV in chronological order: those thrown by `team`, or all. Throws on an unusable row. */
+export function parseStatcast(text: string, team?: string): StatcastPitch[] {
+    const { rows, issues, formatName } = readPitchRows(text, EXTRA_HEADERS);
+    if (formatName !== 'Statcast')
+        throw new Error('Expected a Statcast CSV with the columns game_date, pitch_type and description.');
+    const issue = issues.find(({ effect }) => effect === 'skipped');
+    if (issue) throw new Error(`Row ${issue.rowNumbers[0]} cannot be read: ${issue.reason}.`);
+    if (rows.length === 0) throw new Error('The file has no data rows.');
+    const pitches = (team === undefined ? rows : selectTeamRows(rows, team)).flatMap((row) => convertRow(row) ?? []);
+    return sortBy(pitches, ['day', ({ gameId }) => Number(gameId), 'gameId', 'appearanceNumber', 'pitchNumber']);
+}
