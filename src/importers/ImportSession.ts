@@ -6,7 +6,8 @@ import type { CsvText } from './csv/csvText';
 import type { ImportDocument } from './openText';
 import { groupRows } from './outings/groupRows';
 import { planImport, type ImportPlan, type MatchChoices } from './plan/planImport';
-import { readRosterLines, readRosterTable, type Roster } from './roster/readRoster';
+import { readRosterTable, type Roster } from './roster/readRoster';
+import { readRosterLines } from './roster/readRosterLines';
 import type { RowIssue } from './RowIssueLog';
 import { inferConventions, resolveConvention, type TableConventions } from './rows/conventions';
 import { convertRecords, PITCH_DETAIL_FIELDS } from './rows/convertRecords';
@@ -101,6 +102,7 @@ export class ImportSession {
 
     private readonly readPitchSource = createTaskCache(createPitchSource);
     private readonly readRosterTable = createTaskCache(readRosterTable);
+    private readonly readRosterLines = createTaskCache(readRosterLines);
     private transferSource: ImportSource | undefined;
 
     constructor(readonly document: ImportDocument) {}
@@ -119,7 +121,9 @@ export class ImportSession {
         const { document } = this;
         if (document.kind === 'transfer') return { source: (this.transferSource ??= createTransferSource(document.records)) };
         if (document.kind === 'pitches') return yield* this.readPitches(document.csv, database, choices);
-        const roster = document.kind === 'rosterLines' ? readRosterLines(document.text) : yield* this.readRosterTable(document.csv);
+        const roster = yield* document.kind === 'rosterLines'
+            ? this.readRosterLines(document.text)
+            : this.readRosterTable(document.csv);
         return { roster, source: yield* scaleProgress(createRosterSource(roster, choices), 1, 1) };
     }
 

@@ -28,9 +28,14 @@ export function cleanName(text: string): string {
     }
     return text
         .normalize('NFC')
-        .replace(/\s+/g, ' ')
+        .replace(/[\s\0]+/g, ' ')
         .replace(/^'(?=[=+\-@])/, '')
         .trim();
+}
+
+/** Removes the thousands separators or the ".0" that a spreadsheet adds to a numeric player id. */
+function cleanNumericId(text: string): string {
+    return text.replace(/[.,]00?$|\D/g, '');
 }
 
 /** Cuts `name` to the storable length, never inside a surrogate pair. */
@@ -48,7 +53,7 @@ export function createNameUnifier(): (text: string) => string {
     return (text) => {
         const knownName = namesByText.get(text);
         if (knownName !== undefined) return knownName;
-        const cleanedName = cleanName(text);
+        const cleanedName = /^\d[\d\s,.'’]*$/.test(text) ? cleanNumericId(text) : cleanName(text);
         const key = toNameKey(cleanedName);
         const name = namesByKey.get(key) ?? cleanedName;
         namesByKey.set(key, name);

@@ -6,10 +6,13 @@ import { ImportError } from './ImportError';
 import { SAVE_AS_UTF8_ADVICE } from './names';
 import { countRosterHeaders, hasNameColumn, isGameChangerExport } from './roster/readRoster';
 
-export const MAX_FILE_MEGABYTES = 50;
+const MAX_FILE_MEGABYTES = 50;
 export const MAX_ROW_COUNT = 200_000;
 const MIN_UNRECOGNIZED_COLUMN_COUNT = 3;
+const MAX_PLAYER_LINE_CELL_COUNT = 4;
 const SAMPLE_LENGTH = 2000;
+/** Workbooks, pictures and UTF-16 text have more within `SAMPLE_LENGTH`. */
+const MAX_STRAY_NUL_COUNT = 2;
 const SPLIT_ADVICE = 'Export fewer games at a time.';
 const ROSTER_LINE_PATTERN = /^\W*\d{1,3}\b\D*$|^\D+\d{1,3}\W*(?:[LRS]\W*){0,2}$|^[^\d,;\t]+\W[LRS]\W*$/i;
 
@@ -73,13 +76,14 @@ export function openPastedText(text: string): ImportDocument {
 export function openFileText(text: string): ImportDocument {
     const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
     if (sample === '') throw new ImportError('This file is empty.');
-    if (sample.includes('\0')) throw new ImportError(`This file is not CSV text in UTF-8. ${SAVE_AS_UTF8_ADVICE}`);
+    if (sample.split('\0').length > MAX_STRAY_NUL_COUNT + 1)
+        throw new ImportError(`This file is not CSV text in UTF-8. ${SAVE_AS_UTF8_ADVICE}`);
     const csv = findCsvHeader(text, scoreHeaders);
     if (csv && countKnownHeaders(csv.headers) > 0) return openTable(csv);
     const lines = sample.trim().split(/[\r\n]+/);
-    if (lines.filter((line) => ROSTER_LINE_PATTERN.test(line)).length > lines.length / 2 && (csv?.headers.length ?? 0) <= 3) {
-        return openPastedText(text);
-    }
+    const isPlayerList =
+        lines.filter((line) => ROSTER_LINE_PATTERN.test(line)).length > lines.length / 2 || hasNameColumn(lines.slice(0, 1));
+    if (isPlayerList && (csv?.headers.length ?? 0) <= MAX_PLAYER_LINE_CELL_COUNT) return openPastedText(text);
     if (csv) return openTable(csv);
     throw new ImportError('No column headings were found. The file needs a row such as “Date, Pitcher, Pitch Type, Result”.');
 }

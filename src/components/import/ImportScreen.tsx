@@ -93,7 +93,7 @@ export function ImportScreen({ initialRole }: ImportScreenProps): ReactNode {
                                 {lastImport && <CompletedImportCard completedImport={lastImport} onUndo={undoLastImport} />}
                                 <SourcePicker
                                     isFollowUp={lastImport !== undefined}
-                                    onPickFile={pickFile}
+                                    onPickFile={() => void pickFile()}
                                     onPaste={() => setIsPasting(true)}
                                 />
                             </>

@@ -11,6 +11,7 @@ const TOTAL_NOUNS: readonly (readonly [keyof ImportTotals, string, string])[] = 
     ['pitchCount', 'pitch', 'pitches'],
     ['pitcherCount', 'new pitcher', 'new pitchers'],
     ['hitterCount', 'new hitter', 'new hitters'],
+    ['updatedPlayerCount', 'player update', 'player updates'],
     ['noteCount', 'note', 'notes'],
     ['sequenceCount', 'sequence', 'sequences'],
 ];

@@ -1,12 +1,19 @@
 import truncate from 'lodash/truncate';
 
 const MISSING_VALUE_PATTERN = /^(?:n\/?a|#n\/a|undefined|null|nan|[-–—]+)$/i;
-const NUMBER_PATTERN = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i;
+const ACCOUNTING_NEGATIVE_PATTERN = /^\((.+)\)$|^(.+)-$/;
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/;
 const MAX_QUOTED_LENGTH = 30;
+
+/** Converts the full-width letters, digits and brackets of an East Asian keyboard. */
+export function narrowText(text: string): string {
+    return FULL_WIDTH_PATTERN.test(text) ? text.normalize('NFKC') : text;
+}
 
 /** Trims `text`, and returns an empty string for every spelling of a missing value. */
 export function cleanCell(text: string | undefined): string {
-    const trimmedText = text?.trim() ?? '';
+    if (!text) return '';
+    const trimmedText = narrowText(text.trim());
     return MISSING_VALUE_PATTERN.test(trimmedText) ? '' : trimmedText;
 }
 
@@ -15,11 +22,13 @@ export function toKey(text: string): string {
     return text.toLowerCase().replace(/[\s_\-./()'’:&]+/g, '');
 }
 
-/** Accepts a decimal point or a decimal comma. No imported quantity reaches 1,000, so neither separates thousands. */
+/** Reads a cleaned cell. No measurement reaches 1,000, so a comma or a point is always the decimal separator. */
 export function parseNumber(text: string): number | null {
     if (text === '') return null;
-    const normalizedText = text.replace(',', '.').replace('−', '-');
-    const value = NUMBER_PATTERN.test(normalizedText) ? Number(normalizedText) : NaN;
+    const plainValue = Number(text);
+    const value = Number.isNaN(plainValue)
+        ? Number(text.replace(',', '.').replace('−', '-').replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2'))
+        : plainValue;
     // Adding 0 turns -0 into 0.
     return Number.isFinite(value) ? value + 0 : null;
 }

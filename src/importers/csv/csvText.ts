@@ -60,7 +60,7 @@ function parseSlice(csv: CsvText, offset: number, sliceLength: number): ParsedRo
     return rows.length > 1 ? rows.slice(0, -1) : parseSlice(csv, offset, sliceLength * 2);
 }
 
-/** Calls `visitRow` with each row below the header, except empty rows and repetitions of the header or a title row. */
+/** Calls `visitRow` with each row below the header, except empty rows and repetitions of the header or a one-cell title. */
 export function* visitCsvRows(
     csv: CsvText,
     issueLog: RowIssueLog,
@@ -78,7 +78,7 @@ export function* visitCsvRows(
                 throw new ImportError(`Row ${rowNumber} has a stray quotation mark. Remove it and choose the file again.`);
             }
             const cellCount = cells.findLastIndex((cell) => cell.trim() !== '') + 1;
-            const isRepeatedTitle = cellCount <= 2 && titleKeys.has(toKey(cells.join('')));
+            const isRepeatedTitle = cellCount === 1 && titleKeys.has(toKey(cells.join('')));
             if (cellCount === 0 || isRepeatedTitle || headerKeys.every((key, index) => key === toKey(cells[index] ?? ''))) continue;
             if (cellCount > headerKeys.length) issueLog.addRow('skipped', 'More cells than there are column headings', rowNumber);
             else visitRow(cells, rowNumber);

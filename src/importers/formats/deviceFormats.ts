@@ -1,13 +1,14 @@
 import type { PitchFormat } from './PitchFormat';
 
-/** Game and practice exports. The latter has no `PitchCall` column, which makes its rows bullpen pitches. */
+/** Game and practice exports. A row with a `PracticeType`, or from a file with no `PitchCall`, is a bullpen pitch. */
 export const TRACKMAN_FORMAT: PitchFormat = {
     name: 'TrackMan',
-    signature: ['Pitcher', 'RelSpeed'],
+    signature: ['RelSpeed'],
     columns: {
         pitchNumber: ['PitchNo'],
         pitchId: ['PitchUID', 'PitchUUID'],
         gameKey: ['GameID'],
+        bullpenKey: ['PracticeType'],
         date: ['Date', 'LocalDateTime'],
         time: ['LocalDateTime', 'Time'],
         level: ['Level'],

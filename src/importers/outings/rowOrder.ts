@@ -19,14 +19,14 @@ export function isCountContinued(row: PitchRow, next: PitchRow): boolean {
     return next.balls === balls && next.strikes === strikes;
 }
 
-function isPlausibleSuccessor(row: PitchRow, next: PitchRow): boolean {
-    if (row.inning !== null && next.inning !== null && next.inning < row.inning) return false;
-    if (row.play || row.batterName !== next.batterName) return !next.balls && !next.strikes;
-    return isCountContinued(row, next);
+function isPlausibleSuccessor(row: PitchRow | undefined, next: PitchRow): boolean {
+    if (next.inning !== null && next.inning < (row?.inning ?? 0)) return false;
+    if (!row || row.play || row.batterName !== next.batterName) return !next.balls && !next.strikes;
+    return (next.balls ?? Infinity) >= (row.balls ?? 0) && (next.strikes ?? Infinity) >= (row.strikes ?? 0);
 }
 
 function countDiscontinuities(rows: readonly PitchRow[]): number {
-    return rows.slice(1).filter((next, index) => !isPlausibleSuccessor(rows[index] ?? next, next)).length;
+    return rows.filter((next, index) => !isPlausibleSuccessor(rows[index - 1], next)).length;
 }
 
 function hasUniqueNumbers(rows: readonly PitchRow[]): boolean {

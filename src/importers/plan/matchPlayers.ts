@@ -1,6 +1,6 @@
 import { findRecord, type Database, type RecordContext } from '../../domain/database';
 import { PITCH_TYPES, type Bats } from '../../domain/model';
-import { createHitter } from '../../domain/roster';
+import { createHitter, hasGeneratedName } from '../../domain/roster';
 import { shortenName } from '../names';
 import type { SourcePlayer } from '../sources/ImportSource';
 import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../task';
@@ -18,7 +18,7 @@ export interface PlayerMatch {
     readonly stored: StoredPlayer | undefined;
     /** Whether `stored` was chosen for a similar name only. */
     readonly isUncertain: boolean;
-    /** The new record, or `stored` with the pitch types that the file adds. */
+    /** The new record, or `stored` with what the file adds to it. */
     readonly record: StoredPlayer;
 }
 
@@ -61,6 +61,13 @@ function extendArsenal(player: StoredPlayer, { arsenal }: SourcePlayer): StoredP
     return { ...player, arsenal: PITCH_TYPES.filter((type) => player.arsenal.includes(type) || arsenal.includes(type)) };
 }
 
+/** Gives a player who was known only by his number or slot the name from the file, and fills in a missing number. */
+function completeIdentity(player: StoredPlayer, source: SourcePlayer): StoredPlayer {
+    const name = hasGeneratedName(player) && !hasGeneratedName(source) ? shortenName(source.name) : player.name;
+    const jerseyNumber = player.jerseyNumber || source.jerseyNumber;
+    return name === player.name && jerseyNumber === player.jerseyNumber ? player : { ...player, name, jerseyNumber };
+}
+
 /** Pairs each source player with a stored one, or creates his record. Only the user pairs two of them with the same player. */
 export function* matchPlayers(
     database: Database,
@@ -90,13 +97,15 @@ export function* matchPlayers(
         return candidates.length === 1 ? candidates[0] : undefined;
     });
 
-    return sources.map((source) => {
+    const matches: PlayerMatch[] = [];
+    yield* visitInBatches(sources, ROW_BATCH_SIZE, (source) => {
         const { matchId, hand } = choices.get(source.key) ?? {};
         const automaticMatch = matchId === undefined ? automaticMatches.get(source) : undefined;
         const stored = automaticMatch?.stored ?? findRecord<StoredPlayer>(collections[source.role], matchId);
         const record = stored
-            ? extendArsenal(stored, source)
+            ? extendArsenal(completeIdentity(stored, source), source)
             : setHand(createPlayer(database, source, context), source.hand ?? hand ?? 'R');
-        return { source, stored, isUncertain: automaticMatch?.isUncertain ?? false, record };
+        matches.push({ source, stored, isUncertain: automaticMatch?.isUncertain ?? false, record });
     });
+    return matches;
 }

@@ -26,6 +26,7 @@ export interface ImportTotals {
     readonly pitchCount: number;
     readonly pitcherCount: number;
     readonly hitterCount: number;
+    readonly updatedPlayerCount: number;
     readonly noteCount: number;
     readonly sequenceCount: number;
 }
@@ -111,6 +112,7 @@ export function* planImport(
             pitchCount: sumBy(keptOutings, ({ log }) => log.pitches.length),
             pitcherCount: newPlayers.filter((match) => match.source.role === 'pitcher').length,
             hitterCount: newPlayers.filter((match) => match.source.role === 'hitter').length,
+            updatedPlayerCount: changedPlayers.length - newPlayers.length,
             noteCount: scouting.scoutingNotes.length,
             sequenceCount: scouting.pitchSequences.length,
         },

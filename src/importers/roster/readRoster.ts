@@ -24,8 +24,6 @@ const PITCH_TYPE_COLUMNS: Partial<Record<PitchType, string>> = { FB4: 'FB', CUT:
 
 const ROSTER_HEADER_KEYS = new Set(Object.values(ROSTER_COLUMNS).flat().map(toKey));
 const FOOTER_LABEL_PATTERN = /^(?:(?:team )?totals?|team|glossary)$/i;
-const NUMBER_PATTERN = /(?:^|\s)\(?#?(\d{1,3})[.):]?(?=\s|$)/;
-const HANDS_PATTERN = /\s\(?([LRSB]|[LR]H[BHP]?|left|right|switch)(?:\s?\/\s?([LR]))?\)?$/i;
 
 export interface RosterEntry {
     readonly rowNumber: number;
@@ -88,40 +86,6 @@ export function* readRosterTable(csv: CsvText): Task<Roster> {
             arsenal: typeColumns.filter(({ index }) => parseNumber(cleanCell(cells[index]))).map(({ type }) => type),
             hasPitched: columnIndexes.get('pitchingVolume') === -1 ? null : Boolean(parseNumber(getCell('pitchingVolume'))),
         });
-    });
-    return { entries, issues: issueLog.listIssues() };
-}
-
-/** Reads one player a line: "12 Sam Lee L", "Sam Lee #12", "12, Sam Lee, R/L". Two hands are bats, then throws. */
-export function readRosterLines(text: string): Roster {
-    const issueLog = new RowIssueLog();
-    const entries = text.split(/\r\n?|\n/).flatMap((line, index): RosterEntry[] => {
-        if (line.trim() === '') return [];
-        // A comma is kept only between two words, as in "Lee, Sam".
-        const words = cleanName(
-            line.replace(/["\t;|•*]|(?:^|\s)[-–—]\s/g, ' ').replace(/(\d)\s*,|,(?=\s*(?:[#\d]|\S\s*(?:[/,]|$)|$))/g, '$1 ')
-        );
-        const jerseyNumber = NUMBER_PATTERN.exec(words)?.[1] ?? '';
-        const nameAndHands = words.replace(NUMBER_PATTERN, '').trimEnd();
-        const [, bats = '', throws = bats] = HANDS_PATTERN.exec(nameAndHands) ?? [];
-        const name = cleanName(nameAndHands.replace(HANDS_PATTERN, '').replace(/,\s*$/, ''));
-        const rowNumber = index + 1;
-        if (name === '' ? jerseyNumber === '' : /^[\d\s!-@]*$|:$/.test(name)) {
-            issueLog.addRow('skipped', 'Not a player', rowNumber);
-            return [];
-        }
-        return [
-            {
-                rowNumber,
-                name,
-                jerseyNumber,
-                teamName: '',
-                bats: parseHand(bats),
-                throws: parseHand(throws),
-                arsenal: [],
-                hasPitched: null,
-            },
-        ];
     });
     return { entries, issues: issueLog.listIssues() };
 }

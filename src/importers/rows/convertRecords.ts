@@ -7,7 +7,7 @@ import { RowIssueLog, type RowIssue } from '../RowIssueLog';
 import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../task';
 import { resolveConvention, type TableConventions } from './conventions';
 import type { PitchRow } from './PitchRow';
-import { createCallReaders, inferResultFromPlay } from './readCalls';
+import { createCallReaders, inferResultFromPlay, type CallReaders } from './readCalls';
 import { createMeasurementReaders } from './readMeasurements';
 import { createMomentReader } from './readMoment';
 import { createParticipantReader, isBottomHalf } from './readParticipants';
@@ -23,6 +23,13 @@ export interface PitchRows {
     readonly rows: readonly PitchRow[];
     /** The records that gave no row. */
     readonly issues: readonly RowIssue[];
+}
+
+/** A table without results, or with only balls and strikes thrown to nobody, holds bullpens. */
+function containsGames({ records, getCell }: SourceTable, { valueCounts }: TableConventions, calls: CallReaders): boolean {
+    const results = [...valueCounts.result.keys()].map(calls.result);
+    if (results.some((result) => result === 'swingingStrike' || result === 'foul' || result === 'inPlay')) return true;
+    return results.length > 0 && records.some((record) => GAME_FIELDS.some((field) => getCell(record, field) !== ''));
 }
 
 /** Converts each record of `table` to a row. `defaultDay` is the day of every row when the table has no dates. */
@@ -45,9 +52,7 @@ export function* convertRecords(
     const readHand = memoize(parseHand);
     const readRunnerOut = memoize(parseRunnerOut);
     const readBattedBallType = memoize(parseBattedBallType);
-    const resultTexts = [...conventions.valueCounts.result.keys()];
-    const hasSwings = resultTexts.some((text) => ['swingingStrike', 'foul', 'inPlay'].includes(calls.result(text) ?? ''));
-    const hasGames = hasSwings || (resultTexts.length > 0 && GAME_FIELDS.some((field) => field in columns));
+    const hasGames = containsGames(table, conventions, calls);
     const issueLog = new RowIssueLog();
     const rows: PitchRow[] = [];
 
@@ -76,12 +81,14 @@ export function* convertRecords(
         const resultText = getCell(record, 'result');
         if (resultText === '' && !isPitchRecord(record)) return issueLog.addRow('skipped', 'Not a pitch', rowNumber);
         const adjustments: string[] = [];
-        const moment = readMoment(record, rows.at(-1), adjustments);
+        const previousRow = rows.at(-1);
+        const moment = readMoment(record, previousRow, adjustments);
         if (!moment) {
             const dateText = getCell(record, 'date');
             return issueLog.addRow('skipped', dateText ? `${quoteCell(dateText)} is not a full date` : 'No date', rowNumber);
         }
-        const participants = readParticipants(record, rows.at(-1), adjustments);
+        const sameDayRow = previousRow?.day === moment.day ? previousRow : undefined;
+        const participants = readParticipants(record, sameDayRow, adjustments);
         const typeText = getCell(record, 'type');
         const type = calls.type(typeText);
         if (!type)
@@ -95,12 +102,15 @@ export function* convertRecords(
         const pitcherThrows = readHand(getCell(record, 'pitcherThrows'));
         const releaseSide = parseNumber(getCell(record, 'releaseSide'));
         const countMatch = /^(\d)\D+(\d)$/.exec(getCell(record, 'count'));
+        const isBullpen = !hasGames || getCell(record, 'bullpenKey') !== '';
         rows.push({
             rowNumber,
             day: moment.day,
             timeOfDay: moment.timeOfDay,
-            isBullpen: !hasGames || getCell(record, 'bullpenKey') !== '',
-            outingKey: readKey(getCell(record, 'bullpenKey') || getCell(record, 'gameKey')),
+            isBullpen,
+            outingKey:
+                readKey(getCell(record, 'bullpenKey') || getCell(record, 'gameKey')) ||
+                (sameDayRow?.isBullpen === isBullpen ? sameDayRow.outingKey : ''),
             level: getCell(record, 'level'),
             appearanceKey: getCell(record, 'appearanceKey'),
             appearanceNumber: readInteger(record, 'appearanceNumber', Infinity),

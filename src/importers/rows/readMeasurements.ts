@@ -27,14 +27,19 @@ export function createMeasurementReaders(
 ): MeasurementReaders {
     const { getCell, format } = table;
     const isMetric = speedUnit === 'kmh';
-    const unitsPerFoot =
-        UNITS_PER_FOOT.get(getFieldUnit(table, 'plateSide')) ?? UNITS_PER_FOOT.get(format.lengthUnits?.[speedUnit] ?? '') ?? 1;
+    const lengthUnit =
+        [getFieldUnit(table, 'plateSide'), format.lengthUnits?.[speedUnit]].find((unit) => UNITS_PER_FOOT.has(unit ?? '')) ?? 'ft';
+    const unitsPerFoot = UNITS_PER_FOOT.get(lengthUnit) ?? 1;
     const parseBallLocation = memoize((text: string) => parseLocation(text, locationScheme, true));
     const parseStrikeLocation = memoize((text: string) => parseLocation(text, locationScheme, false));
 
+    function parseLength(text: string): number | null {
+        return parseNumber(text) ?? parseNumber(text.toLowerCase().replace(lengthUnit, '').trim());
+    }
+
     function readPlateCrossing(record: SourceRecord): SidedZone | null {
-        const side = parseNumber(getCell(record, 'plateSide'));
-        const height = parseNumber(getCell(record, 'plateHeight'));
+        const side = parseLength(getCell(record, 'plateSide'));
+        const height = parseLength(getCell(record, 'plateHeight'));
         // Rapsodo writes two zeros for a pitch that it did not locate.
         if (side === null || height === null || (side === 0 && height === 0)) return null;
         return locatePlateCrossing(side / unitsPerFoot, height / unitsPerFoot);

@@ -9,7 +9,7 @@ const UNNAMED_PITCHER = 'Unnamed pitcher';
 type Participants = Pick<PitchRow, 'pitcherName' | 'pitcherTeam' | 'batterName' | 'batterTeam'>;
 type ParticipantReader = (record: SourceRecord, previousRow: PitchRow | undefined, adjustments: string[]) => Participants;
 
-/** Returns a reader of the names in a record. A name has the same spelling in every record. */
+/** Returns a reader of the names in a record. `previousRow` is the row above, if it is from the same day. */
 export function createParticipantReader({ getCell, format }: SourceTable, { playerNameRole }: TableConventions): ParticipantReader {
     const unifyPlayerName = createNameUnifier();
     const unifyTeamName = createNameUnifier();
@@ -36,12 +36,18 @@ export function createParticipantReader({ getCell, format }: SourceTable, { play
             pitcherName ||= previousRow.pitcherName;
             if (!previousRow.play) batterName ||= previousRow.batterName;
         }
+        pitcherName ||= UNNAMED_PITCHER;
+        if (pitcherName === UNNAMED_PITCHER) adjustments.push(`No pitcher; counted for “${UNNAMED_PITCHER}”`);
         const samePitcherRow = previousRow?.pitcherName === pitcherName ? previousRow : undefined;
+        const pitcherTeam = readTeam(record, 'pitcherTeam', 'homeTeam', 'awayTeam');
+        const batterTeam = readTeam(record, 'batterTeam', 'awayTeam', 'homeTeam');
+        // One team on both sides is a scrimmage, unless the pitcher's previous row says otherwise.
+        const isMistyped = pitcherTeam === batterTeam && samePitcherRow !== undefined;
         return {
-            pitcherName: pitcherName || UNNAMED_PITCHER,
-            pitcherTeam: readTeam(record, 'pitcherTeam', 'homeTeam', 'awayTeam') || (samePitcherRow?.pitcherTeam ?? ''),
+            pitcherName,
+            pitcherTeam: (!isMistyped && pitcherTeam) || (samePitcherRow?.pitcherTeam ?? ''),
             batterName,
-            batterTeam: readTeam(record, 'batterTeam', 'awayTeam', 'homeTeam') || (samePitcherRow?.batterTeam ?? ''),
+            batterTeam: (!isMistyped && batterTeam) || (samePitcherRow?.batterTeam ?? ''),
         };
     };
 }
