@@ -5,12 +5,13 @@ import {
     describeStrength,
     describeTendency,
     selectLeadingTendencies,
+    summarizeTendency,
     type Tendency,
 } from '../../domain/scouting';
 import { NO_TENDENCY_TEXT } from '../../reports/hitter';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { AppText, Row, StatusChip } from '../common';
+import { AppIcon, AppText, Row, StatusChip } from '../common';
 import { ExpandableList } from './ExpandableList';
 
 interface TendencyListProps {
@@ -42,6 +43,14 @@ export function TendencyList({
                 <AppText variant="small" tone="muted">
                     {describeEvidence(tendency)}
                 </AppText>
+                {tendency.parts.map((part, partIndex) => (
+                    <Row key={partIndex} gap={SPACING.tight} style={styles.heading}>
+                        <AppIcon name="subdirectory-arrow-right" size={16} />
+                        <AppText variant="small" style={styles.title}>
+                            {summarizeTendency(part)}
+                        </AppText>
+                    </Row>
+                ))}
             </View>
         );
     }

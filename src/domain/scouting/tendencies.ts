@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { createEvidenceTest, type Evidence, type EvidenceTest } from './evidence';
@@ -11,6 +12,8 @@ export interface Tendency extends Evidence {
     /** The pitches of `split`. */
     readonly tallies: readonly PitchTally[];
     readonly isStrong: boolean;
+    /** The notable but weaker tendencies within `split` that this one replaced. */
+    readonly parts: readonly Tendency[];
 }
 
 /** Both levels are divided by the number of splits examined (Bonferroni). */
@@ -39,7 +42,7 @@ function isQualifierSupported({ unqualifiedSample }: SplitSample, pValue: number
 
 /**
  * Keeps the most specific of overlapping `candidates`. A broader one stays only when its other pitches are notable by
- * themselves, or when it is strong and overlaps nothing strong; it then replaces the faint ones within it.
+ * themselves, or when it is strong and overlaps nothing strong; it then replaces the weaker ones within it.
  */
 function collapseOverlaps(candidates: readonly Tendency[], testEvidence: EvidenceTest): Tendency[] {
     let tendencies: Tendency[] = [];
@@ -53,8 +56,12 @@ function collapseOverlaps(candidates: readonly Tendency[], testEvidence: Evidenc
             (isStrong && !tallies.some((tally) => strongTallies.has(tally))) ||
             isNotable(testEvidence(remainder));
         if (!addsEvidence) continue;
-        tendencies = tendencies.filter((kept) => isNotable(kept) || kept.tallies.some((tally) => !tallies.includes(tally)));
-        tendencies.push(candidate);
+        const [replaced, others] = partition(
+            tendencies,
+            (tendency) => tendency.pValue >= candidate.pValue && tendency.tallies.every((tally) => tallies.includes(tally))
+        );
+        const parts = replaced.flatMap((tendency) => (tendency.parts.length > 0 ? tendency.parts : [tendency])).filter(isNotable);
+        tendencies = [...others, { ...candidate, parts }];
         for (const tally of tallies) {
             coveredTallies.add(tally);
             if (isStrong) strongTallies.add(tally);
@@ -76,25 +83,27 @@ function findBehaviorTendencies(
         const { split, tallies } = sample;
         const evidence = isReportable(behavior, split) ? testEvidence(tallies) : null;
         if (!evidence || evidence.pValue > maxPValue || !isQualifierSupported(sample, evidence.pValue, testEvidence)) continue;
-        candidates.push({ ...evidence, behavior, split, tallies, isStrong: evidence.pValue <= maxStrongPValue });
+        candidates.push({ ...evidence, behavior, split, tallies, isStrong: evidence.pValue <= maxStrongPValue, parts: [] });
     }
     return collapseOverlaps(candidates, testEvidence);
 }
 
-/** A whiff is a kind of swing: a swing tendency adds nothing when stronger whiff tendencies cover most of its swings. */
-function isImpliedByWhiffs(tendency: Tendency, tendencies: readonly Tendency[]): boolean {
+/** Whiffs and contact are swings: a swing tendency adds nothing when stronger ones of theirs cover most of its swings. */
+function isRedundantSwing(tendency: Tendency, tendencies: readonly Tendency[]): boolean {
     if (tendency.behavior !== 'swing') return false;
-    const whiffTallies = new Set(
-        tendencies.flatMap(({ behavior, pValue, tallies }) => (behavior === 'whiff' && pValue <= tendency.pValue ? tallies : []))
+    const coveredTallies = new Set(
+        tendencies
+            .filter(({ behavior, pValue }) => behavior !== 'swing' && behavior !== 'take' && pValue <= tendency.pValue)
+            .flatMap(({ tallies }) => tallies)
     );
-    return sumBy(tendency.tallies, (tally) => (whiffTallies.has(tally) ? tally.swing : 0)) * 2 > tendency.rate.count;
+    return sumBy(tendency.tallies, (tally) => (coveredTallies.has(tally) ? tally.swing : 0)) * 2 > tendency.rate.count;
 }
 
 /** Finds one hitter's tendencies, strongest first. docs/tendencies.md describes the method. */
 export function findTendencies(tallies: readonly PitchTally[]): Tendency[] {
     const samples = listSplitSamples(tallies, sumBy(tallies, 'pitchCount'));
     const tendencies = HITTER_BEHAVIORS.flatMap((behavior) => findBehaviorTendencies(tallies, samples, behavior));
-    return sortBy(tendencies, 'pValue').filter((tendency) => !isImpliedByWhiffs(tendency, tendencies));
+    return sortBy(tendencies, 'pValue').filter((tendency) => !isRedundantSwing(tendency, tendencies));
 }
 
 /** Returns the sorted `tendencies` that a screen shows unexpanded: the first three, and every notable one. */

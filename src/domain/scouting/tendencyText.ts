@@ -68,6 +68,11 @@ export function describeEvidence({ rate, overallRate }: Tendency): string {
     return `${formatSample(rate)} pitches (${formatRate(rate)}), against ${formatRate(overallRate)} overall`;
 }
 
+/** Formats "Whiffs on sliders low-away off the plate, 4 of 6". */
+export function summarizeTendency(tendency: Tendency): string {
+    return `${describeTendency(tendency)}, ${formatSample(tendency.rate)}`;
+}
+
 export function describeStrength({ isStrong }: Tendency): string {
     return isStrong ? 'Strong' : 'Early read';
 }

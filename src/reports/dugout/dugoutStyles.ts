@@ -14,6 +14,8 @@ const COLUMN_COUNT = 2;
 /** With the heading and the footer this stays under 900 pixels, a margin against print engines that scale the page. */
 const TABLE_HEIGHT = 810;
 const MAX_ROW_HEIGHT = 162;
+const MAX_FONT_SIZE = 12;
+const FONT_SIZES_BY_ROW_COUNT: Record<number, number> = { 6: 11, 7: 11, 8: 11, 9: 10, 10: 10 };
 const MAX_COMPACT_GRID_WIDTH = 84;
 const MIN_SPACIOUS_ROW_HEIGHT = 130;
 
@@ -24,7 +26,7 @@ export function computeDugoutLayout(hitterCount: number): DugoutLayout {
     return {
         rowCount,
         rowHeight,
-        fontSize: isCompact ? 10 : 11 + Number(rowHeight === MAX_ROW_HEIGHT),
+        fontSize: FONT_SIZES_BY_ROW_COUNT[rowCount] ?? MAX_FONT_SIZE,
         // The remainder of the row holds its padding, the grid's legend and, in a spacious entry, the name.
         gridWidth: isCompact ? Math.min(MAX_COMPACT_GRID_WIDTH, rowHeight - 18) : rowHeight - 43,
         isCompact,
@@ -50,12 +52,12 @@ h1, header p, .single-line { overflow: hidden; white-space: nowrap; text-overflo
 .hitter .heat-legend .muted { display: ${isCompact ? 'none' : 'inline'}; }
 .facts { grid-area: facts; display: flex; flex-direction: column; gap: ${isCompact ? 0 : 2}px; }
 .facts > * { flex: none; }
-.hitter h3 { grid-area: name; display: flex; gap: 4px; font-size: ${isCompact ? 10 : 12.5}px; line-height: ${lineHeight + 2}px; }
+.hitter h3 { grid-area: name; display: flex; gap: 4px; font-size: ${isCompact ? fontSize : 12.5}px; line-height: ${lineHeight + 2}px; }
 .slot, .side { flex: none; min-width: 17px; padding: 0 3px; border-radius: 3px; text-align: center; }
 .slot { background: ${NAVY[700]}; color: ${WHITE}; }
 .side { margin-left: auto; background: ${GRAY[200]}; }
 .tendency, .note { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; }
-.tendency { -webkit-line-clamp: 2; }
+.tendency { -webkit-line-clamp: 2; text-wrap: balance; }
 .note { -webkit-line-clamp: ${noteLineCount}; font-style: italic; }
 .calls { margin-top: auto; padding: ${isCompact ? 0 : 3}px 4px; border-radius: 3px; background: ${NAVY[50]}; }
 .calls span { display: inline-block; width: 5em; }

@@ -1,4 +1,3 @@
-import sumBy from 'lodash/sumBy';
 import type { Pitch, Zone } from '../../domain/model';
 import { formatRate, type Rate } from '../../domain/rate';
 import { computeSwingRate, computeWhiffRate, groupPitchesByZone } from '../../domain/statistics';
@@ -24,20 +23,20 @@ export const HEAT_METRICS = {
 
 export const WEAKNESS_DEFINITION = 'Whiffs and weak contact over pitches';
 const WEAKNESS_FULL_SCALE = 0.65;
-const SHADE_PRIOR_COUNT = 2;
 
 function formatRateLabels(rate: Rate): Omit<HeatCell, 'intensity'> {
     return { value: formatRate(rate), detail: `${rate.count}/${rate.total}` };
 }
 
-/** The shade of a high rate is smoothed toward the rate of the whole grid, so that 1 of 1 is fainter than 9 of 10. */
+/** The highest intensity for 0, 1 and 2 occurrences, so that 1 of 1 is fainter than 9 of 10. */
+const INTENSITY_LIMITS = [0, 0.5, 0.7];
+
 function buildHeatCells(zoneRates: readonly ZoneRate[], fullScale: number, formatLabels = formatRateLabels): HeatCells {
-    const gridRate = sumBy(zoneRates, ({ rate }) => rate.count) / sumBy(zoneRates, ({ rate }) => rate.total);
     const cells: HeatCells = {};
     for (const { zone, rate } of zoneRates) {
         if (rate.total === 0) continue;
-        const smoothedRate = (rate.count + SHADE_PRIOR_COUNT * gridRate) / (rate.total + SHADE_PRIOR_COUNT);
-        cells[zone] = { intensity: Math.min(smoothedRate, rate.count / rate.total, fullScale) / fullScale, ...formatLabels(rate) };
+        const intensity = Math.min(rate.count / rate.total / fullScale, INTENSITY_LIMITS[rate.count] ?? 1);
+        cells[zone] = { intensity, ...formatLabels(rate) };
     }
     return cells;
 }

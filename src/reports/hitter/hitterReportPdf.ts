@@ -12,6 +12,7 @@ import {
     groupAppearancesBySide,
     listAppearancePitches,
     listHitterNotes,
+    summarizeTendency,
     tallyPitches,
 } from '../../domain/scouting';
 import { describeSequenceOwners, listSequences } from '../../domain/sequences';
@@ -71,7 +72,7 @@ function renderTendencies(appearances: readonly HitterAppearance[]): HtmlContent
         (tendency) =>
             html`<div class="entry">
                 <span class="strength ${tendency.isStrong && 'strong'}">${describeStrength(tendency)}</span>
-                <p><b>${describeTendency(tendency)}</b> <span class="muted">· ${describeEvidence(tendency)}</span></p>
+                <p><b>${describeTendency(tendency)}</b> <span class="muted">· ${describeEvidence(tendency)}</span> ${tendency.parts.map((part) => html`<small>${summarizeTendency(part)}</small>`)}</p>
             </div>`
     );
     return renderEntrySection('Tendencies', entries.length > 0 ? entries : [html`<p class="muted">${NO_TENDENCY_TEXT}</p>`]);

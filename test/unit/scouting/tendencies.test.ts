@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { PITCH_TYPES, ZONES, type Pitch } from '../../../src/domain/model';
 import { createSeededRandom } from '../../../src/domain/random';
-import { formatSample } from '../../../src/domain/rate';
 import {
     describeEvidence,
     describeStrength,
@@ -9,6 +8,7 @@ import {
     findTendencies,
     formatTendencyBrief,
     selectLeadingTendencies,
+    summarizeTendency,
     tallyPitches,
     type Tendency,
 } from '../../../src/domain/scouting';
@@ -29,7 +29,6 @@ function buildSwings(whiffCount: number, pitchCount: number, overrides: Partial<
     ];
 }
 
-const summarizeTendency = (tendency: Tendency) => `${describeTendency(tendency)}, ${formatSample(tendency.rate)}`;
 const computeShare = (hitters: Tendency[][], predicate: (tendency: Tendency) => boolean) =>
     hitters.filter((tendencies) => tendencies.some(predicate)).length / hitters.length;
 
@@ -67,7 +66,7 @@ describe('acceptance check 7', () => {
         })
         .filter(({ type, zone }) => type !== 'SL' || zone !== 13);
 
-    test.each(['pitch', 'swing'])('4 of 6 sliders lead the report for any other pitches, at 20%% per %s', (denominator) => {
+    test.each(['pitch', 'swing'])('4 of 6 sliders are shown for any other pitches, at 20%% per %s', (denominator) => {
         const arbitraries = [
             fc.integer({ min: 4, max: 40 }),
             fc.array(situationArbitrary, { minLength: 1, maxLength: 23 }),
@@ -87,7 +86,8 @@ describe('acceptance check 7', () => {
                 const pitch = buildPitch({ ...count, ...(index < 6 ? SLIDER : calls[index % calls.length]), result });
                 return buildCharted([pitch], { batterSide, outcome: 'out' });
             });
-            const texts = selectLeadingTendencies(findTendencies(tallyPitches(appearances))).map(summarizeTendency);
+            const tendencies = selectLeadingTendencies(findTendencies(tallyPitches(appearances)));
+            const texts = tendencies.flatMap((tendency) => [tendency, ...tendency.parts]).map(summarizeTendency);
             expect(texts).toContainEqual(expect.stringMatching(`^${SLIDER_TENDENCY_TEXT}.*, 4 of 6$`));
         });
         fc.assert(property, { seed: 7, numRuns: 300 });
@@ -109,6 +109,17 @@ describe('overlapping tendencies', () => {
     test('stay broad when no location has enough pitches', () => {
         const sliders = ([1, 5, 9, 8, 10, 13, 12] as const).flatMap((zone) => buildSwings(1, 1, { type: 'SL', zone }));
         expect(findPitchTendencies(sliders, buildSwings(0, 25, {})).map(summarizeTendency)).toEqual(['Whiffs on sliders, 7 of 7']);
+    });
+
+    test('become one entry when the broader one holds on its other pitches too', () => {
+        const tendencies = findPitchTendencies(
+            buildSwings(4, 6, SLIDER),
+            buildSwings(4, 4, { type: 'SL', zone: 12 }),
+            buildSwings(0, 30, {})
+        );
+        expect(tendencies.map((tendency) => [tendency, ...tendency.parts].map(summarizeTendency))).toEqual([
+            ['Whiffs on sliders low off the plate, 8 of 10', `${SLIDER_TENDENCY_TEXT}, 4 of 6`],
+        ]);
     });
 
     test('name a count only when it changes what he does', () => {
