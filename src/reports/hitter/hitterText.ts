@@ -43,7 +43,8 @@ export function formatAppearanceTitle({ inning }: PlateAppearance, game?: Game):
     return [game && formatDay(game.date, 'long'), `${formatOrdinal(inning)} inning`].filter(Boolean).join(' · ');
 }
 
-function describeContact({ contactQuality, battedBallType, fieldLocation }: PlateAppearance): string {
+/** Formats "Hard liner to left field"; empty when no contact was recorded. */
+export function describeContact({ contactQuality, battedBallType, fieldLocation }: PlateAppearance): string {
     const noun = battedBallType ? BATTED_BALL_NOUNS[battedBallType] : contactQuality && 'contact';
     const direction = fieldLocation && `to ${describeFieldLocation(fieldLocation)}`;
     return capitalizeText([contactQuality, noun, direction].filter(Boolean).join(' '));
