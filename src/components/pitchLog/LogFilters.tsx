@@ -27,7 +27,7 @@ export function LogFilters({ editor, innings, problemCount, filter, onChange }: 
     const isTablet = useIsTablet();
     const options: ChoiceOption<LogFilter>[] = [
         { value: 'all', label: 'All' },
-        ...(problemCount > 0 ? [{ value: 'problems' as const, label: `${problemCount} to fix`, testID: 'problem-filter' }] : []),
+        ...(problemCount > 0 ? [{ value: 'problems' as const, label: `${problemCount} to fix` }] : []),
         ...innings.map((inning) => ({ value: inning, label: formatOrdinal(inning) })),
     ];
     const chips = <ChoiceChips label="Show" options={options} value={filter} onChange={onChange} scrolls={!isTablet} />;

@@ -50,7 +50,7 @@ export const LogGroupCard = memo(function LogGroupCard({ editor, group, onOpenSh
                 result={span ? getEntryResult(entry, span) : entry.result}
                 title={formatPitchName(entry)}
                 detail={describePitchLocation(entry)}
-                trailing={<AppIcon name="chevron-right" size={20} />}
+
                 onPress={() => onOpenSheet({ kind: 'pitch', pitch: entry })}
             />
         );

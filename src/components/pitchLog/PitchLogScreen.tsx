@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { countLogProblems, isEditRevertible, isLogProblem, listLogGroups, type LogGroup } from '../../domain/gameEditing';
-import { formatOrdinal, formatPitchQuantity } from '../../domain/labels';
+import { formatOrdinal, formatPitchQuantity, formatQuantity } from '../../domain/labels';
 import type { Game } from '../../domain/model';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppSelector } from '../../hooks/useStore';
 import { SPACING } from '../../styles/metrics';
-import { AppText, getPageStyle, Screen, SectionHeading, type IconActionProps } from '../common';
+import { AppText, getPageStyle, Notice, Screen, SectionHeading, type IconActionProps } from '../common';
 import { LogFilters, type LogFilter } from './LogFilters';
 import { LogGroupCard } from './LogGroupCard';
 import { NoPitchesState } from './NoPitchesState';
@@ -41,6 +41,14 @@ export function PitchLogScreen({ game }: PitchLogScreenProps): ReactNode {
     const filter = groups.some((group) => matchesFilter(group, selectedFilter)) ? selectedFilter : 'all';
     const visibleGroups = groups.filter((group) => matchesFilter(group, filter));
     const hasPitches = editor.log.pitches.length > 0;
+    const problemCount = countLogProblems(editor);
+    const problemNotice = problemCount > 0 && filter !== 'problems' && (
+        <Notice
+            tone="warning"
+            message={`${formatQuantity(problemCount, "result doesn't", "results don't")} add up.`}
+            action={{ label: 'Show', onPress: () => setSelectedFilter('problems') }}
+        />
+    );
     const actions: IconActionProps[] = [
         { icon: 'speedometer', label: 'Enter velocities', onPress: () => router.push(`/game/${game.id}/velocities`) },
         { icon: 'play-circle-outline', label: 'Replay', onPress: () => router.push(`/game/${game.id}/replay`) },
@@ -52,14 +60,21 @@ export function PitchLogScreen({ game }: PitchLogScreenProps): ReactNode {
             subtitle={`vs ${game.opponent} · ${formatPitchQuantity(editor.log.pitches.length)}`}
             actions={hasPitches ? actions : []}
             scrolls={false}
-            footer={undoableRecord && <UndoEditBar record={undoableRecord} />}
+            footer={
+                (problemNotice || undoableRecord) && (
+                    <>
+                        {problemNotice}
+                        {undoableRecord && <UndoEditBar record={undoableRecord} />}
+                    </>
+                )
+            }
         >
             {hasPitches || editor.steps.length > 1 ? (
                 <View style={[styles.body, isTablet && styles.tabletBody]}>
                     <LogFilters
                         editor={editor}
                         innings={[...new Set(groups.map(({ inning }) => inning))]}
-                        problemCount={countLogProblems(editor)}
+                        problemCount={problemCount}
                         filter={filter}
                         onChange={setSelectedFilter}
                     />

@@ -10,15 +10,12 @@ interface UndoEditBarProps {
     record: EditRecord;
 }
 
+/** Undo is on the left, as in Live Tracking, and so does not lie under the Save button of the sheet that just closed. */
 export function UndoEditBar({ record }: UndoEditBarProps): ReactNode {
     const dispatch = useAppDispatch();
     const isRepeatedPress = useRepeatGuard();
     return (
         <Row>
-            <AppIcon name="check-circle" size={20} tone="success" />
-            <AppText variant="label" aria-live="polite" style={styles.label} testID="last-edit">
-                {record.label}
-            </AppText>
             <AppButton
                 label="Undo"
                 icon="undo"
@@ -26,6 +23,10 @@ export function UndoEditBar({ record }: UndoEditBarProps): ReactNode {
                 onPress={() => !isRepeatedPress('undo') && dispatch(undoGameEdit(record))}
                 testID="undo-edit-button"
             />
+            <AppIcon name="check-circle" size={20} tone="success" />
+            <AppText variant="label" aria-live="polite" style={styles.label} testID="last-edit">
+                {record.label}
+            </AppText>
         </Row>
     );
 }

@@ -10,7 +10,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { setPitchVelocities } from '../../state/games/gameEditThunks';
-import { SPACING } from '../../styles/metrics';
+import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppButton, AppText, Chip, Notice, Row, Screen } from '../common';
 import { VelocityKeypad } from '../pitch';
@@ -99,8 +99,8 @@ export function VelocityListScreen({ game }: VelocityListScreenProps): ReactNode
                 >
                     {selectedPitch ? (
                         <>
-                            <Row>
-                                <View style={styles.fill}>
+                            <Row wraps>
+                                <View style={styles.selection}>
                                     <AppText weight="bold" aria-live="polite">{`Pitch ${selectedPitch.seq}`}</AppText>
                                     <AppText variant="caption" tone="muted" numberOfLines={1}>
                                         {getPitcherName(database, selectedPitch.pitcherId)}
@@ -137,8 +137,17 @@ export function VelocityListScreen({ game }: VelocityListScreenProps): ReactNode
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    tabletBody: { flexDirection: 'row' },
+    tabletBody: { flexDirection: 'row', gap: SPACING.page, width: '100%', maxWidth: 900, alignSelf: 'center' },
+    selection: { flex: 1, minWidth: 80 },
     velocity: { minWidth: 36, fontVariant: ['tabular-nums'] },
     panel: { gap: SPACING.liveGap, padding: SPACING.livePage, borderTopWidth: 1 },
-    tabletPanel: { width: 360, gap: SPACING.list, padding: SPACING.page, borderTopWidth: 0, borderLeftWidth: 1 },
+    tabletPanel: {
+        width: '42%',
+        alignSelf: 'center',
+        gap: SPACING.list,
+        marginRight: SPACING.page,
+        padding: SPACING.page,
+        borderWidth: 1,
+        borderRadius: RADIUS.card,
+    },
 });

@@ -6,12 +6,14 @@ import type { Game } from '../../domain/model';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useDatabase } from '../../hooks/useStore';
 import { MAX_WIDTH, SPACING } from '../../styles/metrics';
-import { AppButton, IconAction, Row, Screen } from '../common';
+import { useAppTheme } from '../../styles/theme';
+import { AppButton, IconAction, Row, Screen, useCardStyle } from '../common';
 import { FieldDiagram } from '../field/FieldDiagram';
+import { PitchTiles } from '../pitch';
 import { NoPitchesState } from '../pitchLog/NoPitchesState';
 import { AppearanceStrip } from './AppearanceStrip';
 import { ReplayCaption } from './ReplayCaption';
-import { getFramePitchSeq, listReplayFrames } from './replayFrames';
+import { getFrameAppearance, getFramePitchSeq, listReplayFrames } from './replayFrames';
 import { ReplayScoreboard } from './ReplayScoreboard';
 import { ReplayZone } from './ReplayZone';
 
@@ -23,6 +25,8 @@ interface ReplayScreenProps {
 export function ReplayScreen({ game }: ReplayScreenProps): ReactNode {
     const database = useDatabase();
     const isTablet = useIsTablet();
+    const cardStyle = useCardStyle();
+    const { zone } = useAppTheme();
     const frames = useMemo(() => listReplayFrames(getGameReplay(database, game), !isTablet), [database, game, isTablet]);
     const spans = useMemo(() => [...new Set(frames.map(({ span }) => span))], [frames]);
     const [selectedIndex, setSelectedIndex] = useState(0);
@@ -83,7 +87,7 @@ export function ReplayScreen({ game }: ReplayScreenProps): ReactNode {
                 <View style={[styles.column, isTablet && styles.tabletColumn]}>
                     <ReplayScoreboard frame={frame} />
                     {frame.showsField ? (
-                        <View style={styles.field}>{field}</View>
+                        <View style={[cardStyle, styles.field, { backgroundColor: zone.panel }]}>{field}</View>
                     ) : (
                         <ReplayZone frame={frame} style={styles.zone} />
                     )}
@@ -91,6 +95,7 @@ export function ReplayScreen({ game }: ReplayScreenProps): ReactNode {
                 <View style={isTablet && [styles.column, styles.tabletColumn]}>
                     <ReplayCaption frame={frame} />
                     {isTablet && field}
+                    {isTablet && <PitchTiles charted={getFrameAppearance(frame)} />}
                 </View>
             </ScrollView>
         </Screen>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { isGameEvent } from '../../domain/game';
 import { listPitchMarkers, ZonePanel } from '../zone';
-import { getFramePitchSeq, type ReplayFrame } from './replayFrames';
+import { getFrameAppearance, type ReplayFrame } from './replayFrames';
 
 interface ReplayZoneProps {
     frame: ReplayFrame;
@@ -13,11 +13,10 @@ interface ReplayZoneProps {
 export function ReplayZone({ frame, style }: ReplayZoneProps): ReactNode {
     const { step, span } = frame;
     const pitch = isGameEvent(step.entry) ? null : step.entry;
-    const lastSeq = getFramePitchSeq(frame);
     return (
         <ZonePanel
             batterSide={span.appearance.batterSide}
-            markers={listPitchMarkers(span).slice(0, span.pitches.filter(({ seq }) => seq <= lastSeq).length)}
+            markers={listPitchMarkers(getFrameAppearance(frame))}
             selectedZones={pitch?.zone && pitch.zone !== pitch.intendedZone ? [pitch.zone] : []}
             targetZone={pitch?.intendedZone}
             style={style}

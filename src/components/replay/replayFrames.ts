@@ -1,4 +1,4 @@
-import { isGameEvent, type GameReplay, type GameStep } from '../../domain/game';
+import { isGameEvent, OPEN_APPEARANCE_FIELDS, type ChartedAppearance, type GameReplay, type GameStep } from '../../domain/game';
 import { isLogProblem, listLogGroups, type AppearanceSpan } from '../../domain/gameEditing';
 
 export interface ReplayFrame {
@@ -11,6 +11,13 @@ export interface ReplayFrame {
 /** Returns the `seq` of the pitch of `frame`, or of the last pitch before its event. */
 export function getFramePitchSeq({ step: { entry } }: ReplayFrame): number {
     return isGameEvent(entry) ? entry.afterPitchSeq : entry.seq;
+}
+
+/** Returns the appearance of `frame` as far as it has been played. */
+export function getFrameAppearance(frame: ReplayFrame): ChartedAppearance {
+    const { span } = frame;
+    const pitches = span.pitches.filter(({ seq }) => seq <= getFramePitchSeq(frame));
+    return pitches.length < span.pitches.length ? { pitches, appearance: { ...span.appearance, ...OPEN_APPEARANCE_FIELDS } } : span;
 }
 
 /** Lists every visible step from the first entry of the first plate appearance on. */

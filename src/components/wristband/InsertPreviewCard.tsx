@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     content: { flexGrow: 1 },
     table: { flexGrow: 1, borderWidth: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
     row: { flexDirection: 'row' },
-    rowLabel: { width: 26, paddingVertical: 5 },
+    rowLabel: { width: 30, paddingVertical: 5 },
     cell: { flexGrow: 1, width: 50, paddingVertical: 5 },
 });

@@ -57,8 +57,7 @@ export function WristbandScreen({ pitcher }: WristbandScreenProps): ReactNode {
                                 action={{ icon: 'trash-can-outline', label: 'Delete card', onPress: requestDeletion }}
                             >
                                 <AppText variant="small" tone="muted">
-                                    In a game, each recommendation shows a code. Shout it and tap the call, and that call gets
-                                    another code next time.
+                                    In a game, each recommendation shows a code. Tap the call you shout, and its code changes.
                                 </AppText>
                                 <Row wraps>
                                     <AppButton

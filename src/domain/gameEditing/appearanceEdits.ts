@@ -16,12 +16,12 @@ import {
     type GameReplay,
     type PlayKind,
 } from '../game';
-import { plateAppearanceSchema, type Hitter, type PlateAppearance, type Side } from '../model';
+import { plateAppearanceSchema, type Hitter, type Outcome, type PlateAppearance, type Side } from '../model';
 import { resolveBatterSide } from '../players';
 import { findNextSpan, getAppearanceSpan, getStepPosition, type AppearanceSpan } from './appearanceSpans';
 import { isAnonymousEntry, isEventOfKind } from './entryFilters';
 import type { EditOf, LogRevision } from './gameEdit';
-import { getCountedResult, getOwnStartCount, isOutcomeOfEnding } from './recountAppearance';
+import { getCountedResult, getForcedEnding, getOwnStartCount, isOutcomeOfEnding } from './recountAppearance';
 
 /** Returns `appearance` ended by `play` from `state`. Only a ball in play keeps its contact. */
 export function applyPlay(appearance: PlateAppearance, play: PlayKind, state: BaseOutState): PlateAppearance {
@@ -55,18 +55,25 @@ function getEndIndex({ steps }: GameReplay, { appearance }: AppearanceSpan): num
     return steps.findLastIndex(({ before }) => before.openAppearance === appearance) + 1;
 }
 
+/** Whether the appearance of `span` needs an `appearanceEnd` event once it has `outcome`. */
+function needsEndEvent(replay: GameReplay, span: AppearanceSpan, outcome: Outcome): boolean {
+    // The last appearance of a game stays open. Any other unfinished one is closed, so that the order still advances.
+    if (outcome === 'incomplete') return findNextSpan(replay, span) !== undefined;
+    const ending = span.steps.map(getForcedEnding).findLast(Boolean);
+    return isEventOfKind(span.lastStep.entry, 'appearanceEnd') && !(ending && isOutcomeOfEnding(outcome, ending));
+}
+
 export function changeOutcome(draft: GameDraft, { paId, play }: EditOf<'changeOutcome'>, context: RecordContext): LogRevision {
     const span = getAppearanceSpan(draft, paId);
+    if (play === 'incomplete' && !span.lastStep.closesAppearance) return {};
+    const appearance = applyPlay(span.appearance, play, span.lastStep.before);
     const entries = listEntries(draft.log);
-    if (play === 'incomplete') {
-        // The last appearance of a game stays open. Any other is closed by an event, so that the order still advances.
-        const endEvents = findNextSpan(draft, span)
-            ? [createGameEvent(draft.game.id, { kind: 'appearanceEnd', paId }, context)]
-            : [];
-        if (!isEventOfKind(span.lastStep.entry, 'appearanceEnd')) entries.splice(span.lastIndex + 1, 0, ...endEvents);
-        else entries.splice(span.lastIndex, 1, ...endEvents);
+    const hasEndEvent = isEventOfKind(span.lastStep.entry, 'appearanceEnd');
+    if (hasEndEvent !== needsEndEvent(draft, span, appearance.outcome)) {
+        if (hasEndEvent) entries.splice(span.lastIndex, 1);
+        else entries.splice(span.lastIndex + 1, 0, createGameEvent(draft.game.id, { kind: 'appearanceEnd', paId }, context));
     }
-    return { entries, appearances: [applyPlay(span.appearance, play, span.lastStep.before)] };
+    return { entries, appearances: [appearance] };
 }
 
 export function changePlayDetails(draft: GameDraft, { paId, details }: EditOf<'changePlayDetails'>): LogRevision {

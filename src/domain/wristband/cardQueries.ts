@@ -24,16 +24,21 @@ export function listCallCodes({ calls }: WristbandCard, { type, zone }: PitchCal
 
 /**
  * Returns the code to relay for `call` now, or null when the card of the pitcher on the mound has none. A call's codes are
- * used in rotation; a use is a pitch of this game that is stored with the call's type and target.
+ * used in rotation; a use is a pitch of this game that is stored with the call's type and target. Before the first such
+ * pitch, each pitch of that type without a target counts too, so that codes also change for a user who taps no call.
  */
 export function getWristbandCode(database: Database, game: Game, call: PitchCall): string | null {
     const card = findWristbandCard(database, getGameReplay(database, game).state.pitcherId);
     if (!card) return null;
     const codes = listCallCodes(card, call);
-    const uses = getOutingLog(database.outings, game.id).pitches.filter(
-        ({ pitcherId, type, intendedZone }) => intendedZone === call.zone && type === call.type && pitcherId === card.pitcherId
-    );
-    return codes[uses.length % codes.length] ?? null;
+    let useCount = 0;
+    let hasTargetedUse = false;
+    for (const { pitcherId, type, intendedZone } of getOutingLog(database.outings, game.id).pitches) {
+        if (type !== call.type || pitcherId !== card.pitcherId) continue;
+        hasTargetedUse ||= intendedZone === call.zone;
+        if (intendedZone === (hasTargetedUse ? call.zone : null)) useCount += 1;
+    }
+    return codes[useCount % codes.length] ?? null;
 }
 
 /** Says how `card` differs from `arsenal`, or returns null while it is up to date. */

@@ -97,13 +97,23 @@ test("a code is not repeated in a game until that call's others are used, and un
     const builder = new GameBuilder();
     addCard(builder);
     const codes = Array.from({ length: 6 }, () => {
+        builder.recordPitch('foul', { type: 'SL', zone: 9 });
         const code = getWristbandCode(builder.database, builder.game, CALL);
-        builder.recordPitch('foul', { type: 'SL', zone: 9 }).recordPitch('foul', { type: 'SL', zone: 5, intendedZone: 9 });
+        builder.recordPitch('foul', { type: 'SL', zone: 5, intendedZone: 9 });
         return code;
     });
     expect(new Set(codes.slice(0, 3)).size).toBe(3);
     expect(codes.slice(3)).toEqual(codes.slice(0, 3));
     expect(getWristbandCode(builder.undoEntry().database, builder.game, CALL)).toBe(codes[5]);
+});
+
+test('codes also change for a user who relays calls without tapping them', () => {
+    const builder = new GameBuilder();
+    addCard(builder);
+    const codes = Array.from({ length: 3 }, () =>
+        getWristbandCode(builder.recordPitch('foul', { type: 'SL' }).database, builder.game, CALL)
+    );
+    expect(new Set(codes).size).toBe(3);
 });
 
 test('a reliever without a card gets no code', () => {

@@ -36,9 +36,9 @@ export function MovePitchesSheet({ editor, pitch, onSave, onClose }: MovePitches
     const findEndSeq = (predicate: (item: Pitch) => boolean): number => (stint.findLast(predicate) ?? firstPitch).seq;
     const endOptions = uniqBy(
         [
-            { label: 'To his last pitch', value: stintEnd.seq },
-            { label: 'Inning', value: findEndSeq((item) => getInning(item) === getInning(firstPitch)) },
-            { label: 'At-bat', value: findEndSeq(({ paId }) => paId === firstPitch.paId) },
+            { label: 'Rest of outing', value: stintEnd.seq },
+            { label: 'Rest of inning', value: findEndSeq((item) => getInning(item) === getInning(firstPitch)) },
+            { label: 'Rest of at-bat', value: findEndSeq(({ paId }) => paId === firstPitch.paId) },
         ],
         'value'
     );
