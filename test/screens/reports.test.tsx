@@ -12,7 +12,7 @@ test('the report shows the line, and a touch on a chart shows the values under i
     expect(screen.getByTestId('figure-Strikes')).toHaveTextContent('80%Strikes4 of 5');
     await fireEvent(screen.getByTestId('inning-chart'), 'layout', { nativeEvent: { layout: { width: 320 } } });
     expect(screen.getByTestId('inning-chart-readout')).toHaveTextContent(/2nd inningPitches 1/);
-    await fireEvent(screen.getByTestId('inning-chart-plot', { includeHiddenElements: true }), 'pressIn', {
+    await fireEvent(screen.getByTestId('inning-chart-plot', { includeHiddenElements: true }), 'responderRelease', {
         nativeEvent: { locationX: 60 },
     });
     expect(screen.getByTestId('inning-chart-readout')).toHaveTextContent(/1st inningPitches 4/);

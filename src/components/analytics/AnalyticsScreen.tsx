@@ -14,7 +14,6 @@ import { EmptyState, Row, Screen, StatusChip } from '../common';
 import { DateRangeFilter } from '../export/DateRangeFilter';
 import { DamagedOutingsNotice } from '../recovery/DamagedOutingsNotice';
 import { RestStatusChip } from '../rest';
-import { ArsenalTags } from '../roster/ArsenalTags';
 import { PitcherFormSheet } from '../roster/PitcherFormSheet';
 import { SequencesCard } from '../sequences';
 import { AnalyticsCards } from './AnalyticsCards';
@@ -58,10 +57,7 @@ export function AnalyticsScreen({ pitcher }: AnalyticsScreenProps): ReactNode {
             }
         >
             <DamagedOutingsNotice />
-            <Row wraps>
-                {pitcher.active ? <RestStatusChip pitcherId={id} /> : <StatusChip label="Archived" icon="archive-outline" />}
-                <ArsenalTags types={pitcher.arsenal} />
-            </Row>
+            <Row>{pitcher.active ? <RestStatusChip pitcherId={id} /> : <StatusChip label="Archived" icon="archive-outline" />}</Row>
             {hasOutings ? <DateRangeFilter range={range} onChange={setRange} /> : <EmptyAnalytics pitcherId={id} />}
             {hasOutingsInRange && <AnalyticsCards pitcherId={id} range={range} report={report} />}
             {hasOutings && !hasOutingsInRange && (

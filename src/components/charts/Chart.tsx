@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { layoutBarChart, layoutLineChart, type ChartData, type ChartLayout, type ChartSize } from '../../reports/charts';
 import { SPACING } from '../../styles/metrics';
 import { ChartDrawing } from './ChartDrawing';
@@ -36,11 +36,17 @@ function SelectableChart({ chart, height = 200, testID = 'chart', computeLayout 
 
     return (
         <View style={styles.container} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} testID={testID}>
-            <Pressable aria-hidden tabIndex={-1} onPressIn={selectTouchedCategory} style={{ height }} testID={`${testID}-plot`}>
+            <View
+                aria-hidden
+                onStartShouldSetResponder={() => true}
+                onResponderRelease={selectTouchedCategory}
+                style={{ height }}
+                testID={`${testID}-plot`}
+            >
                 <View style={styles.drawing}>
                     {layout && <ChartDrawing chart={chart} layout={layout} selectedIndex={selectedIndex} />}
                 </View>
-            </Pressable>
+            </View>
             <ChartReadout chart={chart} selectedIndex={selectedIndex} onSelect={selectIndex} testID={`${testID}-readout`} />
         </View>
     );

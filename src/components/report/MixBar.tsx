@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPitchQuantity, PITCH_TYPE_LABELS } from '../../domain/labels';
+import { formatPitchQuantity } from '../../domain/labels';
 import { formatRate } from '../../domain/rate';
 import { MIN_LABELLED_SHARE, type PitchMix } from '../../reports/pitching/pitchMix';
 import { SPACING } from '../../styles/metrics';
@@ -38,16 +38,16 @@ export function MixBar({ mix }: MixBarProps): ReactNode {
                     </View>
                 ))}
             </View>
-            <Row wraps gap={10} style={styles.legend}>
+            <View style={styles.legend}>
                 {mix.shares.map(({ type, rate }) => (
                     <Row key={type} gap={SPACING.tight}>
                         <View style={[styles.swatch, { backgroundColor: PITCH_TYPE_COLORS[type].fill }]} />
                         <AppText variant="caption" tone="muted">
-                            {PITCH_TYPE_LABELS[type]} {formatRate(rate)}
+                            {type} {formatRate(rate)}
                         </AppText>
                     </Row>
                 ))}
-            </Row>
+            </View>
         </View>
     );
 }
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     container: { gap: SPACING.tight },
     label: { flex: 1 },
     bar: { flexDirection: 'row', gap: 2, minHeight: 22, borderRadius: 6, overflow: 'hidden' },
-    legend: { rowGap: 2 },
+    legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
     swatch: { width: 8, height: 8, borderRadius: 2 },
     segment: { minWidth: 3, alignItems: 'center', justifyContent: 'center' },
 });

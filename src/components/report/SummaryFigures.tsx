@@ -11,6 +11,8 @@ interface SummaryFiguresProps {
     rateFigures: readonly Figure[];
 }
 
+const MAX_FIGURES_PER_ROW = 7;
+
 /** A pitcher's box-score line above his key rates. */
 export function SummaryFigures({ lineFigures, rateFigures }: SummaryFiguresProps): ReactNode {
     const { colors } = useAppTheme();
@@ -18,7 +20,12 @@ export function SummaryFigures({ lineFigures, rateFigures }: SummaryFiguresProps
         <>
             <Row wraps style={[styles.line, { backgroundColor: colors.surfaceVariant }]} testID="pitcher-line">
                 {lineFigures.map(({ label, value }) => (
-                    <View key={label} accessible style={styles.lineItem} testID={`figure-${label}`}>
+                    <View
+                        key={label}
+                        accessible
+                        style={[styles.lineItem, lineFigures.length > MAX_FIGURES_PER_ROW && styles.quarterItem]}
+                        testID={`figure-${label}`}
+                    >
                         <AppText variant="title" weight="bold" align="center">
                             {value}
                         </AppText>
@@ -39,5 +46,6 @@ export function SummaryFigures({ lineFigures, rateFigures }: SummaryFiguresProps
 const styles = StyleSheet.create({
     line: { borderRadius: RADIUS.control, paddingVertical: 10, paddingHorizontal: SPACING.inline },
     lineItem: { flexGrow: 1 },
+    quarterItem: { flexBasis: '21%' },
     glossary: { lineHeight: 16 },
 });

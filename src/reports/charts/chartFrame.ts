@@ -43,7 +43,7 @@ interface ChartFrame {
 
 const LINE_HEIGHT = 14;
 const CHARACTER_WIDTH = 6;
-const MARGIN = { top: 34, right: 4, bottom: 38, left: 38 };
+const MARGIN = { top: 36, right: 4, bottom: 38, left: 38 };
 const Y_TICK_COUNT = 4;
 
 /** An estimate: SVG text cannot be measured before it is drawn. */

@@ -22,7 +22,8 @@ export interface HitterSequences {
 
 function describeOutcome({ outcome, outsOnPlay, runsOnPlay }: PlateAppearance): string {
     const details = [
-        (outsOnPlay ?? 0) > 1 && `${outsOnPlay} outs on the play`,
+        outsOnPlay === 2 && 'double play',
+        outsOnPlay === 3 && 'triple play',
         outcome === 'K' && outsOnPlay === 0 && 'reached base',
         runsOnPlay > 0 && formatQuantity(runsOnPlay, 'run'),
     ];

@@ -1,5 +1,5 @@
 import type { Database } from '../../domain/database';
-import { getGameReplay } from '../../domain/game';
+import { getGameReplay, getGameScore } from '../../domain/game';
 import { formatOrdinal } from '../../domain/labels';
 import type { Game, Pitcher } from '../../domain/model';
 import { formatRate, formatSample } from '../../domain/rate';
@@ -64,6 +64,7 @@ function buildInningChart(periods: readonly (PitchPeriod & InningSplit)[]): Char
 
 export function buildPitcherGameReport(database: Database, game: Game, pitcher: Pitcher): PitcherGameReport {
     const { steps } = getGameReplay(database, game);
+    const { ourRuns, theirRuns } = getGameScore(database, game);
     const outing = createGameOuting(database, game, pitcher.id);
     const { pitches } = outing;
     const line = computePitcherLine(steps, pitcher.id);
@@ -81,7 +82,7 @@ export function buildPitcherGameReport(database: Database, game: Game, pitcher: 
         pitches,
         lineFigures: listLineFigures(line),
         rest: summarizeRest(database, game, pitcher.id),
-        takeaways: listTakeaways({ pitches, line, innings, baselinePitches, baselineLabel }),
+        takeaways: listTakeaways({ pitches, line, innings, baselinePitches, isShutout: theirRuns === 0 && ourRuns > 0 }),
         baselineText: previousOutings.length === 0 ? 'His first charted game' : `Compared with ${baselineLabel}`,
         breakdown: buildPitchBreakdown([outing]),
         inningChart: buildInningChart(innings),

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { formatPitchQuantity, PITCH_TYPE_LABELS, PITCH_TYPE_PLURALS } from '../../domain/labels';
@@ -6,6 +7,7 @@ import { formatRate, formatSample, type Rate } from '../../domain/rate';
 import { compareRates } from '../../domain/statistics';
 import { findMostUsedType, groupByNamedType } from '../pitching/pitchMix';
 import type { Insight } from '../reportParts';
+import { findLocationPattern } from './locationPatterns';
 import { listPitchSituations, type PitchContext, type PitchSituation } from './pitchSituations';
 
 interface PitchPattern extends Insight {
@@ -13,7 +15,7 @@ interface PitchPattern extends Insight {
     readonly strength: number;
 }
 
-const MAX_PATTERN_COUNT = 5;
+const MAX_SELECTION_PATTERN_COUNT = 4;
 const MIN_SAMPLE_SIZE = 5;
 const MIN_OCCURRENCE_COUNT = 4;
 /** A hitter gains nothing from a pitch that is still this unlikely. */
@@ -62,7 +64,7 @@ function describeOverallMix(pitches: readonly Pitch[]): Insight[] {
     return [{ title, evidence: `That is ${formatRate(share)}. ${conclusion}`, tone: isPredictable ? 'negative' : 'neutral' }];
 }
 
-/** Returns the situations in which his pitch selection changes most, or his overall mix when there is none. */
+/** Returns the situations in which his pitch selection changes most, or else his overall mix, then any location habit. */
 export function findPitchPatterns(contexts: readonly PitchContext[]): Insight[] {
     const pitches = contexts.map(({ pitch }) => pitch);
     const overallGroups = groupByNamedType(pitches);
@@ -75,6 +77,6 @@ export function findPitchPatterns(contexts: readonly PitchContext[]): Insight[] 
                 return findPattern(situation, type, share, { count: overallGroup.length, total: pitches.length }) ?? [];
             });
         });
-    if (patterns.length === 0) return describeOverallMix(pitches);
-    return uniqBy(orderBy(patterns, 'strength', 'desc'), 'topic').slice(0, MAX_PATTERN_COUNT);
+    const strongestPatterns = uniqBy(orderBy(patterns, 'strength', 'desc'), 'topic').slice(0, MAX_SELECTION_PATTERN_COUNT);
+    return compact([...(patterns.length > 0 ? strongestPatterns : describeOverallMix(pitches)), findLocationPattern(pitches)]);
 }

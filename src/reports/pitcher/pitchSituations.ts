@@ -31,6 +31,8 @@ const SITUATION_RULES: readonly SituationRule[] = [
         phrase: 'pitches when behind in the count',
         matches: ({ pitch }) => pitch.balls > pitch.strikes && pitch.strikes < 2,
     },
+    { topic: 'ahead', phrase: 'pitches at 0-1', matches: ({ pitch }) => getCountBucket(pitch) === 'ahead' },
+    { topic: 'even', phrase: 'pitches at 1-1', matches: ({ pitch }) => getCountBucket(pitch) === 'even' },
     { topic: 'twoStrikes', phrase: 'pitches at 0-2, 1-2 or 2-2', matches: ({ pitch }) => getCountBucket(pitch) === 'twoStrikes' },
     { topic: 'full', phrase: 'full-count pitches', matches: ({ pitch }) => getCountBucket(pitch) === 'full' },
     { topic: 'side', phrase: 'pitches to lefties', matches: ({ appearance }) => appearance.batterSide === 'L' },

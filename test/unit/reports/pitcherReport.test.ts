@@ -15,7 +15,7 @@ function buildReport({ database, pitcher }: Pick<GameBuilder, 'database' | 'pitc
 /** Records one plate appearance: fouls, then an out on the last of `types`. */
 function recordSequence(builder: GameBuilder, types: PitchType[]) {
     for (const [index, type] of types.entries())
-        builder.recordPitch(index < types.length - 1 ? 'foul' : 'inPlay', { type, play: 'out' });
+        builder.recordPitch(index < types.length - 1 ? 'foul' : 'inPlay', { type, zone: null, play: 'out' });
 }
 
 test('two outs are two thirds of an inning in WHIP', () => {
@@ -100,6 +100,12 @@ describe('pitch patterns', () => {
             })
         );
         expect(patterns.map(({ title }) => title)).toContain('Curveball on 14 of 14 pitches after a fastball');
+    });
+
+    test('a location habit counts only pitches with a zone', () => {
+        const builder = new GameBuilder();
+        for (const zone of [13, 13, 13, 13, 13, 13, 5, null] as const) builder.recordPitch('foul', { type: 'SL', zone });
+        expect(buildReport(builder).patterns.at(-1)?.title).toBe('6 of 7 sliders went low-away off the plate');
     });
 
     test('a sequence does not cross hitters or pitchers', () => {

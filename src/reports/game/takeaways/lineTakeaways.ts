@@ -8,9 +8,27 @@ import type { Takeaway, TakeawayInput } from './takeaway';
 const MIN_BATTERS_FACED = 9;
 const MIN_NOTABLE_OUTCOME_COUNT = 3;
 const HIGH_STRIKEOUT_PROPORTION = 0.28;
+const LOW_HIT_PROPORTION = 0.12;
 const HIGH_FREE_BASE_PROPORTION = 0.2;
 const LONG_INNING_PITCH_COUNT = 28;
 const PITCHES_PER_INNING_GOAL = 15;
+
+/** The outcomes of deleted hitters are unknown, so a claim that something was rare needs every pitch. */
+function hasCompleteSample({ pitches, line }: TakeawayInput): boolean {
+    return line.completedCount >= MIN_BATTERS_FACED && pitches.length === line.pitchCount;
+}
+
+function findRunPrevention(input: TakeawayInput): Takeaway | null {
+    const { hitCount, completedCount, outCount } = input.line;
+    if (!hasCompleteSample(input)) return null;
+    const hitText = `${hitCount === 0 ? 'no hits' : formatQuantity(hitCount, 'hit')} to the ${completedCount} hitters he faced.`;
+    if (input.isShutout) {
+        const evidence = `${formatInningsPitched(outCount)} scoreless innings, with ${hitText}`;
+        return { title: 'Kept them off the board', evidence, tone: 'positive', weight: 2.5 };
+    }
+    if (hitCount / completedCount > LOW_HIT_PROPORTION) return null;
+    return { title: 'Was hard to hit', evidence: `Allowed ${hitText}`, tone: 'positive', weight: 1.7 };
+}
 
 function findStrikeouts({ line: { strikeoutCount, completedCount } }: TakeawayInput): Takeaway | null {
     const proportion = strikeoutCount / completedCount;
@@ -23,11 +41,10 @@ function findStrikeouts({ line: { strikeoutCount, completedCount } }: TakeawayIn
     };
 }
 
-function findFreeBases({ pitches, line }: TakeawayInput): Takeaway | null {
-    const { walkCount, hitByPitchCount, completedCount } = line;
+function findFreeBases(input: TakeawayInput): Takeaway | null {
+    const { walkCount, hitByPitchCount, completedCount } = input.line;
     const freeBaseCount = walkCount + hitByPitchCount;
-    // The outcomes of deleted hitters are unknown, so "none" needs every pitch.
-    if (freeBaseCount === 0 && completedCount >= MIN_BATTERS_FACED && pitches.length === line.pitchCount) {
+    if (freeBaseCount === 0 && hasCompleteSample(input)) {
         const evidence = `No walks and no hit batters among the ${completedCount} hitters he faced.`;
         return { title: 'Gave no free passes', evidence, tone: 'positive', weight: 1.6 };
     }
@@ -78,5 +95,6 @@ function describeSwings({ pitches }: TakeawayInput): Takeaway | null {
 }
 
 export function listLineTakeaways(input: TakeawayInput): (Takeaway | null)[] {
-    return [findStrikeouts, findFreeBases, findLongInning, describeWorkload, describeSwings].map((create) => create(input));
+    const rules = [findRunPrevention, findStrikeouts, findFreeBases, findLongInning, describeWorkload, describeSwings];
+    return rules.map((applyRule) => applyRule(input));
 }

@@ -20,7 +20,7 @@ interface TypeRate {
     readonly type: PitchType;
     readonly rate: Rate;
     readonly proportion: number;
-    /** "47%, against 30% (12 of 40) in his previous 5 games". */
+    /** "47%, against his usual 30% (12 of 40)". */
     readonly comparison: string;
 }
 
@@ -38,7 +38,7 @@ function listTypeRates(input: TakeawayInput, computeRate: (pitches: readonly Pit
         .map(([type, pitches]) => {
             const rate = computeRate(pitches);
             const baseline = computeRate(baselineGroups.get(type) ?? []);
-            const baselineText = `, against ${formatRate(baseline)} (${formatSample(baseline)}) in ${input.baselineLabel}`;
+            const baselineText = `, against his usual ${formatRate(baseline)} (${formatSample(baseline)})`;
             const comparison = formatRate(rate) + (baseline.total >= MIN_SAMPLE_SIZE ? baselineText : '');
             return { type, rate, proportion: rate.count / rate.total, comparison };
         });
@@ -72,8 +72,7 @@ function findVelocityChange(type: PitchType, readings: readonly Pitch[], input: 
     const baseline = summarizeVelocity(input.baselinePitches.filter((pitch) => pitch.type === type));
     if (average === null || maximum === null) return null;
     const fact = `Averaged ${formatVelocity(average)} mph on ${formatPitchQuantity(readings.length)}`;
-    const evidence =
-        baseline.average === null ? `${fact}.` : `${fact}, against ${formatVelocity(baseline.average)} in ${input.baselineLabel}.`;
+    const evidence = baseline.average === null ? `${fact}.` : `${fact}, against his usual ${formatVelocity(baseline.average)}.`;
     const change = subtractPrintedVelocities(average, baseline.average ?? average);
     if (Math.min(readings.length, baseline.readingCount) < MIN_SAMPLE_SIZE || Math.abs(change) < MIN_VELOCITY_CHANGE) {
         return {

@@ -68,13 +68,16 @@ const RATE_TOPICS: readonly RateTopic[] = [
     },
 ];
 
-function createRateTakeaway(topic: RateTopic, { pitches, baselinePitches, baselineLabel }: TakeawayInput): Takeaway | null {
+function createRateTakeaway(topic: RateTopic, { pitches, baselinePitches }: TakeawayInput): Takeaway | null {
     const rate = topic.computeRate(pitches);
     if (rate.total === 0) return null;
     const baseline = topic.computeRate(baselinePitches);
     const hasBaseline = baseline.total >= MIN_BASELINE_SIZE;
     const { difference, zScore } = compareRates(rate, hasBaseline ? baseline : (topic.goal ?? rate));
-    const isNotable = rate.total >= MIN_SAMPLE_SIZE && Math.abs(difference) >= MIN_DIFFERENCE && Math.abs(zScore) >= NOTABLE_WEIGHT;
+    const isLarge = rate.total >= MIN_SAMPLE_SIZE && Math.abs(difference) >= MIN_DIFFERENCE && Math.abs(zScore) >= NOTABLE_WEIGHT;
+    // A rate that is below his own average but still meets the goal is not a fault.
+    const meetsGoal = topic.goal !== undefined && compareRates(rate, topic.goal).difference >= 0;
+    const isNotable = isLarge && (difference > 0 || !meetsGoal);
     const ranking: Pick<Takeaway, 'tone' | 'weight'> = isNotable
         ? { tone: difference > 0 ? 'positive' : 'negative', weight: Math.abs(zScore) + topic.factWeight }
         : { tone: 'neutral', weight: topic.factWeight };
@@ -83,7 +86,7 @@ function createRateTakeaway(topic: RateTopic, { pitches, baselinePitches, baseli
         const context = topic.goal ? `A common goal is ${formatRate(topic.goal)}.` : 'He has no average to compare with yet.';
         return { ...ranking, title: fact, evidence: `That is ${formatRate(rate)}. ${context}` };
     }
-    const comparison = `${formatRate(rate)}, against ${formatRate(baseline)} (${formatSample(baseline)}) in ${baselineLabel}.`;
+    const comparison = `${formatRate(rate)}, against his usual ${formatRate(baseline)} (${formatSample(baseline)}).`;
     if (!isNotable) return { ...ranking, title: fact, evidence: `That is ${comparison}` };
     return { ...ranking, title: difference > 0 ? topic.higherTitle : topic.lowerTitle, evidence: `${fact}: ${comparison}` };
 }

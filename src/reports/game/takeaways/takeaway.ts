@@ -8,8 +8,8 @@ export interface TakeawayInput {
     readonly innings: readonly InningSplit[];
     /** His pitches in recent games before this one. */
     readonly baselinePitches: readonly Pitch[];
-    /** Names the source of `baselinePitches`: "his previous 5 games". */
-    readonly baselineLabel: string;
+    /** Whether the score shows that the opponent has no run. 0-0 does not: it also stands for an unknown score. */
+    readonly isShutout: boolean;
 }
 
 export interface Takeaway extends Insight {
