@@ -33,12 +33,7 @@ export function ListRow({
     ...touchableProps
 }: ListRowProps): ReactNode {
     return (
-        <Touchable
-            label={description ? `${title}, ${description}` : title}
-            onPress={() => onPress()}
-            style={[styles.row, style]}
-            {...touchableProps}
-        >
+        <Touchable label={null} onPress={() => onPress()} style={[styles.row, style]} {...touchableProps}>
             {icon ? <AppIcon name={icon} tone={isDestructive ? 'error' : 'primary'} /> : leading}
             <View style={styles.text}>
                 <AppText weight="medium" tone={isDestructive ? 'error' : 'default'}>

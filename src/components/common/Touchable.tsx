@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 import { MIN_TARGET_SIZE } from '../../styles/metrics';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label' | 'accessibilityLabel'> {
-    /** What a screen reader announces. */
-    label: string;
+    /** What a screen reader announces. Null when the visible text names the control. */
+    label: string | null;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -13,7 +13,7 @@ export function Touchable({ label, style, disabled, ...pressableProps }: Touchab
     return (
         <Pressable
             role="button"
-            aria-label={label}
+            aria-label={label ?? undefined}
             disabled={disabled}
             style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
             {...pressableProps}

@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Database } from '../../domain/database';
-import type { GameCommand } from '../../domain/game';
+import { getGameReplay, type GameCommand } from '../../domain/game';
+import { countLogProblems } from '../../domain/gameEditing';
 import type { Game, Pitcher } from '../../domain/model';
 import type { RecommendationSet } from '../../engine';
 import { useKeepScreenAwake } from '../../hooks/useKeepScreenAwake';
@@ -50,10 +51,11 @@ export function LiveTracking({ database, game, pitcher, recommendations }: LiveT
         setExplainedCallIndex(callIndex);
     }
 
+    const problemCount = countLogProblems(getGameReplay(database, game));
     const actions: IconActionProps[] = [
         {
-            icon: 'playlist-edit',
-            label: 'Pitch log',
+            icon: problemCount > 0 ? 'alert' : 'playlist-edit',
+            label: problemCount > 0 ? `Pitch log, ${problemCount} to fix` : 'Pitch log',
             onPress: () => router.push(`/game/${game.id}/log`),
             testID: 'pitch-log-button',
         },

@@ -23,7 +23,7 @@ export function TabletSidebar({ live, openSheet }: TabletSidebarProps): ReactNod
                         <PitcherSummary live={live} />
                     </SectionCard>
                     <HitterHistory live={live} />
-                </FontScaleLimitContext>{' '}
+                </FontScaleLimitContext>
             </ScrollView>
         </View>
     );

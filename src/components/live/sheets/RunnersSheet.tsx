@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 import {
-    balancePlayEffect,
     countRunners,
     describeOutcome,
     findCorrectablePlay,
@@ -9,8 +8,8 @@ import {
     type GameCommand,
     type PlayEffect,
 } from '../../../domain/game';
-import { AppButton, AppText, Sheet, Stepper } from '../../common';
-import { BaseSelector } from '../../pitch';
+import { AppButton, Sheet } from '../../common';
+import { PlayEffectFields } from '../../pitchLog/PlayEffectFields';
 import type { LiveSheetProps } from './liveSheet';
 import { RunnerPlayChips } from './RunnerPlayChips';
 
@@ -28,8 +27,6 @@ export function RunnersSheet({ live: { state, steps }, onSubmit, onClose }: Live
     const playerCount = countRunners(before.runners) + Number(lastPlay !== null && lastPlay.appearance.outcome !== 'incomplete');
     const [editedEffect, setEditedEffect] = useState<PlayEffect | null>(null);
     const effect = editedEffect ?? initialEffect;
-    const updateEffect = (changes: Partial<PlayEffect>): void =>
-        setEditedEffect(balancePlayEffect(playerCount, { ...effect, ...changes }));
     return (
         <Sheet
             title="Runners"
@@ -44,24 +41,7 @@ export function RunnersSheet({ live: { state, steps }, onSubmit, onClose }: Live
                 />
             }
         >
-            <BaseSelector runners={effect.runnersAfter} onChange={(runnersAfter) => updateEffect({ runnersAfter })} />
-            <AppText variant="small" tone="muted" align="center">
-                Tap where they ended up. Anyone else scored or is out.
-            </AppText>
-            <Stepper
-                label="Runs on the play"
-                value={effect.runsOnPlay}
-                max={playerCount}
-                onChange={(runsOnPlay) => setEditedEffect({ ...effect, runsOnPlay })}
-                testID="play-runs"
-            />
-            <Stepper
-                label="Outs on the play"
-                value={effect.outsOnPlay}
-                max={3 - before.outs}
-                onChange={(outsOnPlay) => updateEffect({ outsOnPlay })}
-                testID="play-outs"
-            />
+            <PlayEffectFields effect={effect} playerCount={playerCount} outsBefore={before.outs} onChange={setEditedEffect} />
             {state.runners !== 0 && (
                 <>
                     <Divider />
