@@ -27,7 +27,7 @@ export default function RosterLayout(): ReactNode {
             fab={{ icon: 'plus', label: `Add ${playerKind}`, onPress: openAddForm, testID: `add-${playerKind}-button` }}
         >
             <Tabs
-                backBehavior="none"
+                backBehavior="initialRoute"
                 screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
                 tabBar={(tabBarProps) => <RosterTabBar {...tabBarProps} />}
             >

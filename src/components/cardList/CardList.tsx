@@ -52,7 +52,7 @@ export function CardList<Item extends Identified, Group extends CardGroup<Item>>
             renderSectionHeader={({ section: { group } }) =>
                 group.title === '' ? null : (
                     <Row style={styles.heading}>
-                        <AppText variant="title" role="heading" aria-level={2} style={styles.cell}>
+                        <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
                             {group.title}
                         </AppText>
                         <AppText variant="small" tone="muted">
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     page: { gap: 0 },
     header: { paddingBottom: SPACING.list },
     heading: { minHeight: 44 },
+    title: { flex: 1, paddingVertical: 6 },
     row: { flexDirection: 'row', gap: SPACING.list, paddingBottom: SPACING.list },
     cell: { flex: 1 },
 });

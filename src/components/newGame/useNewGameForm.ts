@@ -62,7 +62,7 @@ export function useNewGameForm(presets: GameSetupPresets, onInvalid: () => void)
                 draftForm.setError(typedField, { message: 'Already in the lineup' }, { shouldFocus: true });
                 return;
             }
-            setLineup([...lineup, resolveLineupEntry(database, details, opponent)]);
+            setLineup([...lineup, resolveLineupEntry(database, details, opponent, lineup)]);
             isAdded = true;
         })();
         if (isAdded) draftForm.reset(EMPTY_DRAFT, { keepFieldsRef: true });

@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy';
 import { useMemo, type ReactNode } from 'react';
-import { COUNT_BUCKET_LABELS, COUNT_BUCKETS, type CountBucket } from '../../domain/count';
+import { COUNT_BUCKET_LABELS, type CountBucket } from '../../domain/count';
 import { formatQuantity } from '../../domain/labels';
 import { computeBucketProgress, MAX_PRACTICE_SCORE, type BucketProgress } from '../../domain/practice';
 import { useDatabase } from '../../hooks/useStore';
@@ -17,8 +17,8 @@ const AXIS_LABELS: Record<CountBucket, string> = {
     ahead: '0-1',
     even: '1-1',
     behind: 'Behind',
-    threeBalls: '3 balls',
-    twoStrikes: '2 strikes',
+    threeBalls: '3 ball',
+    twoStrikes: '2 strike',
     full: '3-2',
 };
 
@@ -30,13 +30,12 @@ function createProgressPoint({ scenarioCount, firstMeanScore, latestMeanScore }:
 }
 
 function buildProgressChart(progress: readonly BucketProgress[]): ChartData {
-    const pointsByBucket = new Map(progress.map((item) => [item.bucket, createProgressPoint(item)]));
     return {
-        xAxisLabel: 'Count',
+        xAxisLabel: 'Counts',
         yAxisLabel: 'Average of latest scores',
         unit: 'count',
-        categories: COUNT_BUCKETS.map((bucket) => ({ label: AXIS_LABELS[bucket], title: COUNT_BUCKET_LABELS[bucket] })),
-        series: [{ label: 'Average', points: COUNT_BUCKETS.map((bucket) => pointsByBucket.get(bucket) ?? null) }],
+        categories: progress.map(({ bucket }) => ({ label: AXIS_LABELS[bucket], title: COUNT_BUCKET_LABELS[bucket] })),
+        series: [{ label: 'Average', points: progress.map(createProgressPoint) }],
     };
 }
 

@@ -1,8 +1,9 @@
+import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 import { formatPitchCall, PITCH_TYPE_PLURALS } from '../../domain/labels';
 import type { PracticeScenario, Side } from '../../domain/model';
 import { describeBats } from '../../domain/roster';
-import { formatZone } from '../../domain/zones';
+import { formatZone, isChaseZone, ZONE_DIRECTIONS } from '../../domain/zones';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppText } from '../common';
 import { SituationPanel } from '../games/SituationPanel';
@@ -16,10 +17,12 @@ interface ScenarioBriefProps {
 export function ScenarioBrief({ scenario, pitcherThrows }: ScenarioBriefProps): ReactNode {
     const { hitterBats, hitterWeakTypes, hitterWeakZones, previousPitches } = scenario;
     const hasWeakness = hitterWeakTypes.length + hitterWeakZones.length > 0;
+    const [chaseZones, innerZones] = partition(hitterWeakZones, isChaseZone);
     const facts = {
         Hitter: `${describeBats(hitterBats).toLowerCase()} vs ${pitcherThrows}HP${hasWeakness ? '' : ', no known weakness'}`,
         'Struggles with': hitterWeakTypes.map((type) => PITCH_TYPE_PLURALS[type]).join(', '),
-        'Weak spots': hitterWeakZones.map(formatZone).join(', '),
+        'Weak in the zone': innerZones.map(formatZone).join(', '),
+        'Chases off the plate': chaseZones.map((zone) => ZONE_DIRECTIONS[zone]).join(', '),
         'Just saw': previousPitches.map(formatPitchCall).join(', then ').toLowerCase(),
     };
     return (

@@ -48,7 +48,7 @@ export function HitterFormSheet({ hitter, teamName = '', defaultName, onSaved, o
     const saveAndContinue = handleSubmit((details) => {
         dispatch(saveHitter({ details }));
         setLastAddedName(formatPlayerName(details));
-        reset({ name: '', jerseyNumber: '', bats: 'R', teamName: details.teamName });
+        reset({ name: '', jerseyNumber: '', bats: 'R', teamName: details.teamName }, { keepFieldsRef: true });
     });
     const continueAction = { label: 'Save and add another', onPress: saveAndContinue, testID: 'save-and-add-button' };
     const isFinished = !formState.isDirty && lastAddedName !== null;

@@ -5,7 +5,7 @@ import { findRecord, type Database, type RecordContext } from '../database';
 import type { NewGameInput } from '../game';
 import { gameSchema, MAX_LINEUP_SIZE, type CalendarDay } from '../model';
 import { createHitter } from './hitterChanges';
-import { filterLineupByOpponent, type LineupEntry } from './lineups';
+import { filterLineupByOpponent, resolveLineupEntry, type LineupEntry } from './lineups';
 import { listDistinctNames, listOpponentNames, resolveKnownName } from './teams';
 
 const STANDARD_LEVELS = ['Varsity', 'JV', '18U', '16U', '15U', '14U', '13U', '12U', '11U', '10U', '9U', 'College'];
@@ -44,7 +44,12 @@ export function createDefaultGameSetup(
 /** Applies the stored spelling of the opponent and the level. `newHitters` holds the created and the completed records. */
 export function buildNewGameInput(database: Database, setup: GameSetup, context: RecordContext): NewGameInput {
     const opponent = resolveKnownName(listOpponentNames(database), setup.opponent);
-    const hitters = filterLineupByOpponent(setup.lineup, opponent).map(({ hitterId, details }) => {
+    const lineup = filterLineupByOpponent(setup.lineup, opponent);
+    // A hitter who was typed before `opponent` was entered has not been matched against its roster.
+    for (const [index, { hitterId, details }] of lineup.entries()) {
+        if (hitterId === null) lineup[index] = resolveLineupEntry(database, details, opponent, lineup);
+    }
+    const hitters = lineup.map(({ hitterId, details }) => {
         const storedHitter = findRecord(database.hitters, hitterId);
         return storedHitter
             ? { ...storedHitter, name: details.name, jerseyNumber: details.jerseyNumber }

@@ -57,11 +57,18 @@ export function isSameHitter(first: HitterDetails, second: HitterDetails): boole
 }
 
 /**
- * Returns the entry for typed `details`. When exactly one of the opponent's stored hitters matches, the entry is his, with
- * an unknown name or number completed from `details`.
+ * Returns the entry for typed `details`. When exactly one of the opponent's stored hitters outside `lineup` matches, the
+ * entry is his, with an unknown name or number completed from `details`.
  */
-export function resolveLineupEntry(database: Pick<Database, 'hitters'>, details: HitterDetails, opponent: string): LineupEntry {
-    const [match, secondMatch] = listTeamHitters(database, opponent).filter((hitter) => isSameHitter(hitter, details));
+export function resolveLineupEntry(
+    database: Pick<Database, 'hitters'>,
+    details: HitterDetails,
+    opponent: string,
+    lineup: readonly LineupEntry[] = []
+): LineupEntry {
+    const [match, secondMatch] = listTeamHitters(database, opponent).filter(
+        (hitter) => isSameHitter(hitter, details) && !lineup.some(({ hitterId }) => hitterId === hitter.id)
+    );
     if (!match || secondMatch) return { hitterId: null, details, opponentKey: null };
     const name = hasGeneratedName(match) ? details.name : match.name;
     return createLineupEntry({ ...match, name, jerseyNumber: match.jerseyNumber || details.jerseyNumber }, opponent);

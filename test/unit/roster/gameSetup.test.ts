@@ -96,6 +96,15 @@ describe('starting a game', () => {
         expect(startGame(database, { lineup }).hitters).toEqual([{ ...numberedHitter, name: 'Max Roy' }, namedHitter, guest]);
     });
 
+    test('hitters typed before the opponent are matched when the game starts, each stored hitter once', () => {
+        const lineup = ['Max Roy', 'Joe Fox'].map((name) =>
+            resolveLineupEntry(database, parseDetails({ name, jerseyNumber: '12' }), '')
+        );
+        const { games, hitters } = startGame(database, { lineup });
+        expect(hitters.map(({ name }) => name)).toEqual(['Max Roy', 'Sam Lee', 'Guest', 'Joe Fox']);
+        expect(games[0]?.lineupHitterIds).toEqual([numberedHitter.id, hitters[3]?.id]);
+    });
+
     test('changing the opponent drops the hitters of the first one, and keeps a guest', () => {
         const lineup = [namedHitter, guest].map((hitter) => createLineupEntry(hitter, 'Owls'));
         expect(startGame(database, { lineup, opponent: 'Storm' }).games[0]?.lineupHitterIds).toEqual([guest.id]);

@@ -27,7 +27,7 @@ export const BATTING_SIDE_SCENARIOS = [
         hitterWeakZones: [9],
         hitterWeakTypes: ['SL', 'CH'],
         lesson: {
-            text: "From a right-hander, breaking balls move toward a lefty's barrel. The change-up fades away from it.",
+            text: 'From a right-hander, breaking balls move toward a lefty’s barrel. The change-up fades away from it.',
             types: ['CH'],
             zones: [9],
             throws: 'R',
@@ -45,7 +45,7 @@ export const BATTING_SIDE_SCENARIOS = [
         hitterWeakZones: [12],
         hitterWeakTypes: ['SL'],
         lesson: {
-            text: "A right-hander's slider does work against a lefty when it finishes under his hands. Aim at his back foot.",
+            text: 'A right-hander’s slider does work against a lefty when it finishes under his hands. Aim at his back foot.',
             types: ['SL'],
             zones: [12],
             throws: 'R',
@@ -60,7 +60,7 @@ export const BATTING_SIDE_SCENARIOS = [
         hitterWeakZones: [4],
         hitterWeakTypes: ['FB4'],
         lesson: {
-            text: "A switch hitter stands opposite the pitcher's arm, so look at the box before you call a side. A long swing is late on the fastball in.",
+            text: 'A switch hitter stands opposite the pitcher’s arm, so look at the box before you call a side. A long swing is late on the fastball in.',
             types: ['FB4'],
             zones: [4],
         },

@@ -8,7 +8,7 @@ export const EARLY_COUNT_SCENARIOS = [
         hitterWeakZones: [6],
         hitterWeakTypes: ['FB4'],
         lesson: {
-            text: "Strike one changes the whole at-bat. He is late on the fastball and doesn't cover the outer third, so there is nothing to be clever about.",
+            text: 'Strike one changes the whole at-bat. He is late on the fastball and doesn’t cover the outer third, so there is nothing to be clever about.',
             types: ['FB4'],
             zones: [6],
         },

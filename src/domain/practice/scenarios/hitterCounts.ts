@@ -39,7 +39,7 @@ export const HITTER_COUNT_SCENARIOS = [
         hitterWeakZones: [3, 11],
         hitterWeakTypes: ['FB4'],
         lesson: {
-            text: "A ball makes it 3-1, so the pitch above the zone has to wait. He can't reach the fastball up and away in the zone either.",
+            text: 'A ball makes it 3-1, so the pitch above the zone has to wait. He can’t reach the fastball up and away in the zone either.',
             types: ['FB4'],
             zones: [3],
         },
@@ -78,7 +78,7 @@ export const HITTER_COUNT_SCENARIOS = [
         hitterWeakZones: [13],
         hitterWeakTypes: ['SL'],
         lesson: {
-            text: "It has two strikes, but it is a three-ball count first. Keep the slider that he can't hit, and bring it onto the plate.",
+            text: 'It has two strikes, but it is a three-ball count first. Keep the slider that he can’t hit, and bring it onto the plate.',
             types: ['SL'],
             zones: INNER_ZONES,
         },

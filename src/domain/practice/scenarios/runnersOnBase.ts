@@ -57,7 +57,7 @@ export const RUNNER_SCENARIOS = [
         hitterWeakZones: [11, 13],
         hitterWeakTypes: ['FB4'],
         lesson: {
-            text: "You need a strikeout, and he chases both high and low. With a runner on third, choose the chase that can't bounce: the fastball up and away.",
+            text: 'You need a strikeout, and he chases both high and low. With a runner on third, choose the chase that can’t bounce: the fastball up and away.',
             types: ['FB4'],
             zones: [11],
         },

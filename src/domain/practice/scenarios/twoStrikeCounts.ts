@@ -51,7 +51,7 @@ export const TWO_STRIKE_SCENARIOS = [
         hitterWeakZones: [1, 10],
         hitterWeakTypes: ['FB4'],
         lesson: {
-            text: "A hitter who leans out to protect the corner can't get his hands back in. Finish him with the fastball up and in.",
+            text: 'A hitter who leans out to protect the corner can’t get his hands back in. Finish him with the fastball up and in.',
             types: ['FB4'],
             zones: [1, 10],
         },
