@@ -13,7 +13,7 @@ import {
     groupPitchesByType,
     summarizeVelocity,
 } from '../../domain/statistics';
-import { buildLocationGrid } from '../pitching/locationGrid';
+import { buildLocationCells } from '../pitching/locationGrid';
 import { createRateCell, createRateFigure, type Figure, type HeatCells, type Table } from '../reportParts';
 import { buildCommandTrend, listAimedBullpens, type CommandTrend } from './commandTrend';
 import { buildMissDiagram, describeMissPattern, type MissDiagram } from './missDiagram';
@@ -60,11 +60,6 @@ function buildTypeTable(pitches: readonly Pitch[]): Table {
             ];
         }),
     };
-}
-
-function buildLocationCells(pitches: readonly Pitch[]): HeatCells {
-    const sideSplits = { L: { pitches: [], chargedAppearances: [] }, R: { pitches: [...pitches], chargedAppearances: [] } };
-    return buildLocationGrid(sideSplits, { type: null, side: null }).cells;
 }
 
 function buildTargetCells(pitches: readonly Pitch[]): HeatCells {

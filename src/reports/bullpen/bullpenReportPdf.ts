@@ -26,7 +26,7 @@ interface BullpenPdfOptions {
 }
 
 const GRID_OPTIONS = { width: 205 };
-const TREND_CHART_SIZE = { width: 300, height: 170 };
+const TREND_CHART_SIZE = { width: 300, height: 190 };
 /** The table needs more width than the chart beside it. */
 const STYLES = '.table-and-chart .columns > :first-child { flex: 1.6; }';
 
@@ -67,7 +67,9 @@ export function buildBullpenReportPdf(database: Database, { sessionId, includesN
         today,
         styles: STYLES,
         body: [
-            renderSection('This bullpen', renderFigures(figures)),
+            renderSection('This bullpen', renderFigures(figures), {
+                subtitle: 'Command is pitches that hit their target cell. A near miss lands in a cell beside it.',
+            }),
             renderColumns(...pictures.filter(Boolean)),
             html`<div class="table-and-chart">${renderColumns(...breakdowns.filter(Boolean))}</div>`,
             renderSection('Rest', html`<p>${describeDatedRest(restStatus)}</p>`, {

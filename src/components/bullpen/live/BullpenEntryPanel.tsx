@@ -4,14 +4,13 @@ import type { LiveBullpen } from '../../../domain/bullpen';
 import { listAllowedPitchTypes } from '../../../domain/pitches';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { toggleBullpenSide } from '../../../state/bullpens/bullpenThunks';
-import { RADIUS } from '../../../styles/metrics';
 import { RESULT_COLORS, TARGET_COLORS } from '../../../styles/palette';
 import { useAppTheme } from '../../../styles/theme';
-import { AppText, Touchable } from '../../common';
 import { PitchTypeRow } from '../../pitch';
 import { ZonePanel } from '../../zone';
 import { CallStrip } from './CallStrip';
 import { LastPitchBar } from './LastPitchBar';
+import { NotSeenButton } from './NotSeenButton';
 import { useBullpenEntry } from './useBullpenEntry';
 
 interface BullpenEntryPanelProps {
@@ -22,7 +21,7 @@ const MARKER_COUNT = 3;
 
 /** The controls that record a pitch, top to bottom. */
 export function BullpenEntryPanel({ bullpen }: BullpenEntryPanelProps): ReactNode {
-    const { colors, status } = useAppTheme();
+    const { status } = useAppTheme();
     const dispatch = useAppDispatch();
     const { selection, changeSelection, selectZone, recordPitch } = useBullpenEntry(bullpen);
     const { session, pitcher, pitches } = bullpen;
@@ -43,19 +42,7 @@ export function BullpenEntryPanel({ bullpen }: BullpenEntryPanelProps): ReactNod
                 markers={selection.isChoosingTarget ? [] : markers}
                 onSelectZone={selectZone}
                 onToggleSide={() => dispatch(toggleBullpenSide(session.id))}
-                cornerControl={
-                    <Touchable
-                        label="Not seen"
-                        disabled={selection.isChoosingTarget}
-                        onPress={() => recordPitch(null)}
-                        style={[styles.notSeenButton, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-                        testID="zone-not-seen"
-                    >
-                        <AppText variant="caption" weight="medium" align="center">
-                            {'Not\nseen'}
-                        </AppText>
-                    </Touchable>
-                }
+                cornerControl={<NotSeenButton disabled={selection.isChoosingTarget} onPress={() => recordPitch(null)} />}
                 style={[
                     styles.zonePanel,
                     selection.isChoosingTarget && { backgroundColor: status.warning.fill, borderColor: TARGET_COLORS.fill },
@@ -68,5 +55,4 @@ export function BullpenEntryPanel({ bullpen }: BullpenEntryPanelProps): ReactNod
 
 const styles = StyleSheet.create({
     zonePanel: { flex: 1, maxHeight: 620 },
-    notSeenButton: { borderWidth: 1, borderRadius: RADIUS.control },
 });

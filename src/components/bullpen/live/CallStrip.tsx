@@ -57,8 +57,8 @@ export function CallStrip({ bullpen, selection, onChange }: CallStripProps): Rea
                 />
                 <LiveButton
                     icon="crosshairs-off"
-                    caption="No target"
-                    label="No target"
+                    caption="Clear"
+                    label="Clear target"
                     disabled={intendedZone === null && !isChoosingTarget}
                     onPress={() => onChange({ intendedZone: null, isChoosingTarget: false })}
                     testID="clear-target-button"

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { LiveBullpen } from '../../../domain/bullpen';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -22,7 +22,9 @@ export function LastPitchBar({ bullpen }: LastPitchBarProps): ReactNode {
     const [isVelocityOpen, setIsVelocityOpen] = useState(false);
     const sessionId = bullpen.session.id;
     const pitch = bullpen.pitches.at(-1);
-    const velocityText = pitch?.velocity ? `${Math.round(pitch.velocity)} mph` : null;
+    const velocity = pitch?.velocity ? Math.round(pitch.velocity) : null;
+    const announcement = pitch ? `${formatBullpenPitch(pitch)}. ${describeAccuracy(pitch, bullpen)}` : 'No pitches yet';
+    useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
     function undoPitch(): void {
         dispatch(undoBullpenPitch(sessionId));
@@ -31,7 +33,16 @@ export function LastPitchBar({ bullpen }: LastPitchBarProps): ReactNode {
 
     return (
         <Row gap={SPACING.liveGap}>
-            <View accessible aria-live="polite" style={styles.text} testID="last-pitch">
+            <LiveButton
+                icon="undo"
+                caption="Undo"
+                label="Undo"
+                tone="error"
+                disabled={!pitch}
+                onPress={undoPitch}
+                testID="undo-button"
+            />
+            <View accessible style={styles.text} testID="last-pitch">
                 <AppText variant="label" numberOfLines={1}>
                     {pitch ? formatBullpenPitch(pitch) : 'No pitches yet'}
                 </AppText>
@@ -43,13 +54,13 @@ export function LastPitchBar({ bullpen }: LastPitchBarProps): ReactNode {
             </View>
             <LiveButton
                 icon="speedometer"
-                caption={velocityText ?? 'Velocity'}
-                label={`Velocity of the last pitch: ${velocityText ?? 'none'}`}
+                value={velocity}
+                caption="mph"
+                label={velocity === null ? 'Add velocity in mph' : `Velocity ${velocity} mph. Change`}
                 disabled={!pitch}
                 onPress={() => setIsVelocityOpen(true)}
                 testID="velocity-button"
             />
-            <LiveButton icon="undo" caption="Undo" label="Undo" disabled={!pitch} onPress={undoPitch} testID="undo-button" />
             {isVelocityOpen && pitch && (
                 <VelocitySheet
                     subtitle={formatBullpenPitch(pitch)}

@@ -5,7 +5,7 @@ import { formatPitchQuantity } from '../../../domain/labels';
 import type { BullpenSession } from '../../../domain/model';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useGoBack } from '../../../hooks/useGoBack';
-import { useIsTablet } from '../../../hooks/useIsTablet';
+import { useHasSidePane } from '../../../hooks/useHasSidePane';
 import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
 import { useAppDispatch, useDatabase } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
@@ -31,7 +31,7 @@ export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNod
     const dispatch = useAppDispatch();
     const database = useDatabase();
     const today = useToday();
-    const isTablet = useIsTablet();
+    const hasSidePane = useHasSidePane();
     const confirm = useConfirm();
     const goBack = useGoBack();
     const deleteBullpen = useDeleteBullpen();
@@ -68,11 +68,11 @@ export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNod
             ]}
         >
             <FontScaleLimitContext value={MAX_FONT_SCALE}>
-                <View style={[styles.page, isTablet && styles.tabletPage]}>
-                    <View style={[styles.column, isTablet && styles.sideColumn]}>
+                <View style={[styles.page, hasSidePane && styles.tabletPage]}>
+                    <View style={[styles.column, hasSidePane && styles.sideColumn]}>
                         <BullpenSwitcher session={session} />
                         <BullpenScoreboard bullpen={bullpen} />
-                        {isTablet && <BullpenSidePanel bullpen={bullpen} />}
+                        {hasSidePane && <BullpenSidePanel bullpen={bullpen} />}
                     </View>
                     <View style={[styles.column, styles.entryColumn]}>
                         <BullpenEntryPanel bullpen={bullpen} />

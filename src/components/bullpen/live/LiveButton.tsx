@@ -5,21 +5,31 @@ import { useAppTheme } from '../../../styles/theme';
 import { AppIcon, AppText, Touchable, type IconActionProps } from '../../common';
 
 interface LiveButtonProps extends Omit<IconActionProps, 'color'> {
+    /** Shown in place of `icon`. */
+    value?: number | null;
     /** The word under the icon. */
     caption: string;
+    tone?: 'primary' | 'error';
 }
 
 /** A captioned icon button of fixed width, so that a changed caption moves nothing. */
-export function LiveButton({ icon, caption, onPress, ...touchableProps }: LiveButtonProps): ReactNode {
+export function LiveButton({
+    icon,
+    value = null,
+    caption,
+    tone = 'primary',
+    onPress,
+    ...touchableProps
+}: LiveButtonProps): ReactNode {
     const { colors } = useAppTheme();
     return (
         <Touchable
             {...touchableProps}
             onPress={() => onPress()}
-            style={[styles.button, { backgroundColor: colors.primaryContainer }]}
+            style={[styles.button, { borderColor: colors.outline, backgroundColor: colors.surface }]}
         >
-            <AppIcon name={icon} size={20} color={colors.onPrimaryContainer} />
-            <AppText variant="caption" weight="medium" color={colors.onPrimaryContainer}>
+            {value === null ? <AppIcon name={icon} size={20} tone={tone} /> : <AppText weight="bold">{value}</AppText>}
+            <AppText variant="caption" weight="bold" tone={tone}>
                 {caption}
             </AppText>
         </Touchable>
@@ -27,5 +37,5 @@ export function LiveButton({ icon, caption, onPress, ...touchableProps }: LiveBu
 }
 
 const styles = StyleSheet.create({
-    button: { width: 64, alignItems: 'center', borderRadius: RADIUS.control },
+    button: { width: 57, alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.control },
 });

@@ -24,7 +24,7 @@ export function BullpenSummaryScreen({ sessionId }: BullpenSummaryScreenProps): 
     const today = useToday();
     const report = useMemo(() => buildBullpenReport(database, sessionId), [database, sessionId]);
     const { session, restStatus, command, trend } = report;
-    const openSession = listOpenBullpens(database.bullpenSessions).findLast(({ date }) => date === today);
+    const openSession = listOpenBullpens(database.bullpenSessions).findLast(({ date }) => date === session.date);
     const hasPitches = report.pitchCount > 0;
     return (
         <Screen

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { findRecord } from '../../../domain/database';
 import { formatPlayerName, normalizeName, sortByName } from '../../../domain/players';
 import { listPitcherTeamNames } from '../../../domain/roster';
-import { useIsTablet } from '../../../hooks/useIsTablet';
+import { useHasSidePane } from '../../../hooks/useHasSidePane';
 import { useDatabase } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../styles/metrics';
@@ -26,7 +26,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
     const router = useRouter();
     const database = useDatabase();
     const today = useToday();
-    const isTablet = useIsTablet();
+    const hasSidePane = useHasSidePane();
     const [selectedTeamName, setSelectedTeamName] = useState('');
     const [selectedId, setSelectedId] = useState(initialPitcherId);
     const [outingDraft, setOutingDraft] = useState<OutingDraft | null>(null);
@@ -37,7 +37,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
         const teamPitchers = activePitchers.filter((pitcher) => !name || normalizeName(pitcher.teamName) === normalizeName(name));
         return { teamNames: names, teamName: name, pitchers: teamPitchers };
     }, [database.pitchers, selectedTeamName]);
-    const pitcher = findRecord(database.pitchers, selectedId) ?? (isTablet ? pitchers[0] : undefined);
+    const pitcher = findRecord(database.pitchers, selectedId) ?? (hasSidePane ? pitchers[0] : undefined);
 
     if (pitchers.length === 0) {
         return (
@@ -51,7 +51,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
     }
 
     function openBullpen(sessionId: string): void {
-        if (!isTablet) setSelectedId(null);
+        if (!hasSidePane) setSelectedId(null);
         router.push(`/bullpen/${sessionId}/summary`);
     }
 
@@ -72,7 +72,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
             scrolls={false}
             actions={[{ icon: 'tune-variant', label: 'Rest rules', onPress: () => router.push('/rest-rules') }]}
             footer={
-                !isTablet && (
+                !hasSidePane && (
                     <AppButton
                         label="Add outing without a chart"
                         icon="plus"
@@ -105,7 +105,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
                         onSelect={setSelectedId}
                     />
                 </View>
-                {isTablet && pitcher && (
+                {hasSidePane && pitcher && (
                     <View style={[styles.details, { borderColor: colors.outlineVariant }]}>
                         <ScrollView contentContainerStyle={getPageStyle()}>
                             <SectionHeading title={formatPlayerName(pitcher)} />
@@ -114,7 +114,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
                     </View>
                 )}
             </View>
-            {!isTablet && pitcher && (
+            {!hasSidePane && pitcher && (
                 <Sheet title={formatPlayerName(pitcher)} onClose={() => setSelectedId(null)}>
                     {details}
                 </Sheet>

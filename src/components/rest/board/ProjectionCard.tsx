@@ -43,11 +43,11 @@ export function ProjectionCard({ database, pitcher, today }: ProjectionCardProps
     const statuses = days.map((day) => projectRestStatus(database, pitcher.id, day, projection));
     const currentStatus = getRestStatus(database, pitcher.id, date);
     const exceedsAllowance = pitchCount > currentStatus.allowedPitchCount || outCount > (currentStatus.allowedOutCount ?? 0);
-    const allowanceText = currentStatus.level === 'resting' ? 'That is a rest day' : 'That is over his limit';
-    const warnings = [
-        ...(exceedsAllowance ? [`${allowanceText}. ${explainRestStatus(currentStatus)}`] : []),
-        ...currentStatus.cautions,
-    ];
+    const allowanceText =
+        currentStatus.level === 'resting'
+            ? 'He should be resting that day'
+            : `That is over his limit. ${explainRestStatus(currentStatus)}`;
+    const warnings = [...(exceedsAllowance ? [allowanceText] : []), ...currentStatus.cautions];
     const tierRows = listGameRestTiers(database, pitcher.id, date).map((tier) => [
         `${tier.outCount > 0 ? formatInnings(tier.outCount) : formatPitchQuantity(tier.pitchCount)} or more`,
         formatDay(tier.availableOn, 'withWeekday'),
