@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { DateRange } from '../../domain/calendar';
 import { useToday } from '../../hooks/useToday';
 import { createRecentRange, listDateRangePresets } from '../../reports/dateRanges';
-import { ChoiceChips, Row } from '../common';
+import { Chip, Row } from '../common';
 import { DateField } from '../form';
 
 interface DateRangeFilterProps {
@@ -13,6 +13,8 @@ interface DateRangeFilterProps {
 }
 
 const CUSTOM_LABEL = 'Custom';
+/** Narrower than the gap of `ChoiceChips`, so that all five chips fit one line at 375 points. */
+const CHIP_GAP = 6;
 const DEFAULT_CUSTOM_DAY_COUNT = 30;
 
 /** Preset chips and a custom range. Moving one end past the other moves both, so the range is never inverted. */
@@ -24,7 +26,8 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
     const defaultRange = createRecentRange(today, DEFAULT_CUSTOM_DAY_COUNT);
     const from = range.from ?? defaultRange.from;
     const to = range.to ?? defaultRange.to;
-    const options = [...presets.map(({ label }) => label), CUSTOM_LABEL].map((label) => ({ value: label, label }));
+    const labels = [...presets.map(({ label }) => label), CUSTOM_LABEL];
+    const selectedLabel = selectedPreset?.label ?? CUSTOM_LABEL;
 
     function selectOption(label: string): void {
         const preset = presets.find((candidate) => candidate.label === label);
@@ -34,12 +37,17 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
 
     return (
         <>
-            <ChoiceChips
-                label="Date range"
-                options={options}
-                value={selectedPreset?.label ?? CUSTOM_LABEL}
-                onChange={selectOption}
-            />
+            <Row role="radiogroup" aria-label="Date range" gap={CHIP_GAP} wraps>
+                {labels.map((label) => (
+                    <Chip
+                        key={label}
+                        role="radio"
+                        label={label}
+                        isSelected={label === selectedLabel}
+                        onPress={() => selectOption(label)}
+                    />
+                ))}
+            </Row>
             {!selectedPreset && (
                 <Row>
                     <DateField

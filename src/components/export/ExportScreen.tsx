@@ -1,13 +1,14 @@
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
 import { capitalizeText, formatQuantity } from '../../domain/labels';
-import { ALL_OUTINGS_ID, REPORT_KINDS, type ReportKind } from '../../reports/export';
-import { Notice, Screen, SectionCard, SegmentedChoice } from '../common';
+import { ALL_OUTINGS_ID, isOutingReport, REPORT_KINDS, type ReportKind } from '../../reports/export';
+import { Screen, SectionCard, SegmentedChoice } from '../common';
 import { FieldFrame } from '../form';
 import { DamagedOutingsNotice } from '../recovery/DamagedOutingsNotice';
 import { SwitchRow } from '../settings/SwitchRow';
 import { useSetting } from '../settings/useSetting';
 import { DateRangeFilter } from './DateRangeFilter';
+import { EmptyExport } from './EmptyExport';
 import { ExportButtons } from './ExportButtons';
 import { SubjectField } from './SubjectField';
 import { useExportSelection, type ExportSelection } from './useExportSelection';
@@ -30,35 +31,39 @@ export function ExportScreen({ initialSelection }: ExportScreenProps): ReactNode
     const { kind, range, subjects, subject, plan, selectKind, selectRange, selectSubject } = useExportSelection(initialSelection);
     const [includesNotes, setIncludesNotes] = useState(false);
     const rowCount = sumBy(plan?.outings, ({ pitches }) => pitches.length);
+    const canAddOutings = isOutingReport(kind) && subjects.length > 1 && subject?.id !== ALL_OUTINGS_ID;
     const pdfDescription = subject?.id === ALL_OUTINGS_ID ? `A summary with one line for each ${kind}` : PDF_DESCRIPTIONS[kind];
     return (
         <Screen title="Export" footer={<ExportButtons plan={plan} includesNotes={includesNotes} />}>
             <DamagedOutingsNotice />
             <SegmentedChoice label="Report" options={KIND_OPTIONS} value={kind} onChange={selectKind} />
-            <SubjectField kind={kind} subjects={subjects} subject={subject} onChange={selectSubject} />
-            <FieldFrame label="Dates">
+            {subject && <SubjectField kind={kind} subjects={subjects} subject={subject} onChange={selectSubject} />}
+            <FieldFrame label="Dates" hint={canAddOutings ? `Pick dates to export several ${kind}s at once.` : undefined}>
                 <DateRangeFilter range={range} onChange={selectRange} />
             </FieldFrame>
-            {plan && !plan.buildPdf && (
-                <Notice message="He has no outings in these dates. Choose other dates or another pitcher." />
+            {plan?.buildPdf ? (
+                <>
+                    <SectionCard title="PDF, to read or print" subtitle={pdfDescription}>
+                        <SwitchRow
+                            title="Include my notes"
+                            description="They stay private unless this is on"
+                            value={includesNotes}
+                            onChange={setIncludesNotes}
+                            testID="export-notes-switch"
+                        />
+                    </SectionCard>
+                    <SectionCard title="CSV, for a spreadsheet" subtitle={`${formatQuantity(rowCount, 'row')}, one for each pitch`}>
+                        <SwitchRow
+                            title="Add names and game details"
+                            description="Date, opponent, inning and outcome"
+                            {...csvDetailsSetting}
+                            testID="export-details-switch"
+                        />
+                    </SectionCard>
+                </>
+            ) : (
+                <EmptyExport kind={kind} hasSubject={subject !== undefined} range={range} onRangeChange={selectRange} />
             )}
-            <SectionCard title="PDF, to read or print" subtitle={pdfDescription}>
-                <SwitchRow
-                    title="Include my notes"
-                    description="They stay private unless this is on"
-                    value={includesNotes}
-                    onChange={setIncludesNotes}
-                    testID="export-notes-switch"
-                />
-            </SectionCard>
-            <SectionCard title="CSV, for a spreadsheet" subtitle={`${formatQuantity(rowCount, 'row')}, one for each pitch`}>
-                <SwitchRow
-                    title="Add names and game details"
-                    description="Date, opponent, inning and outcome"
-                    {...csvDetailsSetting}
-                    testID="export-details-switch"
-                />
-            </SectionCard>
         </Screen>
     );
 }

@@ -1,23 +1,19 @@
 import { useState, type ReactNode } from 'react';
-import { isOutingReport, type ExportSubject, type ReportKind } from '../../reports/export';
-import { Notice, PickerSheet } from '../common';
+import type { ExportSubject, ReportKind } from '../../reports/export';
+import { PickerSheet } from '../common';
 import { SelectField } from '../form';
 import { PitcherSelectField } from '../rest';
 
 interface SubjectFieldProps {
     kind: ReportKind;
     subjects: readonly ExportSubject[];
-    subject: ExportSubject | undefined;
+    subject: ExportSubject;
     onChange: (subjectId: string) => void;
 }
 
 export function SubjectField({ kind, subjects, subject, onChange }: SubjectFieldProps): ReactNode {
     const [isOpen, setIsOpen] = useState(false);
     const label = `Which ${kind}`;
-    if (!subject) {
-        const nextStep = isOutingReport(kind) ? 'Chart one, or choose other dates.' : 'Add one on the Roster tab.';
-        return <Notice message={`No ${kind}s to export. ${nextStep}`} />;
-    }
     if (kind === 'pitcher') {
         return (
             <PitcherSelectField label={label} pitcherId={subject.id} includesArchived onChange={onChange} testID="export-subject" />

@@ -72,7 +72,7 @@ export function GameReportScreen({ game, initialPitcherId }: GameReportScreenPro
                 isActive={isActive}
                 initialPitcherId={initialPitcherId}
                 pitchers={report.pitchers}
-                boxTable={report.boxTable}
+                boxRows={report.boxRows}
             />
             <NotesCard
                 initialNotes={game.notes}

@@ -19,7 +19,7 @@ const INSIGHT_STATUS_TONES: Record<Insight['tone'], StatusTone> = {
 const INSIGHT_ICONS: Record<Insight['tone'], IconName> = {
     positive: 'check-bold',
     negative: 'exclamation-thick',
-    neutral: 'baseball',
+    neutral: 'information-variant',
 };
 
 export function InsightList({ insights, testID }: InsightListProps): ReactNode {

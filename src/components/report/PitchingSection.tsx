@@ -1,29 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import type { GameReport } from '../../reports/game/gameReport';
-import type { Table } from '../../reports/reportParts';
-import { ChoiceChips, Columns, DataTable, EmptyState, SectionCard } from '../common';
+import { ChoiceChips, Columns, EmptyState, SectionCard } from '../common';
+import { BoxScoreCard } from './BoxScoreCard';
 import { InningCards } from './InningCards';
 import { InsightList } from './InsightList';
 import { LocationCard } from './LocationCard';
 import { PitcherSummaryCard } from './PitcherSummaryCard';
 import { PitchTypesCard } from './PitchTypesCard';
 
-interface PitchingSectionProps extends Pick<GameReport, 'pitchers' | 'boxTable'> {
+interface PitchingSectionProps extends Pick<GameReport, 'pitchers' | 'boxRows'> {
     gameId: string;
     isActive: boolean;
     /** Defaults to the starter, or to the latest pitcher of an active game. */
     initialPitcherId?: string;
 }
 
-/** The omitted columns are in each pitcher's own card. */
-const BOX_COLUMN_COUNT = 6;
-
-function narrowBoxTable({ columns, rows }: Table): Table {
-    return { columns: columns.slice(0, BOX_COLUMN_COUNT), rows: rows.map((row) => row.slice(0, BOX_COLUMN_COUNT)) };
-}
-
 /** The report of one pitcher at a time, chosen with chips, and the staff's box score. */
-export function PitchingSection({ gameId, isActive, initialPitcherId, pitchers, boxTable }: PitchingSectionProps): ReactNode {
+export function PitchingSection({ gameId, isActive, initialPitcherId, pitchers, boxRows }: PitchingSectionProps): ReactNode {
     const [selectedId, setSelectedId] = useState(initialPitcherId);
     const selected = pitchers.find(({ pitcher }) => pitcher.id === selectedId) ?? pitchers.at(isActive ? -1 : 0);
     if (!selected) {
@@ -55,11 +48,7 @@ export function PitchingSection({ gameId, isActive, initialPitcherId, pitchers, 
                     </>
                 }
             />
-            {pitchers.length > 1 && (
-                <SectionCard title="All pitchers">
-                    <DataTable table={narrowBoxTable(boxTable)} testID="box-score" />
-                </SectionCard>
-            )}
+            {pitchers.length > 1 && <BoxScoreCard boxRows={boxRows} />}
         </>
     );
 }

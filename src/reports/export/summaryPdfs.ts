@@ -20,9 +20,10 @@ import {
 } from '../../domain/statistics';
 import { formatDateRange } from '../dateRanges';
 import { buildPdfDocument, renderSection, renderTable, type HtmlDocument } from '../html';
-import { buildBoxTable } from '../pitching/boxTable';
+import { buildBoxTable, listBoxRows } from '../pitching/boxScore';
 import { renderOutingNotes } from '../pitching/outingNotes';
 import { formatPitcherLine } from '../pitching/pitchFigures';
+import { PITCHING_STYLES } from '../pitching/pitchingHtml';
 import { createRateCell, type TableCell } from '../reportParts';
 
 interface SummaryOptions {
@@ -57,13 +58,15 @@ export function buildGamesSummaryPdf(database: Database, games: readonly Game[],
         line: sumPitcherLines(pitcherOutings.map(getOutingLine)),
         pitches: pitcherOutings.flatMap(({ pitches }) => pitches),
     }));
+    const boxRows = listBoxRows(orderBy(works, 'line.outCount', 'desc'));
     const columns = ['Opponent', 'Date', 'Result', 'Line', 'Pitches', 'Strikes'];
     return buildPdfDocument({
         ...options,
+        styles: PITCHING_STYLES,
         title: `Team pitching: ${formatQuantity(games.length, 'game')}`,
         subtitle: [formatDateRange(options.range), formatWinLossRecord(games)].filter(Boolean).join(' · '),
         body: [
-            renderSection('Pitchers', renderTable(buildBoxTable(orderBy(works, 'line.outCount', 'desc'))), { isBreakable: true }),
+            renderSection('Pitchers', renderTable(buildBoxTable(boxRows)), { isBreakable: true }),
             renderSection('Games', renderTable({ columns, rows: games.map((game) => createGameRow(database, game)) }), {
                 isBreakable: true,
             }),
@@ -93,6 +96,7 @@ export function buildBullpensSummaryPdf(
     });
     return buildPdfDocument({
         ...options,
+        styles: PITCHING_STYLES,
         title: `Bullpen log: ${formatQuantity(sessions.length, 'session')}`,
         subtitle: formatDateRange(options.range),
         body: [

@@ -17,6 +17,7 @@ import {
     type HtmlContent,
     type HtmlDocument,
 } from '../html';
+import { buildBoxTable } from '../pitching/boxScore';
 import { describePitcher } from '../pitching/pitchFigures';
 import {
     listTypeFilters,
@@ -113,7 +114,7 @@ function renderDetails({ pitchers, hitters }: GameReport, database: Database): H
 export function buildGameReportPdf(database: Database, { gameId, includesNotes, today }: GamePdfOptions): HtmlDocument {
     const game = getRecord(database.games, gameId);
     const report = buildGameReport(database, game);
-    const boxScore = html`<div class="box-score">${renderTable(report.boxTable)}</div>`;
+    const boxScore = html`<div class="box-score">${renderTable(buildBoxTable(report.boxRows))}</div>`;
     return buildPdfDocument({
         fileNameParts: listGameFileNameParts(game),
         title: `Game report: vs ${game.opponent}`,

@@ -7,8 +7,7 @@ import { formatOrdinal } from '../../domain/labels';
 import type { Game, Pitcher } from '../../domain/model';
 import { GAME_RESULT_LABELS, getGameResult, type GameResult } from '../../domain/roster';
 import { collectPitcherIds } from '../../domain/statistics';
-import { buildBoxTable } from '../pitching/boxTable';
-import type { Table } from '../reportParts';
+import { listBoxRows, type BoxRow } from '../pitching/boxScore';
 import { listHitterSequences, type HitterSequences } from './hitterSequences';
 import { buildPitcherGameReport, type PitcherGameReport } from './pitcherGameReport';
 
@@ -24,7 +23,7 @@ export interface GameReport {
     readonly dateText: string;
     /** Impossible results in the pitch log. */
     readonly problemCount: number;
-    readonly boxTable: Table;
+    readonly boxRows: readonly BoxRow[];
     /** In the order in which they entered the game. */
     readonly pitchers: readonly PitcherGameReport[];
     readonly hitters: readonly HitterSequences[];
@@ -55,7 +54,7 @@ export function buildGameReport(database: Database, game: Game): GameReport {
         stageText: describeStage(result, replay.state.inning),
         dateText: [`${formatDay(game.date, 'weekday')}, ${formatDay(game.date, 'long')}`, game.level].filter(Boolean).join(' · '),
         problemCount: countLogProblems(replay),
-        boxTable: buildBoxTable(pitchers),
+        boxRows: listBoxRows(pitchers),
         pitchers,
         hitters: listHitterSequences(database, game),
     };

@@ -15,7 +15,7 @@ import {
     type InningSplit,
 } from '../../domain/statistics';
 import type { ChartData } from '../charts';
-import type { PitcherWork } from '../pitching/boxTable';
+import type { PitcherWork } from '../pitching/boxScore';
 import { buildPitchBreakdown, type PitchBreakdown } from '../pitching/pitchBreakdown';
 import { listLineFigures } from '../pitching/pitchFigures';
 import { buildVelocityChart, type PitchPeriod } from '../pitching/velocityChart';

@@ -3,6 +3,7 @@ import type { EntryResult } from '../../../src/domain/labels';
 import { createSeededRandom } from '../../../src/domain/random';
 import { buildGameReportPdf } from '../../../src/reports/game/gamePdf';
 import { buildGameReport } from '../../../src/reports/game/gameReport';
+import { buildBoxTable } from '../../../src/reports/pitching/boxScore';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { createRandomCommand } from '../../builders/randomCommands';
 import { buildPitcher, TEST_TODAY } from '../../builders/records';
@@ -44,8 +45,8 @@ test('a game with no pitches has a report and a PDF with no pitchers', () => {
 
 test('the box score lists pitchers in order of appearance, with a total', () => {
     const builder = new GameBuilder().recordPlays('out', 'out').changePitcher(buildPitcher({ name: 'Abe Cole' }));
-    const { rows } = buildReport(builder.recordPitch('ball').recordPlays('out', 'out')).boxTable;
-    expect(rows.map((row) => row.slice(0, 3))).toEqual([
+    const { boxRows } = buildReport(builder.recordPitch('ball').recordPlays('out', 'out'));
+    expect(buildBoxTable(boxRows).rows.map((row) => row.slice(0, 3))).toEqual([
         ['Sam Rivera', '0.2', '2'],
         ['Abe Cole', '0.2', '3'],
         ['Total', '1.1', '5'],
