@@ -48,7 +48,7 @@ test('without a lineup the order grows until its top is marked, and a hitter can
     await page.getByRole('button', { name: 'Name or number' }).tap();
     await page.getByRole('textbox', { name: 'Name' }).fill('Ben Ortiz');
     await page.getByTestId('save-button').tap();
-    await expect(page.getByTestId('live-hitter-button')).toHaveAccessibleName(/Ben Ortiz.*bats 1st · out/);
+    await expect(page.getByTestId('live-hitter-button')).toHaveText(/Ben Ortiz.*bats 1st · out/);
     await expect(page.getByTestId('live-count')).toHaveText('1-0');
 });
 

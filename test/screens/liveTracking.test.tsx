@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { getOutingLog } from '../../src/domain/database';
 import { GameBuilder } from '../builders/GameBuilder';
 import { readStoredDatabase } from '../builders/stores';
@@ -12,12 +13,14 @@ test('a start with an active game opens it, and an at-bat is charted by accessib
     const { database, gameId } = new GameBuilder().recordPitch('ball');
     const { storage } = await renderApp('/', database);
     expect(await screen.findByTestId('live-count')).toHaveTextContent('1-0');
-    expect(screen.getAllByLabelText(/^Call \d: /)).toHaveLength(3);
+    expect(screen.getAllByHintText('Calls this pitch and sets its target')).toHaveLength(3);
 
-    await pressLabels('Slider', 'Low-away off the plate', 'Swinging strike', 'Middle', 'Foul', 'Undo');
-    expect(screen.getByLabelText(/1 ball, 1 strike, 0 outs/)).toBeOnTheScreen();
+    await pressLabels('Slider', 'Low-away off the plate, pitch 1', 'Swing and miss', 'Middle', 'Foul', 'Undo');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        'Slider low-away off the plate, swinging strike. 1 ball, 1 strike'
+    );
     await pressLabels('High', 'In play', 'Double');
-    expect(screen.getByLabelText(/^At bat: Hitter 2/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Hitter 2/ })).toBeOnTheScreen();
 
     expect(getOutingLog((await readStoredDatabase(storage)).outings, gameId)).toMatchObject({
         pitches: [

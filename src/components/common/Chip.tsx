@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.control,
         borderWidth: 1,
     },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
 });

@@ -28,5 +28,5 @@ export function StatusChip({ label, tone = 'neutral', icon, testID }: StatusChip
 
 const styles = StyleSheet.create({
     chip: { borderRadius: RADIUS.control, paddingHorizontal: SPACING.inline, paddingVertical: 5, maxWidth: '100%' },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
 });

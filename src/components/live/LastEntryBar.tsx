@@ -9,7 +9,8 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { undoGameEntry } from '../../state/games/gameThunks';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { AppIcon, AppText, Row, Touchable } from '../common';
+import { LiveButton } from '../bullpen/live/LiveButton';
+import { AppText, Row, Touchable } from '../common';
 import { findDroppedThirdStrike, getLiveStatus, type LiveStatus } from './liveStatus';
 import type { OpenSheet } from './sheets/liveSheet';
 import type { LiveGame } from './useLiveGame';
@@ -39,7 +40,6 @@ export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): Rea
     const followUp = findFollowUp(live, useServices().clock.getNow(), openSheet);
     const { headline, detail } = entry.isZoneRequested ? ZONE_REQUEST : getLiveStatus(live);
     const { velocity } = findVelocityStep(live, entry)?.entry ?? entry;
-    const buttonStyle = [styles.button, { borderColor: colors.outline, backgroundColor: colors.surface }];
     const { balls, strikes } = live.state;
     const announcement = [headline, detail, `${formatQuantity(balls, 'ball')}, ${formatQuantity(strikes, 'strike')}`]
         .filter(Boolean)
@@ -54,18 +54,15 @@ export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): Rea
 
     return (
         <Row gap={SPACING.liveGap} style={styles.bar}>
-            <Touchable
+            <LiveButton
                 label="Undo"
+                icon="undo"
+                caption="Undo"
+                tone="error"
                 disabled={!findUndoableStep(live.steps)}
                 onPress={undoEntry}
-                style={buttonStyle}
                 testID="undo-button"
-            >
-                <AppIcon name="undo" size={20} tone="error" />
-                <AppText variant="caption" weight="bold" tone="error">
-                    Undo
-                </AppText>
-            </Touchable>
+            />
             <View style={styles.status} testID="live-status">
                 {headline ? (
                     <AppText variant="label" weight="bold" tone={entry.isZoneRequested ? 'error' : 'default'} numberOfLines={1}>
@@ -94,28 +91,20 @@ export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): Rea
                     </AppText>
                 </Touchable>
             )}
-            <Touchable
-                label={velocity === null ? 'Add velocity' : `Velocity ${Math.round(velocity)} mph. Change`}
+            <LiveButton
+                label={velocity === null ? 'Add velocity in mph' : `Velocity ${Math.round(velocity)} mph. Change`}
+                icon="speedometer"
+                value={velocity && Math.round(velocity)}
+                caption="mph"
                 onPress={() => openSheet('velocity')}
-                style={buttonStyle}
                 testID="velocity-button"
-            >
-                {velocity === null ? (
-                    <AppIcon name="speedometer" size={20} tone="primary" />
-                ) : (
-                    <AppText weight="bold">{Math.round(velocity)}</AppText>
-                )}
-                <AppText variant="caption" weight="bold" tone="primary">
-                    mph
-                </AppText>
-            </Touchable>
+            />
         </Row>
     );
 }
 
 const styles = StyleSheet.create({
     bar: { height: MIN_TARGET_SIZE },
-    button: { width: 57, alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.control },
     status: { flex: 1, gap: 1, paddingLeft: 2 },
     followUpButton: { width: 68, paddingHorizontal: 4, borderRadius: RADIUS.control },
 });

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
-import { AppText, Touchable } from '../common';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { NotSeenButton } from '../bullpen/live/NotSeenButton';
 import { listPitchMarkers, ZonePanel } from '../zone';
 import { FlickLayer } from './flick/FlickLayer';
 import type { LiveGame } from './useLiveGame';
@@ -15,9 +13,6 @@ interface LiveZonePanelProps {
 }
 
 export function LiveZonePanel({ live, entry, style }: LiveZonePanelProps): ReactNode {
-    const { colors } = useAppTheme();
-    const isNotSeen = entry.zone === null;
-
     function toggleBatterSide(): void {
         live.runCommand({ kind: 'toggleBatterSide' });
         entry.clearDraft();
@@ -45,30 +40,7 @@ export function LiveZonePanel({ live, entry, style }: LiveZonePanelProps): React
             isHighlighted={entry.isZoneRequested}
             renderGrid={live.database.settings.isFlickEntryEnabled ? renderFlickGrid : undefined}
             style={style}
-            cornerControl={
-                <Touchable
-                    label={isNotSeen ? 'Not seen, selected' : 'Not seen'}
-                    onPress={() => entry.selectZone(null)}
-                    style={[
-                        styles.notSeenButton,
-                        { borderColor: colors.outline, backgroundColor: isNotSeen ? colors.primary : colors.surface },
-                    ]}
-                    testID="not-seen-button"
-                >
-                    <AppText
-                        variant="caption"
-                        weight="medium"
-                        align="center"
-                        color={isNotSeen ? colors.onPrimary : colors.onSurface}
-                    >
-                        {'Not\nseen'}
-                    </AppText>
-                </Touchable>
-            }
+            cornerControl={<NotSeenButton isSelected={entry.zone === null} onPress={() => entry.selectZone(null)} />}
         />
     );
 }
-
-const styles = StyleSheet.create({
-    notSeenButton: { maxWidth: 88, borderWidth: 1, borderRadius: RADIUS.control },
-});

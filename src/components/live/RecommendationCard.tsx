@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { formatPitchCall } from '../../domain/labels';
 import { getWristbandCode } from '../../domain/wristband';
 import type { Recommendation, RecommendationSet } from '../../engine';
 import { TARGET_COLORS } from '../../styles/palette';
@@ -35,11 +34,13 @@ export function RecommendationCard({
         const position = callIndex + 1;
         const code = getWristbandCode(live.database, live.game, call);
         const isSelected = call.type === entry.type && call.zone === entry.intendedZone;
-        const label = [`Call ${position}: ${formatPitchCall(call)}`, code && `Code ${code}`, call.reason, isSelected && 'Selected'];
         return (
             <View key={callIndex} style={[styles.call, { backgroundColor: isSelected ? status.warning.fill : colors.surface }]}>
                 <Touchable
-                    label={label.filter(Boolean).join('. ')}
+                    label={null}
+                    role="checkbox"
+                    aria-checked={isSelected}
+                    accessibilityHint="Calls this pitch and sets its target"
                     onPress={() => entry.toggleCall(call)}
                     onLongPress={() => onExplain(callIndex)}
                     style={styles.button}

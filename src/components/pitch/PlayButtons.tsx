@@ -39,7 +39,7 @@ export function PlayButtons({ rows, state, onSelect }: PlayButtonsProps): ReactN
                     {kinds.map((kind) => (
                         <Touchable
                             key={kind}
-                            label={PLAY_LABELS[kind]}
+                            label={BUTTON_LABELS[kind]}
                             disabled={!isPlayPossible(kind, state)}
                             onPress={() => onSelect(kind)}
                             style={[styles.button, { backgroundColor: OUTCOME_GROUP_COLORS[group].fill }]}

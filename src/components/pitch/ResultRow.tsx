@@ -12,6 +12,9 @@ interface ResultRowProps {
     style?: StyleProp<ViewStyle>;
 }
 
+/** Each contains its button's visible text, which is what a voice-control user says. */
+const ACCESSIBILITY_LABELS = { ...RESULT_LABELS, swingingStrike: 'Swing and miss', hitByPitch: 'HBP, hit by pitch' };
+
 export function ResultRow({ selectedResult, onSelect, style }: ResultRowProps): ReactNode {
     return (
         <View role={selectedResult ? 'radiogroup' : 'group'} aria-label="Result" style={[styles.row, style]}>
@@ -20,7 +23,7 @@ export function ResultRow({ selectedResult, onSelect, style }: ResultRowProps): 
                     key={result}
                     role={selectedResult ? 'radio' : 'button'}
                     aria-checked={selectedResult && result === selectedResult}
-                    label={RESULT_LABELS[result]}
+                    label={ACCESSIBILITY_LABELS[result]}
                     onPress={() => onSelect(result)}
                     testID={`result-${result}`}
                     style={[styles.button, { backgroundColor: RESULT_COLORS[result].fill }]}

@@ -16,10 +16,11 @@ interface BatterBoxProps {
 export function BatterBox({ edge, orientation, onToggleSide }: BatterBoxProps): ReactNode {
     const isOccupied = isInsideOnLeft(orientation) === (edge === 'left');
     const side = isOccupied ? orientation.batterSide : getOppositeSide(orientation.batterSide);
+    const edgeLabel = getEdgeLabels(orientation)[edge];
     const content = (
         <>
             <AppText variant="caption" weight="bold" align="center" maxFontSizeMultiplier={1.15}>
-                {getEdgeLabels(orientation)[edge]}
+                {edgeLabel}
             </AppText>
             <View aria-hidden style={styles.figureArea}>
                 {isOccupied ? (
@@ -36,7 +37,7 @@ export function BatterBox({ edge, orientation, onToggleSide }: BatterBoxProps): 
     const sideLabel = HAND_LABELS[side].toLowerCase();
     return (
         <Touchable
-            label={isOccupied ? `Batting ${sideLabel}. Change side` : `Change to batting ${sideLabel}`}
+            label={`${edgeLabel} side. ${isOccupied ? `Batting ${sideLabel}. Change side` : `Change to batting ${sideLabel}`}`}
             onPress={onToggleSide}
             style={styles.box}
             testID={isOccupied ? 'batter-figure' : 'empty-batter-box'}

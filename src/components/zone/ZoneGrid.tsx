@@ -35,8 +35,7 @@ export function ZoneGrid({ orientation, selectedZones = [], targetZone, markers 
         return zone === targetZone ? TARGET_COLORS : undefined;
     }
 
-    function renderContent(zone: Zone): ReactNode {
-        const zoneMarkers = markers.filter((marker) => marker.zone === zone);
+    function renderContent(zone: Zone, zoneMarkers: readonly ZoneMarker[]): ReactNode {
         if (zoneMarkers.length > 0) return <ZoneMarkers markers={zoneMarkers} />;
         const color = getHighlight(zone)?.text;
         if (zone === targetZone) return <AppIcon name="crosshairs" size={28} color={color} />;
@@ -49,14 +48,16 @@ export function ZoneGrid({ orientation, selectedZones = [], targetZone, markers 
 
     function renderCell(cell: ZoneCell): ReactNode {
         const { zone } = cell;
+        const zoneMarkers = markers.filter((marker) => marker.zone === zone);
         const cellProps = {
             style: [styles.cell, getGridAreaStyle(cell.column, cell.row)],
             testID: `zone-${zone}`,
-            children: renderContent(zone),
+            children: renderContent(zone, zoneMarkers),
         };
         if (!onSelectZone) return <View key={zone} {...cellProps} />;
         const label = [
             capitalizeText(formatZone(zone)),
+            zoneMarkers.length > 0 && `pitch ${zoneMarkers.map((marker) => marker.label).join(', ')}`,
             zone === targetZone && 'target',
             selectedZones.includes(zone) && 'selected',
         ];

@@ -12,7 +12,8 @@ export interface StatusLine {
 }
 
 interface PlayerRowProps {
-    label: string;
+    /** Tells a screen reader what a press opens. */
+    hint: string;
     name: string;
     detail: string;
     /** At most two; a line without text is left out. */
@@ -23,15 +24,10 @@ interface PlayerRowProps {
 }
 
 /** The pitcher or the hitter, with his status lines. The row's height never depends on them. */
-export function PlayerRow({ label, name, detail, lines, trailing, onPress, testID }: PlayerRowProps): ReactNode {
+export function PlayerRow({ hint, name, detail, lines, trailing, onPress, testID }: PlayerRowProps): ReactNode {
     const visibleLines = lines.filter(({ text }) => text);
     return (
-        <Touchable
-            label={[label, detail, ...visibleLines.map(({ text }) => text)].join('. ')}
-            onPress={onPress}
-            style={styles.row}
-            testID={`${testID}-button`}
-        >
+        <Touchable label={null} accessibilityHint={hint} onPress={onPress} style={styles.row} testID={`${testID}-button`}>
             <View style={styles.text}>
                 <Row gap={6}>
                     <AppText weight="bold" color={SCOREBOARD_COLORS.text} numberOfLines={1} style={styles.name} testID={testID}>

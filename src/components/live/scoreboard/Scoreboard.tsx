@@ -50,7 +50,7 @@ export function Scoreboard({ live, openSheet, showsStatusLines, style }: Scorebo
             <SituationRow state={state} onEditState={() => openSheet('scoreboard')} onEditRunners={() => openSheet('runners')} />
             <View style={styles.playerRow}>
                 <PlayerRow
-                    label={`Pitching: ${pitcher.name}, ${pitchCount} of ${pitcher.pitchLimit} pitches`}
+                    hint="Shows his line, or changes the pitcher"
                     name={formatPlayerName(pitcher)}
                     detail={`${pitcher.throws}HP`}
                     lines={showsStatusLines ? pitcherLines : []}
@@ -67,7 +67,7 @@ export function Scoreboard({ live, openSheet, showsStatusLines, style }: Scorebo
             </View>
             <View style={styles.playerRow}>
                 <PlayerRow
-                    label={`At bat: ${hitterName}`}
+                    hint="Shows this hitter's at-bats and notes"
                     name={hitterName}
                     detail={describeHitter(live)}
                     lines={showsStatusLines ? hitterLines : []}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../domain/count';
 import { describeRunners, type GameState } from '../../../domain/game';
-import { formatOrdinal, formatQuantity } from '../../../domain/labels';
+import { formatOrdinal } from '../../../domain/labels';
 import { SCOREBOARD_COLORS } from '../../../styles/palette';
 import { AppText, Row, Touchable } from '../../common';
 import { BaseDiamond } from '../../pitch';
@@ -36,17 +36,11 @@ function ScoreCell({ caption, value, testID }: ScoreCellProps): ReactNode {
 /** Score, inning, count, outs and runners. */
 export function SituationRow({ state, onEditState, onEditRunners }: SituationRowProps): ReactNode {
     const { ourRuns, theirRuns, inning, balls, strikes, outs, runners } = state;
-    const summary = [
-        `Us ${ourRuns}, them ${theirRuns}`,
-        `${formatOrdinal(inning)} inning`,
-        formatQuantity(balls, 'ball'),
-        formatQuantity(strikes, 'strike'),
-        formatQuantity(outs, 'out'),
-    ];
     return (
         <View style={styles.row}>
             <Touchable
-                label={`${summary.join(', ')}. Edit the scoreboard`}
+                label={null}
+                accessibilityHint="Edits the scoreboard"
                 onPress={onEditState}
                 style={styles.stateButton}
                 testID="scoreboard-button"
@@ -60,7 +54,7 @@ export function SituationRow({ state, onEditState, onEditRunners }: SituationRow
                     <AppText variant="display" color={SCOREBOARD_COLORS.text} maxFontSizeMultiplier={1} testID="live-count">
                         {formatCount(state)}
                     </AppText>
-                    <View>
+                    <View aria-hidden>
                         <CountDots letter="B" filledCount={balls} dotCount={3} color={SCOREBOARD_COLORS.ball} />
                         <CountDots letter="S" filledCount={strikes} dotCount={2} color={SCOREBOARD_COLORS.strike} />
                     </View>
