@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { formatQuantity } from '../../domain/labels';
-import { quoteCell } from '../../importers/csv/cells';
 import { AppButton, ListRow, PickerSheet, Sheet } from '../common';
 import { MEANING_OPTIONS, type CodedValue } from './codedValues';
 import { FIELD_LABELS } from './importLabels';
@@ -28,7 +27,7 @@ export function ValuesSheet({ values, onAssign, onClose }: ValuesSheetProps): Re
                 keyExtractor={({ field, text }) => `${field} ${text}`}
                 renderItem={({ item }) => (
                     <ListRow
-                        title={quoteCell(item.text)}
+                        title={item.label}
                         description={`${FIELD_LABELS[item.field]} · ${formatQuantity(item.rowCount, 'row')}`}
                         trailing={<MappedValue label={item.meaning?.label ?? 'Choose'} tone={item.meaning ? 'info' : 'warning'} />}
                         onPress={() => setPickedValue(item)}
@@ -37,7 +36,7 @@ export function ValuesSheet({ values, onAssign, onClose }: ValuesSheetProps): Re
             />
             {pickedValue && (
                 <PickerSheet
-                    title={`${quoteCell(pickedValue.text)} means`}
+                    title={`${pickedValue.label} means`}
                     options={Object.entries(MEANING_OPTIONS[pickedValue.field]).map(([id, title]) => ({ id, title }))}
                     selectedId={pickedValue.meaning?.id}
                     onSelect={(meaningId) => onAssign(pickedValue, meaningId)}

@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { PLAY_LABELS } from '../../domain/game';
 import { OUTCOME_LABELS, PITCH_TYPE_LABELS, RESULT_LABELS } from '../../domain/labels';
 import { EMPTY_FILE_MAPPING, type FileMapping } from '../../domain/model';
-import { toKey } from '../../importers/csv/cells';
+import { quoteCell, toKey } from '../../importers/csv/cells';
 import { CODED_FIELDS, type CodedField, type TableConventions } from '../../importers/rows/conventions';
 import { createCallReaders } from '../../importers/rows/readCalls';
 
@@ -27,6 +27,7 @@ const MEANING_LABELS = {
 export interface CodedValue {
     readonly field: CodedField;
     readonly text: string;
+    readonly label: string;
     readonly rowCount: number;
     readonly meaning: { readonly id: string; readonly label: string } | null;
 }
@@ -42,6 +43,7 @@ export function listCodedValues({ valueCounts }: TableConventions, mapping: File
             return {
                 field,
                 text,
+                label: text === '' ? 'An empty cell' : quoteCell(text),
                 rowCount: sumBy(spellings, ([, count]) => count),
                 meaning: id && { id, label: MEANING_LABELS[id] },
             };

@@ -9,7 +9,7 @@ export const UNKNOWN_CHART_FORMAT: PitchFormat = {
         gameKey: ['Game', 'Game ID', 'Game No', 'Game Number', 'Game #'],
         date: ['Date', 'Game Date', 'Day', 'When', 'Timestamp'],
         time: ['Time'],
-        pitcher: ['Pitcher', 'Pitcher Name', 'P', 'Player', 'Player Name', 'Name', 'Athlete'],
+        pitcher: ['Pitcher', 'Pitcher Name', 'P', 'Player', 'Player Name', 'Name', 'Athlete', 'Athlete Name'],
         pitcherThrows: ['Pitcher Hand', 'Pitcher Throws', 'Throws', 'Arm', 'P Hand'],
         pitcherTeam: ['Pitcher Team', 'Pitching Team', 'Team'],
         batter: ['Batter', 'Batter Name', 'Hitter', 'Hitter Name', 'Batter #', 'Hitter #'],

@@ -60,7 +60,7 @@ export const parsePlay = createVocabulary<PlayKind>({
     sacrificeFly: /sf|sac(rifice)?fly/,
     sacrificeFlyDoublePlay: /sacflydoubleplay/,
     droppedThirdStrike: /d3k|drop(ped)?(third|3rd)strike/,
-    interference: /ci|catchers?inter.*/,
+    interference: /ci|catchers?int.*/,
     incomplete:
         /incomplete|(stolenbase|caughtstealing|pick(ed)?off).*|wildpitch|passedball|balk|other(out|advance)|truncatedpa|gameadvisory/,
 });

@@ -26,8 +26,8 @@ export function splitRows<Row>(rows: readonly Row[], isBoundary: (row: Row, next
     return groups;
 }
 
-function getMatchupKey({ outingKey, pitcherTeam, batterTeam }: PitchRow): string {
-    return outingKey || (pitcherTeam < batterTeam ? `${pitcherTeam}\n${batterTeam}` : `${batterTeam}\n${pitcherTeam}`);
+function getMatchupKey({ pitcherTeam, batterTeam }: PitchRow): string {
+    return pitcherTeam < batterTeam ? `${pitcherTeam}\n${batterTeam}` : `${batterTeam}\n${pitcherTeam}`;
 }
 
 /** Separates a doubleheader. One mistyped inning is not a new game, so the first inning must persist. */
@@ -49,11 +49,15 @@ function isResumption(earlierRows: RowGroup, next: PitchRow): boolean {
     const row = earlierRows.at(-1) ?? earlierRows[0];
     const inningGap = (next.inning ?? NaN) - (row.inning ?? NaN);
     const isNumberContinued = row.pitchNumber !== null && next.pitchNumber === row.pitchNumber + 1;
-    const isSameGame = next.outingKey !== '' || (isNumberContinued && earlierRows[0].inning === 1);
-    return isSameGame && next.day !== row.day && next.inning !== 1 && (inningGap === 0 || inningGap === 1);
+    const isSameGame =
+        next.outingKey === row.outingKey && (next.outingKey !== '' || (isNumberContinued && earlierRows[0].inning === 1));
+    // A device that is restarted in mid-game assigns a new game id.
+    const isRestart =
+        next.day === row.day && next.timeOfDay !== null && earlierRows.some(({ pitcherTeam }) => pitcherTeam !== row.pitcherTeam);
+    return (isSameGame || isRestart) && next.inning !== 1 && (inningGap === 0 || inningGap === 1);
 }
 
-/** Appends the rows of a resumed game to those from the day on which it was suspended. */
+/** Joins the parts of a game that was suspended, or whose recording was interrupted. */
 function joinSuspendedGames(games: readonly RowGroup[]): RowGroup[] {
     const gamesByMatchup = new Map<string, RowGroup[]>();
     return games.filter((rows) => {
@@ -74,7 +78,7 @@ function sortByStart(groups: readonly RowGroup[]): RowGroup[] {
 export function* groupRows(rows: readonly PitchRow[]): Task<GroupedRows> {
     const rowsByKey = new Map<string, PitchRow[]>();
     const addRow = (row: PitchRow): void => {
-        const key = `${row.day} ${row.isBullpen ? `bullpen ${row.outingKey} ${row.pitcherName}` : getMatchupKey(row)}`;
+        const key = `${row.day} ${row.isBullpen ? `bullpen ${row.outingKey} ${row.pitcherName}` : row.outingKey || getMatchupKey(row)}`;
         const group = rowsByKey.get(key);
         if (group) group.push(row);
         else rowsByKey.set(key, [row]);

@@ -34,19 +34,21 @@ function hasUniqueNumbers(rows: readonly PitchRow[]): boolean {
     return positions.size === rows.length && rows.every(({ pitchNumber }) => pitchNumber !== null);
 }
 
-/** Lists the orders that the rows' numbers and times define, then the file's order and its reverse. */
+/** Lists the orders that the rows' numbers and times define, then the file's order. */
 export function listCandidateOrders(rows: readonly PitchRow[]): (readonly PitchRow[])[] {
     return [
         ...(hasUniqueNumbers(rows) ? [sortBy(rows, ['appearanceNumber', 'pitchNumber'])] : []),
         ...(rows.every(({ timeOfDay }) => timeOfDay !== null) ? [sortBy(rows, 'timeOfDay')] : []),
         rows,
-        [...rows].reverse(),
     ];
 }
 
 /** Files are sorted by any column, and pitch numbers are mistyped. Returns the order in which the counts follow best. */
 export function orderGameRows(rows: readonly PitchRow[]): readonly PitchRow[] {
-    return minBy(listCandidateOrders(rows), countDiscontinuities) ?? rows;
+    const bestOrder = minBy(listCandidateOrders(rows), countDiscontinuities) ?? rows;
+    const reversedRows = [...rows].reverse();
+    // A few mistakes in a short game can favour the reverse by chance.
+    return 2 * countDiscontinuities(reversedRows) < countDiscontinuities(bestOrder) ? reversedRows : bestOrder;
 }
 
 /** Removes second copies of a pitch, which occur when exports are pasted together. Only a numbered pitch can be told from its twin. */

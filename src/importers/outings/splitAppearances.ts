@@ -35,6 +35,15 @@ function inferResultFromCounts(row: PitchRow, next: PitchRow | undefined): RowRe
     return (['ball', 'calledStrike', 'foul'] as const).find((result) => isCountContinued({ ...row, result }, next));
 }
 
+/** A chart can give the inning on its first pitch only. */
+function fillInnings(rows: readonly PitchRow[]): PitchRow[] {
+    let inning: number | null = null;
+    return rows.map((row) => {
+        inning = row.inning ?? inning;
+        return inning === row.inning ? row : { ...row, inning };
+    });
+}
+
 function listRowsWithResults(rows: readonly PitchRow[], issueLog: RowIssueLog): { row: PitchRow; result: RowResult }[] {
     return rows.flatMap((row, index) => {
         if (row.result) return { row, result: row.result };
@@ -59,8 +68,10 @@ function isLastOfAppearance({ row, result, ...count }: CountedRow, next: PitchRo
 }
 
 function inferPlay({ row, result, ...count }: CountedRow, next: PitchRow | undefined): PlayKind {
+    const countOutcome = getCountOutcome(advanceCount(count, toPitchResult(result)));
+    if (row.play) return row.play === 'ROE' && countOutcome === 'K' ? 'droppedThirdStrike' : row.play;
     if (result === 'hitByPitch') return 'HBP';
-    if (result !== 'inPlay') return getCountOutcome(advanceCount(count, toPitchResult(result))) ?? 'incomplete';
+    if (result !== 'inPlay') return countOutcome ?? 'incomplete';
     return next && (isInningChanged(row, next) || (next.outs ?? 0) > (row.outs ?? 2)) ? 'out' : 'incomplete';
 }
 
@@ -75,7 +86,7 @@ function isPlayExplained(play: PlayKind, { result, ...count }: CountedRow): bool
 
 /** Divides one team's ordered rows of one game into plate appearances. The file's counts and outcomes prevail over the rules. */
 export function splitAppearances(rows: readonly PitchRow[], issueLog: RowIssueLog): SourceAppearance[] {
-    const resultRows = listRowsWithResults(rows, issueLog);
+    const resultRows = listRowsWithResults(fillInnings(rows), issueLog);
     const appearances: SourceAppearance[] = [];
     let countedRows: RowGroup<CountedRow> | undefined;
     let count = FIRST_PITCH_COUNT;
@@ -91,7 +102,7 @@ export function splitAppearances(rows: readonly PitchRow[], issueLog: RowIssueLo
         const next = resultRows[index + 1]?.row;
         if (next && !isLastOfAppearance(countedRow, next)) continue;
 
-        const play = row.play ?? inferPlay(countedRow, next);
+        const play = inferPlay(countedRow, next);
         const isEndedByPitch = isPlayExplained(play, countedRow);
         if (play === 'incomplete' && result === 'inPlay') addAdjustment('In play with no outcome; set it in the pitch log');
         if (!isEndedByPitch && play !== 'incomplete' && play !== 'interference') {

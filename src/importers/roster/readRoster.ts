@@ -11,9 +11,9 @@ const ROSTER_COLUMNS = {
     name: ['Name', 'Player', 'Player Name', 'Full Name', 'Pitcher', 'Hitter', 'Batter'],
     firstName: ['First', 'First Name'],
     lastName: ['Last', 'Last Name', 'Surname'],
-    bats: ['Bats', 'B', 'Side', 'Hand'],
-    throws: ['Throws', 'T', 'Arm', 'Hand'],
-    batsAndThrows: ['B/T', 'Bats/Throws'],
+    bats: ['Bats', 'B'],
+    throws: ['Throws', 'T', 'Arm'],
+    batsAndThrows: ['B/T', 'Bats/Throws', 'Side', 'Hand'],
     teamName: ['Team', 'Team Name'],
     pitchingVolume: ['#P', 'IP'],
 };
@@ -75,7 +75,7 @@ export function* readRosterTable(csv: CsvText): Task<Roster> {
         const isFooter = [cleanCell(cells[0]), getCell('number'), name].some((label) => FOOTER_LABEL_PATTERN.test(label));
         if (isFooter) return issueLog.addRow('excluded', 'Totals or glossary', rowNumber);
         if (name === '' && jerseyNumber === '') return issueLog.addRow('skipped', 'No name or number', rowNumber);
-        const [bats = '', throws = ''] = getCell('batsAndThrows').split(/[/-]/);
+        const [bats = '', throws = bats] = getCell('batsAndThrows').split(/[/-]/);
         entries.push({
             rowNumber,
             name,

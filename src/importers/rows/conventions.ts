@@ -40,7 +40,7 @@ export interface TableConventions {
     readonly speedUnit: Convention<SpeedUnit>;
     readonly meanSpeed: number;
     readonly locationScheme: Convention<LocationScheme>;
-    /** The number of rows with each text. */
+    /** The number of rows with each text. An empty result counts as one, unless all results are empty. */
     readonly valueCounts: Readonly<Record<CodedField, ReadonlyMap<string, number>>>;
     /** Whose name the `playerName` field holds. */
     readonly playerNameRole: 'pitcher' | 'batter';
@@ -123,7 +123,7 @@ export function* inferConventions(table: SourceTable): Task<TableConventions> {
         locationTexts.add(getCell(record, 'location'));
         for (const field of CODED_FIELDS) {
             const value = getCell(record, field);
-            if (value !== '') valueCounts[field].set(value, (valueCounts[field].get(value) ?? 0) + 1);
+            if (value !== '' || field === 'result') valueCounts[field].set(value, (valueCounts[field].get(value) ?? 0) + 1);
         }
         const playerName = getCell(record, 'playerName');
         if (playerName !== '') {
@@ -136,6 +136,7 @@ export function* inferConventions(table: SourceTable): Task<TableConventions> {
         speeds.sum += speed;
         speeds.metricCount += Number(speed > MAX_VELOCITY);
     });
+    if (valueCounts.result.size === 1) valueCounts.result.delete('');
     const samples = [...dateSamples.values()];
     const meanSpeed = speeds.sum / Math.max(speeds.count, 1);
     return {

@@ -67,6 +67,11 @@ describe('TrackMan', () => {
         expect(plan.players.map(({ source }) => source.hand)).toEqual(['L', null, 'R', 'L', null, null]);
     });
 
+    test('a game stays whole when the device was restarted under a new game id', () => {
+        const { database, pitches } = runImport(TRACKMAN_GAME.replace(/^([89],.*)g1$/gm, '$1g2'));
+        expect([database.games.length, pitches.length]).toEqual([1, 8]);
+    });
+
     test('an untracked first pitch takes the date of its game', () => {
         const { pitches, issues } = runImport(TRACKMAN_GAME.replace('2026-04-18,13:00:01.10', ','));
         expect(pitches).toHaveLength(8);

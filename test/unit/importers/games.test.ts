@@ -36,8 +36,8 @@ describe('outs', () => {
         expect(outCount).toBe(3);
     });
 
-    test('a strikeout after which the outs are unchanged puts the hitter on first', () => {
-        const strikeout = { Strikes: 2, PitchResult: 'Strike Swing and Miss', AtBatResult: 'Strike Out' };
+    test.each(['Strike Out', 'Error'])('a third strike charted as "%s" with no out puts the hitter on first', (outcome) => {
+        const strikeout = { Strikes: 2, PitchResult: 'Strike Swing and Miss', AtBatResult: outcome };
         const { appearances } = importGame([strikeout, { Batter: 'Ben Ortiz', AtBatResult: 'Double Play' }]);
         expect(appearances).toMatchObject([
             { outcome: 'K', outsOnPlay: 0, runnersAfter: 1 },
