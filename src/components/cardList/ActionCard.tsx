@@ -8,9 +8,10 @@ import { ActionMenuButton } from './ActionMenuButton';
 import type { MenuAction } from './ActionMenuSheet';
 
 interface ActionCardProps {
+    /** Names the menu. */
     title: string;
-    /** What a screen reader announces after `title`. */
-    summary: string;
+    /** Announced after the visible text, which names the card. */
+    summary?: string;
     /** Listed in the menu, before the swipe actions. */
     menuActions: readonly MenuAction[];
     /** Revealed beside Delete by a swipe to the left. It must remove the card from its list. */
@@ -83,7 +84,8 @@ export function ActionCard({
         >
             <Row gap={0} style={styles.fill}>
                 <Touchable
-                    label={`${title}, ${summary}`}
+                    label={null}
+                    accessibilityHint={summary}
                     onPress={isRevealed ? undefined : () => onPress()}
                     style={styles.content}
                     testID={testID}

@@ -34,7 +34,7 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     const { pitches } = getOutingLog(database.outings, game.id);
     const { ourRuns, theirRuns } = getGameScore(database, game);
     const result = getGameResult(game);
-    const scoreText = result === 'unscored' ? null : `${ourRuns}-${theirRuns}`;
+    const scoreText = result === 'unscored' ? EMPTY_VALUE_TEXT : `${ourRuns}-${theirRuns}`;
     const title = `vs ${game.opponent}`;
     const facts = [formatDay(game.date, 'withWeekday'), game.level, formatPitchQuantity(pitches.length)].filter(Boolean);
     const pitcherIds = [...new Set(pitches.map(({ pitcherId }) => pitcherId))];
@@ -47,7 +47,6 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     return (
         <ActionCard
             title={title}
-            summary={[GAME_RESULT_LABELS[result], scoreText, ...facts].filter(Boolean).join(', ')}
             menuActions={menuActions}
             onDelete={() => deleteGame(game.id)}
             onPress={() => router.push(`/game/${game.id}/${game.status === 'active' ? 'live' : 'report'}`)}
@@ -65,7 +64,7 @@ export function GameCard({ game }: GameCardProps): ReactNode {
                 )}
             </View>
             <View style={styles.result}>
-                <AppText variant="figure">{scoreText ?? EMPTY_VALUE_TEXT}</AppText>
+                <AppText variant="figure">{scoreText}</AppText>
                 <StatusChip label={GAME_RESULT_LABELS[result]} tone={RESULT_TONES[result]} />
             </View>
         </ActionCard>

@@ -1,10 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../domain/count';
 import { findRecord } from '../../domain/database';
 import { countGamePitches, getGameReplay } from '../../domain/game';
-import { formatOrdinal, formatQuantity } from '../../domain/labels';
 import type { Game } from '../../domain/model';
 import { useDatabase } from '../../hooks/useStore';
 import { SPACING } from '../../styles/metrics';
@@ -27,15 +25,6 @@ export function ActiveGameCard({ game }: ActiveGameCardProps): ReactNode {
     const workloadText = pitcher
         ? `${countGamePitches(steps, pitcher.id)} of ${pitcher.pitchLimit} pitches`
         : 'Choose one to go on';
-    const label = [
-        `Resume game vs ${game.opponent}`,
-        `us ${state.ourRuns}, them ${state.theirRuns}`,
-        `${formatOrdinal(state.inning)} inning`,
-        formatQuantity(state.outs, 'out'),
-        `count ${formatCount(state)}`,
-        pitcherText,
-        workloadText,
-    ];
     const header = (
         <Row gap={SPACING.list}>
             <View style={styles.heading}>
@@ -62,7 +51,7 @@ export function ActiveGameCard({ game }: ActiveGameCardProps): ReactNode {
         </Row>
     );
     return (
-        <Touchable label={label.join(', ')} onPress={() => router.push(`/game/${game.id}/live`)} testID="active-game-card">
+        <Touchable label={null} onPress={() => router.push(`/game/${game.id}/live`)} testID="active-game-card">
             <SituationPanel situation={state} header={header} actionLabel="Resume">
                 <AppText weight="medium" color={TEXT_COLOR}>
                     {pitcherText}

@@ -55,7 +55,7 @@ export function AvailabilityCard(): ReactNode {
     }));
     return (
         <Touchable
-            label={['Availability', summary, ...chips.map(({ label }) => label), restingText].filter(Boolean).join(', ')}
+            label={null}
             onPress={() => router.push('/availability')}
             style={[useCardStyle(), styles.card]}
             testID="availability-card"

@@ -11,7 +11,7 @@ interface NextScenarioCardProps {
 
 export function NextScenarioCard({ scenario, onPress }: NextScenarioCardProps): ReactNode {
     return (
-        <Touchable label={`Start the next situation: ${scenario.title}`} onPress={() => onPress()} testID="next-scenario-card">
+        <Touchable label={null} onPress={() => onPress()} testID="next-scenario-card">
             <SituationPanel situation={scenario} actionLabel="Start">
                 <AppText variant="small" color={SCOREBOARD_COLORS.mutedText}>
                     Up next

@@ -23,9 +23,6 @@ export function ScenarioCard({ scenario, latestScore, onPress, onEdit }: Scenari
     const dispatch = useAppDispatch();
     const confirm = useConfirm();
     const cardStyle = useCardStyle();
-    const situationText = describeGameSituation(scenario);
-    const scoreText = latestScore === undefined ? 'not answered' : `last score ${Math.round(latestScore)}`;
-    const summary = `count ${formatCount(scenario)}, ${situationText}, ${scoreText}`;
 
     async function confirmDeletion(): Promise<void> {
         const isConfirmed = await confirm({
@@ -43,20 +40,15 @@ export function ScenarioCard({ scenario, latestScore, onPress, onEdit }: Scenari
             <View style={styles.details}>
                 <AppText weight="medium">{scenario.title}</AppText>
                 <AppText variant="small" tone="muted">
-                    {situationText}
+                    {describeGameSituation(scenario)}
                 </AppText>
             </View>
-            {latestScore !== undefined && <StatusChip label={String(Math.round(latestScore))} tone={getScoreTone(latestScore)} />}
+            {latestScore !== undefined && <StatusChip label={`${Math.round(latestScore)} pts`} tone={getScoreTone(latestScore)} />}
         </>
     );
     if (!onEdit) {
         return (
-            <Touchable
-                label={`${scenario.title}, ${summary}`}
-                onPress={() => onPress()}
-                style={[cardStyle, styles.card]}
-                testID="scenario-card"
-            >
+            <Touchable label={null} onPress={() => onPress()} style={[cardStyle, styles.card]} testID="scenario-card">
                 {content}
                 {latestScore === undefined && <AppIcon name="chevron-right" />}
             </Touchable>
@@ -65,7 +57,6 @@ export function ScenarioCard({ scenario, latestScore, onPress, onEdit }: Scenari
     return (
         <ActionCard
             title={scenario.title}
-            summary={summary}
             menuActions={[{ id: 'edit', label: 'Edit', icon: 'pencil-outline', onPress: onEdit }]}
             onDelete={confirmDeletion}
             onPress={onPress}

@@ -36,7 +36,6 @@ export function HitterCard({ hitter, onEdit, onMerge }: HitterCardProps): ReactN
     return (
         <ActionCard
             title={formatPlayerName(hitter)}
-            summary={facts.join(', ')}
             menuActions={menuActions}
             swipeAction={archiveAction}
             onDelete={() => deleteHitter(id)}

@@ -1,12 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HAND_LABELS, PITCH_TYPE_LABELS } from '../../domain/labels';
+import { HAND_LABELS } from '../../domain/labels';
 import type { Pitcher } from '../../domain/model';
-import { describeRestStatus, getRestStatus } from '../../domain/rest';
 import { formatPlayerBadge } from '../../domain/roster';
-import { useDatabase } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../styles/metrics';
 import { ActionCard, CardBadge, type MenuAction } from '../cardList';
 import { AppText, StatusChip } from '../common';
@@ -25,7 +22,6 @@ export function PitcherCard({ pitcher, onEdit }: PitcherCardProps): ReactNode {
     const router = useRouter();
     const deletePitcher = useDeletePitcher();
     const archiveAction = useArchiveAction(pitcher);
-    const restText = describeRestStatus(getRestStatus(useDatabase(), id, useToday()));
     const facts = [`Throws ${HAND_LABELS[throws].toLowerCase()}`, `Limit ${pitchLimit}`];
     const menuActions: MenuAction[] = [
         { id: 'edit', label: 'Edit', icon: 'pencil-outline', onPress: onEdit },
@@ -35,7 +31,6 @@ export function PitcherCard({ pitcher, onEdit }: PitcherCardProps): ReactNode {
     return (
         <ActionCard
             title={name}
-            summary={[...facts, ...arsenal.map((type) => PITCH_TYPE_LABELS[type]), restText].join(', ')}
             menuActions={menuActions}
             swipeAction={archiveAction}
             onDelete={() => deletePitcher(id)}
