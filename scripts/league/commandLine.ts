@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import isError from 'lodash/isError';
 
 const GZIP_MAGIC_BYTES = Buffer.from([0x1f, 0x8b]);
 
@@ -10,7 +11,7 @@ export function resolveUserPath(path: string): string {
 }
 
 function getErrorMessage(error: unknown): string {
-    return error instanceof Error ? error.message : String(error);
+    return isError(error) ? error.message : String(error);
 }
 
 /** Passes the text of a plain or gzip file to `parseText`, and prefixes any error with `path`. */

@@ -13,8 +13,11 @@ import { buildRecord, buildZoneTable, TYPE_FAMILIES } from './tables';
 
 /** A charted high-school season has 60% strikes on fastballs and 54% on change-ups; MLB has 66% and 60%. */
 const AMATEUR_STRIKE_RATE_SHIFT = -0.06;
-/** Whiffs plus outs in play per pitch, in that season over MLB: 0.20 / 0.24 overall and 0.23 / 0.30 on change-ups. */
-const AMATEUR_WHIFF_OR_WEAK_FACTORS = { overall: 0.85, fastball: 0.85, breaking: 0.85, offSpeed: 0.77 };
+/**
+ * Whiffs plus outs in play per pitch, in that season over MLB: 0.85 overall and on fastballs, and 0.77 on change-ups. The
+ * season's kinds of breaking ball disagree, so that factor is tuned to make about half of the first calls fastballs.
+ */
+const AMATEUR_WHIFF_OR_WEAK_FACTORS = { overall: 0.85, fastball: 0.85, breaking: 0.81, offSpeed: 0.77 };
 /** The weight, in pitches, of a coarser estimate in a finer one. */
 const SHRINKAGE_PITCH_COUNT = 100;
 

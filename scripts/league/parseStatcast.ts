@@ -7,11 +7,17 @@ import { readPitchRows, type PitchRow } from '../../src/importers';
 import { parseNumber } from '../../src/importers/csv/cells';
 import { ZONE_HEIGHT, type PlateLocation, type StatcastPitch } from './StatcastPitch';
 
-/** The count is read here too, because Statcast has a few pitches at four balls, which the pipeline reads as missing. */
-const EXTRA_HEADERS = ['balls', 'strikes', 'plate_x', 'plate_z', 'sz_top', 'sz_bot', 'delta_run_exp'] as const;
+/** The pipeline substitutes a name for a missing pitcher, and reads Statcast's rare four-ball counts as missing. */
+const EXTRA_HEADERS = ['pitcher', 'balls', 'strikes', 'plate_x', 'plate_z', 'sz_top', 'sz_bot', 'delta_run_exp'] as const;
 
-function readNumber(row: PitchRow, header: (typeof EXTRA_HEADERS)[number]): number | null {
-    return parseNumber(row.extraCells[EXTRA_HEADERS.indexOf(header)] ?? '');
+type ExtraHeader = (typeof EXTRA_HEADERS)[number];
+
+function readCell(row: PitchRow, header: ExtraHeader): string {
+    return row.extraCells[EXTRA_HEADERS.indexOf(header)] ?? '';
+}
+
+function readNumber(row: PitchRow, header: ExtraHeader): number | null {
+    return parseNumber(readCell(row, header));
 }
 
 function readCountValue(row: PitchRow, header: 'balls' | 'strikes'): number | null {
@@ -52,7 +58,7 @@ function convertRow(row: PitchRow): StatcastPitch | null {
         appearanceNumber: requireValue(row.appearanceNumber, 'at_bat_number'),
         pitchNumber: requireValue(row.pitchNumber, 'pitch_number'),
         pitcherTeam: row.pitcherTeam,
-        pitcherId: row.pitcherName,
+        pitcherId: requireValue(readCell(row, 'pitcher'), 'pitcher'),
         pitcherThrows,
         hitterId: requireValue(row.batterName, 'batter'),
         batterSide,

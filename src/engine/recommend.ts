@@ -2,13 +2,13 @@ import { formatCount } from '../domain/count';
 import { selectCandidates } from './candidates';
 import { createAimValueLookup, getPlatoon, type LeagueAverages } from './league';
 import { LEAGUE_AVERAGES } from './leagueAverages.generated';
-import { sortDescending } from './ranking';
+import { sortDescending } from './sorting';
+import { rankTargets } from './rankTargets';
 import { explainCalls } from './reasons/explainCalls';
 import { scorePairs } from './scorePairs';
-import { findFirstCallFilter, isChaseCount } from './situationRules';
+import { selectCalls } from './selectCalls';
 import type { EvidenceSource, Matchup, RecommendationSet, Situation } from './types';
 
-const CALL_COUNT = 3;
 const MIN_LOGGED_PITCH_COUNT = 3;
 
 export const FIRST_PITCH_SITUATION: Situation = { balls: 0, strikes: 0, runners: 0, previousPitches: [] };
@@ -33,17 +33,14 @@ export function buildRecommendationSet(
     const pairs = scorePairs(matchup, split, league);
     const getAimValue = createAimValueLookup(league, split);
     const candidates = sortDescending(
-        selectCandidates(pairs, getAimValue, isGeneric && isChaseCount(situation)),
+        selectCandidates(rankTargets(pairs, getAimValue), situation, isGeneric),
         ({ score }) => score
     );
-    const filter = findFirstCallFilter(situation, candidates);
-    const firstIndex = filter ? Math.max(0, candidates.findIndex(filter.isAllowed)) : 0;
-    const firstCallRule = filter && firstIndex > 0 ? filter.rule : null;
-    const selectedPairs = sortDescending(candidates, (pair) => Number(pair === candidates[firstIndex])).slice(0, CALL_COUNT);
+    const { selectedPairs, ...appliedRules } = selectCalls(candidates, situation);
     const count = { balls: situation.balls, strikes: situation.strikes };
     const [firstCall, ...otherCalls] = explainCalls(selectedPairs, { count, evidenceSource, pairs, getAimValue });
     if (!firstCall) throw new Error(`No candidate exists at count ${formatCount(count)}.`);
-    return { isGeneric, evidenceSource, count, calls: [firstCall, ...otherCalls], firstCallRule, candidates, pairs };
+    return { isGeneric, evidenceSource, count, calls: [firstCall, ...otherCalls], candidates, pairs, ...appliedRules };
 }
 
 /** Returns the three calls for `situation`, or the generic plan when fewer than `MIN_LOGGED_PITCH_COUNT` pitches are logged. */

@@ -1,6 +1,6 @@
 import { ZONES, type PitchType, type PracticeScenario, type Side, type Zone } from '../domain/model';
 import type { PairLookup } from './league';
-import { sortDescending } from './ranking';
+import { sortDescending } from './sorting';
 import { createHitterCounter, createHitterTally, type HitterTally } from './tallies';
 
 export type HitterProfile = Pick<PracticeScenario, 'hitterWeakZones' | 'hitterWeakTypes'>;

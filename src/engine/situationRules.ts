@@ -3,7 +3,7 @@ import { isBaseOccupied } from '../domain/game/runners';
 import type { PitchType, Zone } from '../domain/model';
 import { isFastball } from '../domain/pitches';
 import { isChaseZone } from '../domain/zones';
-import { sortDescending } from './ranking';
+import { sortDescending } from './sorting';
 import type { FirstCallRule, ScoredPair, Situation, ZoneRule } from './types';
 
 const MIDDLE_ZONE = 5;
@@ -12,6 +12,7 @@ const BOUNCE_ZONES: readonly Zone[] = [12, 13];
 /** The pitches of one type that are needed before its strike rate can decide the first call with three balls. */
 const MIN_STRIKE_SAMPLE_SIZE = 10;
 const MIN_RELIABLE_STRIKE_RATE = 0.4;
+const RELIABILITY = { low: 0, unknown: 1, high: 2 };
 
 export interface FirstCallFilter {
     readonly rule: FirstCallRule;
@@ -19,7 +20,7 @@ export interface FirstCallFilter {
 }
 
 /** The counts are 0-2, 1-2 and 2-2. */
-export function isChaseCount({ balls, strikes }: Count): boolean {
+function isChaseCount({ balls, strikes }: Count): boolean {
     return strikes === 2 && balls < 3;
 }
 
@@ -31,18 +32,21 @@ export function findZoneRule(zone: Zone, count: Count, isWeakness: boolean): Zon
     return isChaseCount(count) || (balls === 0 && strikes === 1 && isWeakness) ? null : 'chase';
 }
 
-/** Returns the type with the best strike rate in all counts. Only a fastball qualifies without a sample. */
-function findBestStrikeType(candidates: readonly ScoredPair[]): PitchType | undefined {
-    const ranked = sortDescending(candidates, ({ terms }) => terms.strike.overallValue);
-    const qualified = ranked.find(
-        ({ type, terms }) => isFastball(type) || terms.strike.overallSample.total >= MIN_STRIKE_SAMPLE_SIZE
-    );
-    return (qualified ?? ranked[0])?.type;
+function hasStrikeSample({ terms }: ScoredPair): boolean {
+    return terms.strike.overallSample.total >= MIN_STRIKE_SAMPLE_SIZE;
 }
 
-function hasReliableType({ terms }: ScoredPair): boolean {
-    const { count, total } = terms.strike.overallSample;
-    return total < MIN_STRIKE_SAMPLE_SIZE || count / total >= MIN_RELIABLE_STRIKE_RATE;
+/** Returns the type with the best strike rate in all counts. Only a fastball qualifies without a sample. */
+function findBestStrikeType(candidates: readonly ScoredPair[]): PitchType | undefined {
+    const rankedPairs = sortDescending(candidates, ({ terms }) => terms.strike.overallValue);
+    return (rankedPairs.find((pair) => isFastball(pair.type) || hasStrikeSample(pair)) ?? rankedPairs[0])?.type;
+}
+
+/** A type without a sample is trusted at 3-2, when the hitter must swing, and otherwise only if it is a fastball. */
+function getReliability(pair: ScoredPair, { strikes }: Count): number {
+    const { count, total } = pair.terms.strike.overallSample;
+    if (hasStrikeSample(pair)) return count / total >= MIN_RELIABLE_STRIKE_RATE ? RELIABILITY.high : RELIABILITY.low;
+    return strikes === 2 || isFastball(pair.type) ? RELIABILITY.high : RELIABILITY.unknown;
 }
 
 /** Returns the restriction that `situation` puts on the first call. With three balls no candidate can bounce. */
@@ -51,7 +55,10 @@ export function findFirstCallFilter(situation: Situation, candidates: readonly S
         const bestStrikeType = findBestStrikeType(candidates);
         return { rule: 'bestStrikeType', isAllowed: ({ type }) => type === bestStrikeType };
     }
-    if (situation.balls === 3) return { rule: 'reliableType', isAllowed: hasReliableType };
+    if (situation.balls === 3) {
+        const maxReliability = Math.max(...candidates.map((pair) => getReliability(pair, situation)));
+        return { rule: 'reliableType', isAllowed: (pair) => getReliability(pair, situation) === maxReliability };
+    }
     if (isBaseOccupied(situation.runners, 3)) return { rule: 'noBounce', isAllowed: ({ zone }) => !BOUNCE_ZONES.includes(zone) };
     return null;
 }

@@ -69,10 +69,12 @@ export interface RecommendationSet {
     readonly isGeneric: boolean;
     readonly evidenceSource: EvidenceSource;
     readonly count: Count;
-    /** Three distinct calls by descending score, except that `firstCallRule` can move one to the front. */
+    /** Three distinct calls by descending score, apart from `firstCallRule` and `isLastCallReserved`. */
     readonly calls: readonly [Recommendation, ...Recommendation[]];
     /** The rule that kept the candidate with the highest score from being first. */
     readonly firstCallRule: FirstCallRule | null;
+    /** Whether the hitter's clearest weakness replaced a last call with a higher score. */
+    readonly isLastCallReserved: boolean;
     /** The elements of `pairs` that competed for the three calls. */
     readonly candidates: readonly ScoredPair[];
     /** Every recommendable type of the arsenal in every zone. */

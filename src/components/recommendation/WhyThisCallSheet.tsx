@@ -20,9 +20,9 @@ interface WhyThisCallSheetProps {
 /** Shows how each of the three calls was scored, and the score of every other type and zone. */
 export function WhyThisCallSheet({ recommendations, callIndex, batterSide, onClose }: WhyThisCallSheetProps): ReactNode {
     const [selectedIndex, setSelectedIndex] = useState(callIndex);
-    const { calls, count, firstCallRule, isGeneric } = recommendations;
+    const { calls, count, firstCallRule, isGeneric, isLastCallReserved } = recommendations;
     const call = calls[selectedIndex] ?? calls[0];
-    const options = calls.map((_, index) => ({ value: index, label: `Call ${index + 1}`, testID: `why-call-${index + 1}` }));
+    const options = calls.map((_, index) => ({ value: index, label: `Call ${index + 1}`, testID: `why-tab-${index + 1}` }));
     return (
         <Sheet
             title="Why this call"
@@ -39,6 +39,9 @@ export function WhyThisCallSheet({ recommendations, callIndex, batterSide, onClo
             />
             {isGeneric && <Notice message="Generic plan: these calls follow the count alone until three pitches are charted." />}
             {firstCallRule && <Notice message={describeFirstCallRule(firstCallRule)} />}
+            {isLastCallReserved && call === calls.at(-1) && (
+                <Notice message="His clearest weak spot is always one of the three calls, even when another option scores higher." />
+            )}
             <ScoreBreakdown pair={call} recommendations={recommendations} />
             <ZoneScoreCard key={selectedIndex} recommendations={recommendations} initialType={call.type} batterSide={batterSide} />
         </Sheet>

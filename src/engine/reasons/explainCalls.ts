@@ -1,13 +1,15 @@
-import { sortDescending } from '../ranking';
+import { sortDescending } from '../sorting';
 import { TERM_WEIGHTS } from '../scorePairs';
 import type { Recommendation, ScoredPair } from '../types';
+import { selectCue } from './cues';
 import { findHitterReason } from './hitterReason';
-import { describeZoneRank, listLeagueReasons } from './leagueReasons';
+import { createDefaultReason, listLeagueReasons } from './leagueReasons';
 import { findCommandReason, findStrikeReason } from './pitcherReasons';
 import type { ReasonContext, ReasonOption } from './reasonOption';
 
 /** The least that a term must add to the score to be named. */
 const MIN_SCORE_LIFT = 0.004;
+const REPEAT_SUFFIXES = ['', ' too', ' also'];
 
 /** Lists what the players' own records say for `pair`, starting with the term that lifts its score most. */
 function listPlayerReasons(pair: ScoredPair, context: ReasonContext): (ReasonOption | null)[] {
@@ -21,14 +23,21 @@ function listPlayerReasons(pair: ScoredPair, context: ReasonContext): (ReasonOpt
     return sortDescending(termLifts, ({ lift }) => lift).map(({ findReason }) => findReason(pair, context));
 }
 
-/** Gives each of `selectedPairs` its strongest reason that an earlier call has not used. */
+/** Gives each of `selectedPairs` its strongest reason that does not repeat the point of an earlier call. */
 export function explainCalls(selectedPairs: readonly ScoredPair[], context: ReasonContext): Recommendation[] {
     const usedKeys = new Set<string>();
+    const earlierReasons: string[] = [];
+    const isUnused = (option: ReasonOption | null): boolean => option !== null && !usedKeys.has(option.key);
     return selectedPairs.map((pair) => {
-        const options = [...listPlayerReasons(pair, context), ...listLeagueReasons(pair, context)];
-        const { key, reason, shortReason } =
-            options.find((option) => option && !usedKeys.has(option.key)) ?? describeZoneRank(pair, context);
-        usedKeys.add(key);
-        return { ...pair, reason, shortReason };
+        const cue = selectCue(pair, earlierReasons);
+        const option =
+            listPlayerReasons(pair, context).find(isUnused) ??
+            listLeagueReasons(pair, context, cue).find(isUnused) ??
+            createDefaultReason(cue);
+        // Two pairs can have equal evidence of their own.
+        const repeatCount = earlierReasons.filter((reason) => reason === option.reason).length;
+        usedKeys.add(option.key);
+        earlierReasons.push(option.reason);
+        return { ...pair, reason: option.reason + REPEAT_SUFFIXES[repeatCount], shortReason: option.shortReason };
     });
 }

@@ -1,88 +1,62 @@
-import { formatCount, getCountBucket, type CountBucket } from '../../domain/count';
-import { formatOrdinal } from '../../domain/labels';
-import type { Zone } from '../../domain/model';
+import { formatCount, getCountBucket } from '../../domain/count';
 import { formatPercent } from '../../domain/rate';
 import { isChaseZone } from '../../domain/zones';
 import type { ScoredPair, Term } from '../types';
+import { STRIKE_CUES } from './cues';
 import { getPluralNoun, getSingularNoun } from './phrases';
 import type { ReasonContext, ReasonOption } from './reasonOption';
 
 /** A league rate is not quoted when the player's own smoothed rate is lower by more than this. */
 const MAX_RATE_DEFICIT = 0.05;
-const MIN_QUOTED_WHIFF_OR_WEAK_RATE = 0.15;
+const MIN_QUOTED_STRIKE_RATE = 0.5;
+const MIN_QUOTED_WHIFF_OR_WEAK_RATE = 0.2;
+const MAX_TOP_ZONE_RANK = 3;
 
-/** The buckets in which a strike is the goal. */
-const STRIKE_CUES: Partial<Record<CountBucket, string>> = {
-    firstPitch: 'Get ahead',
-    even: 'Win the 1-1',
-    behind: 'Need a strike',
-    threeBalls: 'No free pass',
-    full: 'No free pass',
-};
-
-const ZONE_CUES: Record<Zone, string> = {
-    1: 'Tie him up',
-    2: 'Go upstairs',
-    3: 'Go upstairs',
-    4: 'Come inside',
-    5: 'Challenge him',
-    6: 'Stay away',
-    7: 'Down and in',
-    8: 'Keep it down',
-    9: 'Down and away',
-    10: 'Make him chase',
-    11: 'Make him chase',
-    12: 'Make him chase',
-    13: 'Make him chase',
-};
-
-function isNearLeagueRate({ value, leagueRate }: Term): boolean {
-    return value >= leagueRate - MAX_RATE_DEFICIT;
+function isQuotable({ value, leagueRate }: Term, minRate: number): boolean {
+    return leagueRate >= minRate && value >= leagueRate - MAX_RATE_DEFICIT;
 }
 
-function findStrikeRateReason({ type, terms }: ScoredPair, { count }: ReasonContext): ReasonOption | null {
+function findStrikeRateReason({ type, terms: { strike } }: ScoredPair, { count }: ReasonContext): ReasonOption | null {
     const cue = STRIKE_CUES[getCountBucket(count)];
-    if (!cue || !isNearLeagueRate(terms.strike)) return null;
-    const rate = formatPercent(terms.strike.leagueRate);
-    return {
-        key: 'league strike rate',
-        reason: `${cue}: league lands ${rate} of ${getPluralNoun(type)}`,
-        shortReason: `${cue}: league lands ${rate}`,
-    };
+    if (!cue || !isQuotable(strike, MIN_QUOTED_STRIKE_RATE)) return null;
+    const shortReason = `${cue}: league lands ${formatPercent(strike.leagueRate)}`;
+    return { key: 'league strike rate', reason: `${shortReason} of ${getPluralNoun(type)}`, shortReason };
 }
 
-function findWhiffOrWeakReason({ zone, terms: { hitter } }: ScoredPair): ReasonOption | null {
-    if (hitter.leagueRate < MIN_QUOTED_WHIFF_OR_WEAK_RATE || !isNearLeagueRate(hitter)) return null;
-    const rate = formatPercent(hitter.leagueRate);
-    return {
-        key: 'league whiff-or-weak rate',
-        reason: `${ZONE_CUES[zone]}: league gets ${rate} misses or outs`,
-        shortReason: `League gets ${rate} misses or outs`,
-    };
+function findWhiffOrWeakReason({ terms: { hitter } }: ScoredPair, cue: string): ReasonOption | null {
+    if (!isQuotable(hitter, MIN_QUOTED_WHIFF_OR_WEAK_RATE)) return null;
+    const statement = `gets ${formatPercent(hitter.leagueRate)} misses or outs`;
+    return { key: 'league whiff-or-weak rate', reason: `${cue}: league ${statement}`, shortReason: `League ${statement}` };
 }
 
-/** Returns the rank, from 1, of the zone of `pair` by league value among the suitable zones of its type. */
-function computeZoneRank({ type, zone }: ScoredPair, { pairs, getAimValue }: ReasonContext): number {
+/** Ranks the zone by league value among the zones that suit the count for its type. */
+function findZoneRankReason(
+    { type, zone }: ScoredPair,
+    { count, pairs, getAimValue }: ReasonContext,
+    cue: string
+): ReasonOption | null {
     const aimValue = getAimValue(type, zone);
-    return 1 + pairs.filter((pair) => pair.type === type && !pair.excludedBy && getAimValue(type, pair.zone) > aimValue).length;
-}
-
-/** States the zone's rank, which is true of every pair. */
-export function describeZoneRank(pair: ScoredPair, context: ReasonContext): ReasonOption {
-    const rank = computeZoneRank(pair, context);
-    const spot = `${rank === 1 ? '' : `${formatOrdinal(rank)}-`}best ${formatCount(context.count)} spot`;
-    return {
-        key: `league rank ${rank}`,
-        reason:
-            rank === 1
-                ? `${ZONE_CUES[pair.zone]}: league’s best ${formatCount(context.count)} ${getSingularNoun(pair.type)} spot`
-                : `League’s ${spot} for ${getPluralNoun(pair.type)}`,
-        shortReason: `League’s ${spot} for it`,
-    };
+    const rank =
+        1 + pairs.filter((pair) => pair.type === type && !pair.excludedBy && getAimValue(type, pair.zone) > aimValue).length;
+    if (rank > MAX_TOP_ZONE_RANK) return null;
+    const shortReason = `${cue}: a top league spot`;
+    return rank === 1
+        ? {
+              key: 'league best zone',
+              reason: `${cue}: league’s best ${formatCount(count)} ${getSingularNoun(type)} spot`,
+              shortReason,
+          }
+        : { key: 'league top zone', reason: `${shortReason} for it at ${formatCount(count)}`, shortReason };
 }
 
 /** Lists what the league averages say for `pair`, starting with what matters most in the count. */
-export function listLeagueReasons(pair: ScoredPair, context: ReasonContext): (ReasonOption | null)[] {
-    const locationReasons = [findWhiffOrWeakReason(pair), describeZoneRank(pair, context)];
-    return isChaseZone(pair.zone) ? locationReasons.reverse() : [findStrikeRateReason(pair, context), ...locationReasons];
+export function listLeagueReasons(pair: ScoredPair, context: ReasonContext, cue: string): (ReasonOption | null)[] {
+    const rateReason = findWhiffOrWeakReason(pair, cue);
+    const rankReason = findZoneRankReason(pair, context, cue);
+    return isChaseZone(pair.zone) ? [rankReason, rateReason] : [findStrikeRateReason(pair, context), rateReason, rankReason];
+}
+
+/** The reason of a pair for which no figure is worth quoting. */
+export function createDefaultReason(cue: string): ReasonOption {
+    return { key: cue, reason: `${cue}, going by league averages`, shortReason: `${cue}: league averages` };
 }

@@ -21,7 +21,7 @@ export function findStrikeReason({ type, terms: { strike } }: ScoredPair, { coun
     });
     if (isQuotable(strike.sample, strike.leagueRate)) return describeSample(strike.sample, BUCKET_PHRASES[getCountBucket(count)]);
     // A raw rate exceeds its smoothed value exactly when it exceeds the league's.
-    return isQuotable(strike.overallSample, strike.overallValue) ? describeSample(strike.overallSample, 'in all counts') : null;
+    return isQuotable(strike.overallSample, strike.overallValue) ? describeSample(strike.overallSample, 'overall') : null;
 }
 
 export function findCommandReason({ zone, terms: { command } }: ScoredPair): ReasonOption | null {
@@ -29,7 +29,7 @@ export function findCommandReason({ zone, terms: { command } }: ScoredPair): Rea
     const evidence = formatEvidence(command.sample);
     return {
         key: `command ${zone}`,
-        reason: `Pitcher commands this spot: ${evidence} on target`,
+        reason: `Pitcher can locate: ${evidence} on target there`,
         shortReason: `Pitcher on target ${evidence} there`,
     };
 }

@@ -3,7 +3,7 @@ import type { FirstCallRule, ZoneRule } from '../types';
 
 const FIRST_CALL_RULE_TEXTS: Record<FirstCallRule, string> = {
     bestStrikeType: 'At 3-0 the first call is his surest strike, even when another pitch scores higher.',
-    reliableType: 'With three balls, a pitch that he rarely lands is not called first, even when it scores higher.',
+    reliableType: 'With three balls, a pitch that he has not shown he can land is not called first, even when it scores higher.',
     noBounce: 'With a runner on third, a pitch that could bounce is not called first, even when it scores higher.',
 };
 
