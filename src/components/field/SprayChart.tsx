@@ -10,14 +10,23 @@ import { AppText, FigureGrid, Row } from '../common';
 import { FieldDiagram } from './FieldDiagram';
 
 interface SprayChartProps {
+    /** Oldest first. */
     markers: readonly FieldMarker[];
     batterSide: Side;
 }
 
+/** More markers would cover one another. The figures count all of them. */
+const MAX_DRAWN_MARKER_COUNT = 80;
+
 export function SprayChart({ markers, batterSide }: SprayChartProps): ReactNode {
     return (
         <View style={styles.chart} testID={`spray-chart-${batterSide}`}>
-            <FieldDiagram markers={markers} />
+            <FieldDiagram markers={markers.slice(-MAX_DRAWN_MARKER_COUNT)} />
+            {markers.length > MAX_DRAWN_MARKER_COUNT && (
+                <AppText variant="small" tone="muted" align="center">
+                    The field shows his latest {MAX_DRAWN_MARKER_COUNT} balls in play
+                </AppText>
+            )}
             <Row aria-hidden gap={SPACING.page} style={styles.legend}>
                 {FIELD_MARKER_LEGEND.map(({ group, label }) => (
                     <Row key={group} gap={SPACING.tight}>

@@ -61,7 +61,10 @@ export function PlanStepView({ position, step, onSelectBranch, onExplain }: Plan
 
     return (
         <View style={styles.step} testID={`plan-step-${position}`}>
-            <Touchable label={`${countText}: ${formatPitchCall(call)}. ${call.reason}. Why this call`} onPress={onExplain}>
+            <Touchable
+                label={`${position}. ${formatPitchCall(call)}. ${call.reason}. ${countText}. Why this call`}
+                onPress={onExplain}
+            >
                 <CallRow
                     position={position}
                     call={call}

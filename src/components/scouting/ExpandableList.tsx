@@ -1,4 +1,6 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../styles/metrics';
 import { AppButton } from '../common';
 
 interface ExpandableListProps<Item> {
@@ -24,9 +26,14 @@ export function ExpandableList<Item>({ items, initialCount, moreLabel, renderIte
                     label={`${moreLabel} (${items.length - visibleCount})`}
                     mode="text"
                     icon="chevron-down"
+                    style={styles.button}
                     onPress={() => setPageCount(pageCount + 1)}
                 />
             )}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    button: { marginVertical: -SPACING.inline },
+});

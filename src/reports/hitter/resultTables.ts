@@ -4,6 +4,7 @@ import { COUNT_BUCKET_LABELS, formatCount } from '../../domain/count';
 import type { ChartedAppearance } from '../../domain/game';
 import { formatPitchQuantity, PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { Pitch, PlateAppearance } from '../../domain/model';
+import { EMPTY_VALUE_TEXT } from '../../domain/rate';
 import { computeBattingAverage, formatBattingAverage, listAppearancePitches } from '../../domain/scouting';
 import {
     computeChaseRate,
@@ -31,8 +32,10 @@ const CELL_BUILDERS = {
         const rate = computeBattingAverage(endings);
         return { value: formatBattingAverage(rate), detail: rate.total > 0 ? `${rate.count}/${rate.total}` : undefined };
     },
-    K: (_pitches, endings) => String(countOutcomes(endings).strikeoutCount),
-    BB: (_pitches, endings) => String(countOutcomes(endings).walkCount),
+    'K / BB': (_pitches, endings) => {
+        const { strikeoutCount, walkCount } = countOutcomes(endings);
+        return strikeoutCount + walkCount > 0 ? `${strikeoutCount} / ${walkCount}` : EMPTY_VALUE_TEXT;
+    },
 } satisfies Record<string, CellBuilder>;
 
 /** Builds one row for each of `groups`, which hold pitches of `appearances`. An outcome counts in the row of its last pitch. */
@@ -67,5 +70,5 @@ export function buildCountTable(appearances: readonly ChartedAppearance[], group
         grouping === 'exact'
             ? sortBy(Object.entries(groupBy(pitches, formatCount)), ([label]) => label)
             : groupPitchesByCountBucket(pitches).map(([bucket, bucketPitches]) => [COUNT_BUCKET_LABELS[bucket], bucketPitches]);
-    return buildResultTable('Count', ['Swing', 'Whiff', 'AVG', 'K', 'BB'], groups, appearances);
+    return buildResultTable('Count', ['Swing', 'Whiff', 'AVG', 'K / BB'], groups, appearances);
 }

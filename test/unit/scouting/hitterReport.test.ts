@@ -67,9 +67,9 @@ test('an outcome counts for the type and the count of its last pitch', () => {
         'Slider 6 pitches | 67% 4/6 | 100% 4/4 | 67% 4/6 | .000 0/2',
         'Change-up 4 pitches | 50% 2/4 | 0% 0/2 | 0% 0/2 | –',
     ]);
-    expect(listRowTexts(buildCountTable(appearances, 'exact'))).toContain('2-1 2 pitches | 100% 2/2 | 0% 0/2 | 1.000 2/2 | 0 | 0');
+    expect(listRowTexts(buildCountTable(appearances, 'exact'))).toContain('2-1 2 pitches | 100% 2/2 | 0% 0/2 | 1.000 2/2 | –');
     expect(listRowTexts(buildCountTable(appearances, 'bucket'))).toContain(
-        'Two strikes 6 pitches | 67% 4/6 | 50% 2/4 | .000 0/2 | 2 | 0'
+        'Two strikes 6 pitches | 67% 4/6 | 50% 2/4 | .000 0/2 | 2 / 0'
     );
 });
 
