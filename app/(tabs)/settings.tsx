@@ -14,12 +14,17 @@ export default function SettingsRoute(): ReactNode {
                 first={
                     <>
                         <BackupCard />
-                        <WorkloadCard />
+                        <DisplayCard />
                     </>
                 }
-                second={<DisplayCard />}
+                second={
+                    <>
+                        <WorkloadCard />
+                        <DataCard />
+                        <AboutCard />
+                    </>
+                }
             />
-            <Columns first={<DataCard />} second={<AboutCard />} />
             <FooterSlot />
         </Screen>
     );

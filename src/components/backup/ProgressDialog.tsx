@@ -28,16 +28,18 @@ export function ProgressDialog({ progress }: ProgressDialogProps): ReactNode {
                     </AppText>
                     {fraction !== null && <AppText tone="muted">{formatPercent(fraction)}</AppText>}
                 </Row>
-                <View
-                    role="progressbar"
-                    aria-label={title}
-                    aria-valuemin={0}
-                    aria-valuemax={100}
-                    aria-valuenow={percent}
-                    style={[styles.track, { backgroundColor: colors.outlineVariant }]}
-                >
-                    <View style={[styles.track, { backgroundColor: colors.primary, width: `${percent}%` }]} />
-                </View>
+                {fraction !== null && (
+                    <View
+                        role="progressbar"
+                        aria-label={title}
+                        aria-valuemin={0}
+                        aria-valuemax={100}
+                        aria-valuenow={percent}
+                        style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+                    >
+                        <View style={[styles.track, { backgroundColor: colors.primary, width: `${percent}%` }]} />
+                    </View>
+                )}
             </View>
         </Overlay>
     );

@@ -25,12 +25,12 @@ export function UndoRestoreRow(): ReactNode {
     const { progress, runWithProgress } = useProgress();
     if (!snapshot) return null;
     const { verb, progressTitle, successMessage } = SNAPSHOT_TEXTS[snapshot.cause];
-    const description = `Go back to the data you replaced on ${formatTimestamp(snapshot.createdAt)}`;
+    const description = `Back to what you replaced on ${formatTimestamp(snapshot.createdAt)}`;
 
     async function swapData(): Promise<void> {
         const isConfirmed = await confirm({
             title: `${verb} the last restore?`,
-            message: `${description}. What’s here now (${describeContents(database) ?? 'no records'}) is set aside, and you can switch back until your next restore.`,
+            message: `The data that you replaced comes back. What’s here now (${describeContents(database) ?? 'no records'}) is set aside, and you can switch back until your next restore.`,
             confirmLabel: `${verb} restore`,
         });
         if (!isConfirmed) return;

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -16,6 +17,7 @@ interface DamagedOutingScreenProps {
 }
 
 export function DamagedOutingScreen({ outingId }: DamagedOutingScreenProps): ReactNode {
+    const router = useRouter();
     const dispatch = useAppDispatch();
     const confirm = useConfirm();
     const showToast = useToast();
@@ -45,10 +47,16 @@ export function DamagedOutingScreen({ outingId }: DamagedOutingScreenProps): Rea
             <EmptyState
                 icon="file-alert-outline"
                 title={`This ${outing.kind} didn’t open`}
-                message={`The pitches of ${outing.description} can’t be read, so they don’t count toward rest days. Your other outings are fine.`}
+                message={`The pitches of ${outing.description} can’t be read, so they don’t count toward rest days. Nothing has been changed or deleted.`}
                 action={{ label: 'Try again', onPress: retryRead, testID: 'recovery-retry-button' }}
             />
             <SectionCard title="If it still won’t open">
+                <ListRow
+                    icon="calendar-clock-outline"
+                    title="Enter the pitch count by hand"
+                    description="On the availability board, to keep rest days right"
+                    onPress={() => router.push('/availability')}
+                />
                 <RawDataRow />
                 <BackupImportRow />
                 <ListRow

@@ -20,7 +20,7 @@ export function SwitchRow({ title, description, value, onChange, testID }: Switc
         <Touchable
             role="switch"
             aria-checked={value}
-            label={`${title}, ${description}`}
+            label={null}
             onPress={() => onChange(!value)}
             style={styles.row}
             testID={testID}

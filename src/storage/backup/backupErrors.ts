@@ -17,6 +17,8 @@ const FIELD_LABELS: Record<string, string> = {
     outs: 'number of outs',
     outsStart: 'number of outs',
     runners: 'runner code',
+    x: 'field location',
+    y: 'field location',
     ourRuns: 'score',
     theirRuns: 'score',
     lineupHitterIds: 'lineup',

@@ -15,7 +15,6 @@ const IMPLIED_VALUES: Partial<Record<BackupCollectionName, JsonObject>> = {
     games: { level: '', notes: '', lineupHitterIds: [] },
     plateAppearances: { outcome: 'incomplete' },
     pitches: { paId: null, bullpenSessionId: null, intendedZone: null, velocity: null },
-    scoutingNotes: {},
     bullpenSessions: { plannedPitches: null, notes: '' },
     practiceScenarios: { hitterWeakZones: [], hitterWeakTypes: [], userCreated: true },
     practiceAttempts: { pitcherId: null },
@@ -31,15 +30,19 @@ function completePitch(pitch: JsonObject): JsonObject {
     const result = typeof pitch.result === 'string' ? camelCase(pitch.result) : pitch.result;
     if (pitch.bullpenSessionId === null) return { ...pitch, result };
     const zone = zoneSchema.safeParse(pitch.zone).data;
-    return { balls: 0, strikes: 0, ...pitch, result: result ?? (zone && (isChaseZone(zone) ? 'ball' : 'calledStrike')) };
+    return {
+        ...pitch,
+        balls: pitch.balls ?? 0,
+        strikes: pitch.strikes ?? 0,
+        result: result ?? (zone && (isChaseZone(zone) ? 'ball' : 'calledStrike')),
+    };
 }
 
 /** Rewrites the unambiguous omissions and spellings of a hand-written `record`, such as "called strike" or no `velocity`. */
 export function completeRecord(name: BackupCollectionName, record: unknown, exportedAt: string): unknown {
-    const impliedValues = IMPLIED_VALUES[name];
-    if (!impliedValues || !isJsonObject(record)) return record;
+    if (!isJsonObject(record)) return record;
     const createdAt = normalizeTimestamp(record.createdAt ?? exportedAt);
     const updatedAt = normalizeTimestamp(record.updatedAt ?? createdAt);
-    const completedRecord = { ...impliedValues, ...omitBy(record, isNil), createdAt, updatedAt };
-    return name === 'pitches' ? completePitch({ ...completedRecord, zone: record.zone }) : completedRecord;
+    const completedRecord = { ...record, ...IMPLIED_VALUES[name], ...omitBy(record, isNil), createdAt, updatedAt };
+    return name === 'pitches' ? completePitch(completedRecord) : completedRecord;
 }

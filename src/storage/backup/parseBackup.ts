@@ -34,6 +34,8 @@ type ItemVisitor = <Item>(items: readonly Item[], visitItem: (item: Item, index:
 const BATCH_WEIGHT = 4000;
 const SCHEMA_CHECK_WEIGHT = 4;
 
+const FOREIGN_FILE_TEXT = 'This file isn’t a Moundside backup.';
+
 const headerSchema = z.object({ exportedAt: z.preprocess(normalizeTimestamp, timestampSchema), settings: settingsSchema });
 
 function parseFile(text: string): JsonObject {
@@ -42,12 +44,16 @@ function parseFile(text: string): JsonObject {
         // `trimStart` also removes a byte order mark.
         file = JSON.parse(text.trimStart());
     } catch {
-        throw new BackupError('This file isn’t a Moundside backup, or it was cut short.');
+        throw new BackupError(
+            text.includes('"schemaVersion"')
+                ? 'This backup is damaged: it was cut short, or edited so that it is no longer valid JSON.'
+                : FOREIGN_FILE_TEXT
+        );
     }
     if (isJsonObject(file) && file.kind === TRANSFER_FILE_KIND) {
         throw new BackupError('This is one game or one opponent sent from another phone, not a backup. Add it with Import.');
     }
-    if (!isJsonObject(file) || file.schemaVersion === undefined) throw new BackupError('This file isn’t a Moundside backup.');
+    if (!isJsonObject(file) || file.schemaVersion === undefined) throw new BackupError(FOREIGN_FILE_TEXT);
     if (file.schemaVersion === SCHEMA_VERSION) return file;
     throw new BackupError(
         typeof file.schemaVersion === 'number' && file.schemaVersion > SCHEMA_VERSION

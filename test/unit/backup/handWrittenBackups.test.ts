@@ -58,6 +58,11 @@ test('a byte order mark, omitted nulls and results written as words give the sam
     expect((await parseBackup(`\ufeff${text.replaceAll('\n', '\r\n')}`)).database).toEqual(await importFile());
 });
 
+test('a bullpen pitch needs no result or count', async () => {
+    const pitches = file.pitches.map((pitch) => (pitch.paId ? pitch : { ...pitch, result: null, balls: null, strikes: null }));
+    expect(await importFile({ pitches })).toEqual(await importFile());
+});
+
 test('a timestamp without an offset is read as local time', async () => {
     const { hitters } = await importFile({ hitters: file.hitters.map((hitter) => ({ ...hitter, createdAt: '2027-01-05T18:00' })) });
     expect(hitters[0]?.createdAt).toBe(new Date(2027, 0, 5, 18).toISOString());
