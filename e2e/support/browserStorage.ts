@@ -12,9 +12,13 @@ async function injectStorageLibrary(page: Page) {
 
 /** Replaces the contents of the dev entry's IndexedDB store while the app is not running. */
 export async function writeBrowserItems(page: Page, items: Iterable<[string, string]>) {
-    await page.route(`**${BLANK_PAGE_PATH}`, (route) => route.fulfill({ contentType: 'text/html', body: '<html></html>' }), {
-        times: 1,
-    });
+    await page.route(
+        `**${BLANK_PAGE_PATH}`,
+        (route) => route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+        {
+            times: 1,
+        }
+    );
     await page.goto(BLANK_PAGE_PATH);
     await injectStorageLibrary(page);
     await page.evaluate((entries) => idbKeyval.clear().then(() => idbKeyval.setMany(entries)), [...items]);

@@ -22,7 +22,7 @@ function createGameWithBench(lineupSize: number) {
     return new GameBuilder({ database, lineup: buildLineup(lineupSize) });
 }
 
-test('any command followed by undo restores the exact database, back to the first pitch', () => {
+test('any command followed by undo restores the exact database, back to the first pitch', async () => {
     const property = fc.property(fc.integer(), lineupSizeArbitrary, (seed, lineupSize) => {
         const random = createSeededRandom(seed);
         const builder = createGameWithBench(lineupSize);
@@ -38,7 +38,7 @@ test('any command followed by undo restores the exact database, back to the firs
             expect(normalizeDatabase(builder.undoEntry().database)).toEqual(normalizeDatabase(snapshot));
         }
     });
-    fc.assert(property, { seed: 20270107, numRuns: 120 });
+    await fc.assert(property, { seed: 20270107, numRuns: 120 });
 });
 
 test('any command or undo followed by a restart gives the exact state', async () => {
