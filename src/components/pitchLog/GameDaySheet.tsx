@@ -4,35 +4,43 @@ import type { CalendarDay } from '../../domain/model';
 import { useToday } from '../../hooks/useToday';
 import { AppButton, AppText, Sheet } from '../common';
 import { DateField } from '../form';
+import type { GameEditor } from './useGameEditor';
 
 interface GameDaySheetProps {
-    title: string;
-    /** The day on which the game started; an earlier day is refused. */
-    firstDay: CalendarDay;
-    currentDay: CalendarDay;
-    /** Called after `onClose`. */
-    onSelect: (day: CalendarDay) => void;
+    editor: GameEditor;
+    /** The index of the first pitch of the new day, or the number of entries when that pitch is still to come. */
+    entryIndex: number;
+    /** Defaults to today. */
+    suggestedDay?: CalendarDay;
     onClose: () => void;
 }
 
-/** Chooses the day of a part of a suspended game. */
-export function GameDaySheet({ title, firstDay, currentDay, onSelect, onClose }: GameDaySheetProps): ReactNode {
+/** Records the day on which a suspended game went on. */
+export function GameDaySheet({ editor, entryIndex, suggestedDay, onClose }: GameDaySheetProps): ReactNode {
     const today = useToday();
     const [error, setError] = useState<string>();
+    const step = editor.steps[entryIndex];
+    const currentDay = (step?.before ?? editor.state).date;
+    const laterDay = suggestedDay ?? today;
 
-    function selectDay(day: CalendarDay): void {
-        if (day < firstDay) return setError(`Pick ${formatDay(firstDay, 'short')}, when the game started, or a later day`);
+    function selectDay(date: CalendarDay): void {
+        const firstDay = editor.game.date;
+        if (date < firstDay) return setError(`Pick ${formatDay(firstDay, 'short')}, when the game started, or a later day`);
         onClose();
-        onSelect(day);
+        editor.applyEdits(`Resumed ${formatDay(date, 'short')}`, [
+            { kind: 'insertEvent', entryIndex, payload: { kind: 'gameResumed', date } },
+        ]);
     }
 
     return (
-        <Sheet title={title} onClose={onClose} testID="game-day-sheet">
-            <AppText tone="muted">Rest days count from the day each pitch was thrown. Earlier pitches keep their day.</AppText>
-            {today > currentDay && (
+        <Sheet title="When did play resume?" onClose={onClose} testID="game-day-sheet">
+            <AppText tone="muted">
+                {`From ${step ? `pitch ${step.entry.seq}` : 'the next pitch'} on, rest days count from the day you pick. Earlier pitches keep their day.`}
+            </AppText>
+            {laterDay > currentDay && (
                 <AppButton
-                    label={`Today, ${formatDay(today, 'short')}`}
-                    onPress={() => selectDay(today)}
+                    label={laterDay === today ? `Today, ${formatDay(today, 'short')}` : formatDay(laterDay, 'withWeekday')}
+                    onPress={() => selectDay(laterDay)}
                     testID="resume-today-button"
                 />
             )}

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { describeOutcome, describeStep, getEntryResult, isGameEvent, type GameStep } from '../../domain/game';
+import { describeOutcome, describeRunners, describeStep, getEntryResult, isGameEvent, type GameStep } from '../../domain/game';
 import { isLogProblem, type LogGroup, type LogProblem } from '../../domain/gameEditing';
 import { formatQuantity } from '../../domain/labels';
 import { SPACING } from '../../styles/metrics';
@@ -9,7 +9,7 @@ import { useAppTheme } from '../../styles/theme';
 import { AppIcon, AppText, StatusChip, Touchable, useCardStyle } from '../common';
 import { BaseDiamond } from '../pitch';
 import { EventRow } from './EventRow';
-import { describePitchLocation, formatPitchName, formatSpanSituation, getHitterName, getPitcherName } from './logText';
+import { describePitchLocation, formatPitchName, getHitterName, getPitcherName } from './logText';
 import { OutcomeChip } from './OutcomeChip';
 import { PitchRow } from './PitchRow';
 import { ProblemBlock } from './ProblemBlock';
@@ -59,11 +59,12 @@ export const LogGroupCard = memo(function LogGroupCard({ editor, group, onOpenSh
     if (!span) return <View style={styles.events}>{items.map(renderItem)}</View>;
     const { appearance } = span;
     const hitterName = getHitterName(database, appearance.hitterId);
+    const situationText = `${formatQuantity(appearance.outsStart, 'out')} · vs ${getPitcherName(database, appearance.pitcherId)}`;
     const isAtBat = editor.game.status === 'active' && editor.state.openAppearance === appearance;
     return (
         <View style={[cardStyle, styles.card]} testID="log-appearance">
             <Touchable
-                label={`${hitterName}, ${formatSpanSituation(span)}: ${isAtBat ? 'at bat' : describeOutcome(appearance)}`}
+                label={`${hitterName}, ${situationText}, ${isAtBat ? 'At bat' : describeOutcome(appearance)}, ${describeRunners(appearance.runners)}`}
                 onPress={() => onOpenSheet({ kind: 'appearance', span })}
                 style={styles.header}
                 testID="appearance-header"
@@ -77,7 +78,7 @@ export const LogGroupCard = memo(function LogGroupCard({ editor, group, onOpenSh
                 <View style={styles.heading}>
                     <AppText weight="bold">{hitterName}</AppText>
                     <AppText variant="caption" tone="muted">
-                        {`${formatQuantity(appearance.outsStart, 'out')} · vs ${getPitcherName(database, appearance.pitcherId)}`}
+                        {situationText}
                     </AppText>
                 </View>
                 <View style={styles.outcome}>

@@ -45,7 +45,7 @@ export function PitchLogScreen({ game }: PitchLogScreenProps): ReactNode {
     const problemNotice = problemCount > 0 && filter !== 'problems' && (
         <Notice
             tone="warning"
-            message={`${formatQuantity(problemCount, "result doesn't", "results don't")} add up.`}
+            message={`${formatQuantity(problemCount, "thing doesn't", "things don't")} add up.`}
             action={{ label: 'Show', onPress: () => setSelectedFilter('problems') }}
         />
     );

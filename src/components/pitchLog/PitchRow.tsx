@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatCount } from '../../domain/count';
-import { describePitch, type EntryResult } from '../../domain/labels';
+import { SHORT_RESULT_LABELS, type EntryResult } from '../../domain/labels';
 import type { Pitch } from '../../domain/model';
 import { SPACING } from '../../styles/metrics';
 import { PITCH_TYPE_COLORS } from '../../styles/palette';
@@ -17,7 +17,8 @@ interface PitchRowProps {
     /** Keeps `detail` on one line, for a row of fixed height. */
     isSingleLine?: boolean;
     isSelected?: boolean;
-    trailing?: ReactNode;
+    /** A figure at the end of the row. */
+    value?: string;
     onPress: () => void;
     style?: StyleProp<ViewStyle>;
 }
@@ -30,14 +31,23 @@ export function PitchRow({
     detail,
     isSingleLine,
     isSelected,
-    trailing,
+    value,
     onPress,
     style,
 }: PitchRowProps): ReactNode {
     const { colors } = useAppTheme();
+    const texts = [
+        `Pitch ${pitch.seq}`,
+        formatCount(pitch),
+        title,
+        detail,
+        SHORT_RESULT_LABELS[result],
+        value,
+        isSelected && 'selected',
+    ];
     return (
         <Touchable
-            label={`Pitch ${pitch.seq} at ${formatCount(pitch)}: ${describePitch(pitch, result)}${isSelected ? ', selected' : ''}`}
+            label={texts.filter(Boolean).join(', ')}
             onPress={onPress}
             style={[
                 styles.row,
@@ -60,7 +70,11 @@ export function PitchRow({
                 </AppText>
             </View>
             <ResultTag result={result} />
-            {trailing}
+            {value ? (
+                <AppText variant="title" weight="bold" align="right" style={styles.value}>
+                    {value}
+                </AppText>
+            ) : null}
         </Touchable>
     );
 }
@@ -76,5 +90,6 @@ const styles = StyleSheet.create({
         borderTopWidth: 1,
     },
     number: { minWidth: 22, fontVariant: ['tabular-nums'] },
+    value: { minWidth: 36, fontVariant: ['tabular-nums'] },
     text: { flex: 1, marginLeft: SPACING.tight, paddingLeft: SPACING.inline, borderLeftWidth: 4 },
 });

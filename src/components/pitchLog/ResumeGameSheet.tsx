@@ -1,26 +1,18 @@
 import type { ReactNode } from 'react';
-import { getGameReplay } from '../../domain/game';
+import { findSuspension } from '../../domain/gameEditing';
 import type { Game } from '../../domain/model';
-import { useAppDispatch, useDatabase } from '../../hooks/useStore';
-import { recordGameEntry } from '../../state/games/gameThunks';
 import { GameDaySheet } from './GameDaySheet';
+import { useGameEditor } from './useGameEditor';
 
 interface ResumeGameSheetProps {
     game: Game;
     onClose: () => void;
 }
 
-/** Sets the day to which the next pitches of an active game are charged. */
+/** Sets the day of the next pitches of an active game, and of those already recorded since it was suspended. */
 export function ResumeGameSheet({ game, onClose }: ResumeGameSheetProps): ReactNode {
-    const dispatch = useAppDispatch();
-    const { state } = getGameReplay(useDatabase(), game);
-    return (
-        <GameDaySheet
-            title="When is play resuming?"
-            firstDay={game.date}
-            currentDay={state.date}
-            onSelect={(date) => dispatch(recordGameEntry({ gameId: game.id, command: { kind: 'resume', date } }))}
-            onClose={onClose}
-        />
-    );
+    const editor = useGameEditor(game);
+    const suspension = findSuspension(editor);
+    const entryIndex = suspension?.entryIndex ?? editor.steps.length;
+    return <GameDaySheet editor={editor} entryIndex={entryIndex} suggestedDay={suspension?.recordedDay} onClose={onClose} />;
 }

@@ -80,11 +80,7 @@ export function VelocityListScreen({ game }: VelocityListScreenProps): ReactNode
                             detail={`${formatOrdinal(charted.appearance.inning)} · ${getHitterName(database, charted.appearance.hitterId)}`}
                             isSingleLine
                             isSelected={index === selectedIndex}
-                            trailing={
-                                <AppText variant="title" weight="bold" align="right" style={styles.velocity}>
-                                    {pitch.velocity ?? EMPTY_VALUE_TEXT}
-                                </AppText>
-                            }
+                            value={String(pitch.velocity ?? EMPTY_VALUE_TEXT)}
                             onPress={() => setCursorSeq(pitch.seq)}
                             style={{ height: rowHeight }}
                         />
@@ -139,7 +135,6 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     tabletBody: { flexDirection: 'row', gap: SPACING.page, width: '100%', maxWidth: 900, alignSelf: 'center' },
     selection: { flex: 1, minWidth: 80 },
-    velocity: { minWidth: 36, fontVariant: ['tabular-nums'] },
     panel: { gap: SPACING.liveGap, padding: SPACING.livePage, borderTopWidth: 1 },
     tabletPanel: {
         width: '42%',

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeStep, getEntryResult, isGameEvent } from '../../domain/game';
-import { BATTED_BALL_LABELS, capitalizeText, CONTACT_QUALITY_LABELS } from '../../domain/labels';
-import type { Contact } from '../../domain/model';
-import { describeFieldLocation } from '../../domain/scouting';
+import { capitalizeText } from '../../domain/labels';
 import { useDatabase } from '../../hooks/useStore';
+import { describeContact } from '../../reports/hitter';
 import { SPACING } from '../../styles/metrics';
 import { AppText, Row, useCardStyle } from '../common';
 import { describePitchLocation, formatPitchName } from '../pitchLog/logText';
@@ -14,15 +13,6 @@ import type { ReplayFrame } from './replayFrames';
 
 interface ReplayCaptionProps {
     frame: ReplayFrame;
-}
-
-function describeContact({ contactQuality, battedBallType, fieldLocation }: Contact): string {
-    const details = [
-        contactQuality && CONTACT_QUALITY_LABELS[contactQuality],
-        battedBallType && BATTED_BALL_LABELS[battedBallType],
-        fieldLocation && capitalizeText(describeFieldLocation(fieldLocation)),
-    ];
-    return details.filter(Boolean).join(' · ');
 }
 
 export function ReplayCaption({ frame: { step, span } }: ReplayCaptionProps): ReactNode {

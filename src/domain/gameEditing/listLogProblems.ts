@@ -5,11 +5,12 @@ import { getAppearanceSpans } from './appearanceSpans';
 import { findCountProblem } from './countProblems';
 import type { LogProblem } from './logProblem';
 import { listOutProblems } from './outProblems';
+import { listSuspensionProblems } from './suspensions';
 
-/** Lists the impossible results of a game in log order. */
+/** Lists the impossible results and the unconfirmed dates of a game in log order. */
 export const listLogProblems = memoizeByIdentity((replay: GameReplay): readonly LogProblem[] => {
     const countProblems = [...getAppearanceSpans(replay.steps).values()].flatMap((span) => findCountProblem(replay, span) ?? []);
-    return sortBy([...countProblems, ...listOutProblems(replay)], 'entryIndex');
+    return sortBy([...countProblems, ...listOutProblems(replay), ...listSuspensionProblems(replay)], 'entryIndex');
 });
 
 export function countLogProblems(replay: GameReplay): number {

@@ -1,86 +1,93 @@
-import type { GameReplay, GameStep } from '../game';
+import type { GameReplay, GameState, GameStep } from '../game';
 import { formatOrdinal, formatQuantity } from '../labels';
 import { getAppearanceSpans, type AppearanceSpan } from './appearanceSpans';
-import { isEventOfKind } from './entryFilters';
+import { isAnonymousEntry, isEventOfKind } from './entryFilters';
 import { createEventFix, KEEP_LABEL, type LogProblem, type ProblemFix } from './logProblem';
 
-type Mismatch = Pick<LogProblem, 'message' | 'fixes'>;
+interface StoredSituation extends Pick<GameState, 'inning' | 'outs' | 'runners'> {
+    /** Absent for an appearance that was deleted with a player, whose situation cannot be recounted. */
+    readonly paId?: string;
+}
 
-/** Compares the inning and outs stored on the appearance of `span` with those that `precedingStep` leaves. */
-function findMismatch({ appearance, firstIndex }: AppearanceSpan, precedingStep: GameStep, playedInning: number): Mismatch | null {
-    const { inning, outsStart, runners } = appearance;
-    const folded = precedingStep.after;
-    const createRecountFix = (label: string): ProblemFix => ({ label, edits: [{ kind: 'recountInning', paId: appearance.id }] });
+function describeMismatch(
+    { paId, ...stored }: StoredSituation,
+    folded: GameState,
+    entryIndex: number
+): Omit<LogProblem, 'entryIndex'> {
+    const foldedInning = formatOrdinal(folded.inning);
+    const listRecountFixes = (label: string): ProblemFix[] => (paId ? [{ label, edits: [{ kind: 'recountInning', paId }] }] : []);
     const createOutFix = (outsOnPlay: number, runnersAfter: number): ProblemFix =>
-        createEventFix(outsOnPlay === 1 ? 'Add an out on the bases' : `Add ${outsOnPlay} outs on the bases`, firstIndex, {
+        createEventFix(outsOnPlay === 1 ? 'Add an out on the bases' : `Add ${outsOnPlay} outs on the bases`, entryIndex, {
             kind: 'runnerChange',
             cause: 'thrownOut',
             outsOnPlay,
             runsOnPlay: 0,
             runnersAfter,
         });
-    const keepFix = createEventFix(KEEP_LABEL, firstIndex, {
-        kind: 'stateCorrection',
-        correction: { inning, outs: outsStart, runners },
-    });
+    const keepFix = createEventFix(KEEP_LABEL, entryIndex, { kind: 'stateCorrection', correction: stored });
 
-    if (inning < folded.inning) {
-        const fixes = [keepFix, createRecountFix(`Move to the ${formatOrdinal(folded.inning)}`)];
-        return { message: `The ${formatOrdinal(inning)} already has three outs here.`, fixes };
-    }
-    if (inning === folded.inning) {
+    if (stored.inning < folded.inning) {
         return {
-            message: `The next hitter is charted with ${formatQuantity(outsStart, 'out')}, but the plays add up to ${folded.outs}.`,
+            message: `The ${formatOrdinal(stored.inning)} already has three outs here.`,
+            fixes: [keepFix, ...listRecountFixes(`Move to the ${foldedInning}`)],
+        };
+    }
+    if (stored.inning === folded.inning) {
+        const missingCount = stored.outs - folded.outs;
+        return {
+            message: `The next hitter is charted with ${formatQuantity(stored.outs, 'out')}, but the plays add up to ${folded.outs}.`,
             fixes: [
-                createRecountFix('Recount the inning'),
-                outsStart > folded.outs ? createOutFix(outsStart - folded.outs, runners) : keepFix,
+                ...listRecountFixes('Recount the inning'),
+                missingCount > 0 ? createOutFix(missingCount, stored.runners) : keepFix,
             ],
         };
     }
-    // An inning with no charted appearance was skipped, not cut short.
-    if (playedInning !== folded.inning) return null;
     return {
-        message: `The ${formatOrdinal(folded.inning)} ends with ${formatQuantity(folded.outs, 'out')}.`,
+        message: `The ${foldedInning} ends with ${formatQuantity(folded.outs, 'out')}.`,
         fixes: [
             createOutFix(3 - folded.outs, 0),
-            createEventFix('It ended early', firstIndex, { kind: 'inningEnd' }),
-            createRecountFix(`Still the ${formatOrdinal(folded.inning)}`),
+            createEventFix('It ended early', entryIndex, { kind: 'inningEnd' }),
+            ...listRecountFixes(`Still the ${foldedInning}`),
         ],
     };
 }
 
 /** Finds an event that ended the inning while the appearance of `span` went on. */
-function findInterruption({ steps, firstIndex }: AppearanceSpan): LogProblem | null {
+function listInterruptions({ steps, firstIndex }: AppearanceSpan): LogProblem[] {
     const offset = steps.findIndex(
         ({ entry, after }) => isEventOfKind(entry, 'runnerChange', 'inningEnd') && !after.openAppearance
     );
-    const step = steps[offset];
-    if (!step) return null;
-    return {
-        entryIndex: firstIndex + offset + 1,
-        message: 'That ends the inning, but the at-bat goes on.',
-        fixes: [{ label: 'Delete that play', edits: [{ kind: 'deleteEntry', entryId: step.entry.id }] }],
-    };
+    const entryId = steps[offset]?.entry.id;
+    if (!entryId) return [];
+    const fix: ProblemFix = { label: 'Delete that play', edits: [{ kind: 'deleteEntry', entryId }] };
+    return [{ entryIndex: firstIndex + offset + 1, message: 'That ends the inning, but the at-bat goes on.', fixes: [fix] }];
+}
+
+/** Returns the situation that overrides the fold at `step`, if it starts a plate appearance. */
+function getStoredSituation(step: GameStep, spans: ReadonlyMap<string, AppearanceSpan>): StoredSituation | undefined {
+    const { entry, appearance } = step;
+    if (isEventOfKind(entry, 'removedPitches') && entry.startsAppearance) return entry.situation ?? undefined;
+    if (!appearance || spans.get(appearance.id)?.firstStep !== step) return undefined;
+    return { paId: appearance.id, inning: appearance.inning, outs: appearance.outsStart, runners: appearance.runners };
 }
 
 export function listOutProblems({ steps }: GameReplay): LogProblem[] {
-    const problems: LogProblem[] = [];
+    const spans = getAppearanceSpans(steps);
+    const problems = [...spans.values()].flatMap(listInterruptions);
     let playedInning = 0;
-    for (const span of getAppearanceSpans(steps).values()) {
-        const { appearance, firstIndex } = span;
-        const precedingStep = steps[firstIndex - 1];
-        // A play with null `outsOnPlay` was stored without its outs, so any situation may follow it.
-        const isComparable = precedingStep !== undefined && precedingStep.appearance?.outsOnPlay !== null;
-        if (
-            isComparable &&
-            (precedingStep.after.inning !== appearance.inning || precedingStep.after.outs !== appearance.outsStart)
-        ) {
-            const mismatch = findMismatch(span, precedingStep, playedInning);
-            if (mismatch) problems.push({ entryIndex: firstIndex, ...mismatch });
+    for (const [entryIndex, step] of steps.entries()) {
+        const stored = getStoredSituation(step, spans);
+        if (!stored) continue;
+        const precedingStep = steps[entryIndex - 1];
+        const folded = precedingStep?.after;
+        if (folded && (folded.inning !== stored.inning || folded.outs !== stored.outs)) {
+            // A play with null `outsOnPlay` was stored without its outs, and no edit can come between two anonymous entries.
+            const isUnverifiable =
+                precedingStep.appearance?.outsOnPlay === null || (!stored.paId && isAnonymousEntry(precedingStep.entry));
+            const skipsInning = stored.inning > folded.inning && playedInning !== folded.inning;
+            if (!isUnverifiable && !skipsInning) problems.push({ entryIndex, ...describeMismatch(stored, folded, entryIndex) });
         }
-        const interruption = findInterruption(span);
-        if (interruption) problems.push(interruption);
-        playedInning = appearance.inning;
+        playedInning = stored.inning;
     }
     return problems;
 }

@@ -6,6 +6,7 @@ import {
     OPEN_APPEARANCE_FIELDS,
     type GameDraft,
     type GameState,
+    type GameStep,
     type PlayKind,
 } from '../game';
 import { pitchSchema, type Pitch, type PlateAppearance } from '../model';
@@ -24,14 +25,20 @@ function applyPitchDetails({ database }: GameDraft, pitch: Pitch, details: Parti
     return pitchSchema.parse({ ...pitch, ...details, result: result === 'hitByPitch' ? 'ball' : result });
 }
 
+/** An inserted pitch takes the time of its neighbour, so that a correction on a later day does not read as a suspension. */
+function getInsertionTime({ steps }: GameDraft, entryIndex: number, context: RecordContext): string {
+    const isPitchStep = ({ entry }: GameStep): boolean => !isGameEvent(entry);
+    return (steps.slice(entryIndex).find(isPitchStep) ?? steps.findLast(isPitchStep))?.entry.createdAt ?? context.timestamp;
+}
+
 /** `buildOutingLog` assigns the pitch its `seq`, and the recount its count. */
 function createPitch(
     draft: GameDraft,
-    owner: Pick<Pitch, 'paId' | 'pitcherId'>,
+    owner: Pick<Pitch, 'paId' | 'pitcherId' | 'createdAt'>,
     details: PitchDetails,
     context: RecordContext
 ): Pitch {
-    const identity = { id: context.createId(), createdAt: context.timestamp, bullpenSessionId: null, ...owner };
+    const identity = { id: context.createId(), bullpenSessionId: null, ...owner };
     return applyPitchDetails(
         draft,
         { ...details, ...identity, type: 'OTHER', result: 'ball', seq: 1, balls: 0, strikes: 0 },
@@ -98,7 +105,12 @@ export function insertPitch(
 ): LogRevision {
     const span = getAppearanceSpan(draft, paId);
     const { entryIndex, pitcherId } = getInsertionPoint(span, pitchIndex);
-    const pitch = createPitch(draft, { paId, pitcherId }, details, context);
+    const pitch = createPitch(
+        draft,
+        { paId, pitcherId, createdAt: getInsertionTime(draft, entryIndex, context) },
+        details,
+        context
+    );
     const entries = listEntries(draft.log);
     entries.splice(entryIndex, 0, pitch);
     const losesEnding = entryIndex > span.lastIndex && span.appearance.outcome === 'HBP';
@@ -116,7 +128,12 @@ export function insertAppearance(
     const batterSide = getDefaultBatterSide(database, span, getRecord(database.hitters, hitterId));
     const id = context.createId();
     const appearance: PlateAppearance = { ...span.appearance, ...OPEN_APPEARANCE_FIELDS, id, hitterId, batterSide, pitcherId };
-    const pitch = createPitch(draft, { paId: id, pitcherId }, details, context);
+    const pitch = createPitch(
+        draft,
+        { paId: id, pitcherId, createdAt: getInsertionTime(draft, span.firstIndex, context) },
+        details,
+        context
+    );
     const entries = listEntries(log);
     entries.splice(span.firstIndex, 0, pitch);
     return {

@@ -1,18 +1,6 @@
-import { differenceInHours } from 'date-fns/differenceInHours';
-import { parseISO } from 'date-fns/parseISO';
 import pick from 'lodash/pick';
-import { toCalendarDay } from '../calendar';
 import { getOutingLog, getRecord, type ChangeSet, type Database, type RecordContext } from '../database';
-import {
-    buildOutingLog,
-    createGameEvent,
-    finalizeGame,
-    findActiveGame,
-    getGameScore,
-    listEntries,
-    replayGame,
-    type GameReplay,
-} from '../game';
+import { buildOutingLog, createGameEvent, finalizeGame, findActiveGame, getGameScore, listEntries, replayGame } from '../game';
 import type { CalendarDay, Game, GameEventPayload } from '../model';
 
 interface ReopenInput {
@@ -22,9 +10,6 @@ interface ReopenInput {
 }
 
 const SCORE_KEYS = ['ourRuns', 'theirRuns'] as const;
-
-/** Longer than any delay within one game, so that a game that runs past midnight is not treated as suspended. */
-const SUSPENSION_HOURS = 6;
 
 /** Makes a final game active at its final score. Another active game is finished at its current score in the same change. */
 export function reactivateGame(database: Database, { gameId, resumeDate }: ReopenInput, context: RecordContext): ChangeSet {
@@ -52,11 +37,4 @@ export function reactivateGame(database: Database, { gameId, resumeDate }: Reope
         upsert: { games: [...(finishChanges?.upsert?.games ?? []), game] },
         ...(payloads.length > 0 && { outings: { [gameId]: buildOutingLog(entries, log.plateAppearances) } }),
     };
-}
-
-/** Whether an active game was left on an earlier day, so that the day of its next pitch is unknown. */
-export function isResumePending({ steps, state }: GameReplay, now: Date): boolean {
-    const lastEntry = steps.at(-1)?.entry;
-    if (!lastEntry || state.date >= toCalendarDay(now)) return false;
-    return differenceInHours(now, parseISO(lastEntry.createdAt)) >= SUSPENSION_HOURS;
 }

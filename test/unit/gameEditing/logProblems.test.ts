@@ -1,10 +1,12 @@
 import * as fc from 'fast-check';
 import { listLogProblems } from '../../../src/domain/gameEditing';
 import type { EntryResult } from '../../../src/domain/labels';
+import { removeHitter } from '../../../src/domain/playerRemoval';
 import { createSeededRandom } from '../../../src/domain/random';
 import { computePitcherLine } from '../../../src/domain/statistics';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { chartRandomGame, createRandomEdits } from '../../builders/randomEdits';
+import { createTestContext } from '../../builders/records';
 import { applyEdits, applyFix, listCounts, listProblemMessages } from './editHelpers';
 
 function changeResult(builder: GameBuilder, pitchIndex: number, result: EntryResult) {
@@ -86,6 +88,14 @@ describe('outs that no longer add up in a finished inning', () => {
         expect(listProblemMessages(builder)).toEqual([]);
         expect(builder.log.plateAppearances.map(({ inning }) => inning)).toEqual([1, 1, 1, 1, 2]);
         expect(computePitcherLine(builder.replay.steps, builder.pitcher.id).outCount).toBe(4);
+    });
+
+    test('a lost out is also marked before the appearance of a deleted hitter', () => {
+        const builder = new GameBuilder().recordPlays('out', 'out', 'out', 'out');
+        builder.applyChanges(removeHitter(builder.database, builder.lineup[1].id, createTestContext()));
+        applyEdits(builder, { kind: 'changeOutcome', paId: builder.log.plateAppearances[0].id, play: '1B' });
+        applyFix(builder, 'Add an out on the bases');
+        expect(listProblemMessages(builder)).toEqual([]);
     });
 
     test('a fourth out is marked', () => {

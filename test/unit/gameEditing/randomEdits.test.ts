@@ -1,17 +1,20 @@
 import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { generateDemoSeason } from '../../../dev/demo/demoSeason';
+import { pickItem } from '../../../dev/demo/sampling';
 import { addCalendarDays } from '../../../src/domain/calendar';
-import { getOutingLog, type Database } from '../../../src/domain/database';
+import { createOutingTable, getOutingLog, type Database } from '../../../src/domain/database';
 import { getGameReplay } from '../../../src/domain/game';
 import { getEndingPlay, type GameEdit } from '../../../src/domain/gameEditing';
 import { DEFAULT_REST_RULES, type Game } from '../../../src/domain/model';
+import { isSlotName } from '../../../src/domain/players';
 import { createSeededRandom, type RandomSource } from '../../../src/domain/random';
 import { getRestStatus } from '../../../src/domain/rest';
 import { computePitcherLine, listPitcherOutings } from '../../../src/domain/statistics';
 import { editGame, undoGameEdit } from '../../../src/state/games/gameEditThunks';
 import { recordGameEntry, undoGameEntry } from '../../../src/state/games/gameThunks';
 import { saveDatabase } from '../../../src/state/persistence/persistenceThunks';
+import { deleteHitter, deletePitcher, mergeHitters } from '../../../src/state/playerRemoval/playerRemovalThunks';
 import { selectDatabase } from '../../../src/state/selectDatabase';
 import type { AppStore } from '../../../src/state/store';
 import { createRandomCommand } from '../../builders/randomCommands';
@@ -45,6 +48,15 @@ function applyRandomEdits(store: AppStore, game: Game, random: RandomSource) {
     if (!edits.some(isHitterMove)) expect(movedPitches).toEqual([]);
 }
 
+function removeRandomPlayer(store: AppStore, random: RandomSource) {
+    const { hitters, pitchers } = store.getState();
+    const [keptId, duplicateId] = [pickItem(hitters, random).id, pickItem(hitters, random).id];
+    if (pitchers.length > 1 && random() < 0.3) store.dispatch(deletePitcher(pickItem(pitchers, random).id));
+    else if (hitters.filter(({ name }) => !isSlotName(name)).length > 1 && keptId !== duplicateId) {
+        store.dispatch(random() < 0.5 ? deleteHitter(duplicateId) : mergeHitters({ keptId, duplicateId }));
+    }
+}
+
 function expectTotalsToFollow(database: Database, game: Game) {
     const { pitches } = getOutingLog(database.outings, game.id);
     expect(pitches.map(({ seq }) => seq)).toEqual(pitches.map((_, index) => index + 1));
@@ -74,7 +86,7 @@ test('after random edits to a full game, the totals equal the stored pitches, re
         const random = createSeededRandom(seed);
         const season = generateDemoSeason({ today: TEST_TODAY, seed, gameCount: 1, pitcherCount: 3, opponentCount: 1 });
         const [game] = season.games;
-        const outings = { base: { [game.id]: getOutingLog(season.outings, game.id) }, head: null };
+        const outings = createOutingTable({ [game.id]: getOutingLog(season.outings, game.id) });
         return runOnStore({ ...season, bullpenSessions: [], outings }, (store) => {
             for (let editIndex = 0; editIndex < 25; editIndex += 1) {
                 applyRandomEdits(store, game, random);
@@ -85,7 +97,7 @@ test('after random edits to a full game, the totals equal the stored pitches, re
     await fc.assert(property, { seed: 20270107, numRuns: 20 });
 }, 60_000);
 
-test('edits, their undo, live entries and live undo can be interleaved in any order', async () => {
+test('edits, their undo, live entries, live undo, deletions and merges can be interleaved in any order', async () => {
     const property = fc.asyncProperty(fc.integer(), (seed) => {
         const random = createSeededRandom(seed);
         const { database, game } = chartRandomGame(random, 20);
@@ -97,6 +109,7 @@ test('edits, their undo, live entries and live undo can be interleaved in any or
                 if (choice < 0.35) applyRandomEdits(store, game, random);
                 else if (choice < 0.45 && record) store.dispatch(undoGameEdit(record));
                 else if (choice < 0.65) store.dispatch(undoGameEntry(game.id));
+                else if (choice < 0.7) removeRandomPlayer(store, random);
                 else
                     store.dispatch(
                         recordGameEntry({

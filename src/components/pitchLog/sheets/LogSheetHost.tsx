@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { formatDay } from '../../../domain/calendar';
 import { getStepPosition } from '../../../domain/gameEditing';
 import { HitterPickerSheet } from '../../roster/HitterPickerSheet';
 import { GameDaySheet } from '../GameDaySheet';
@@ -66,22 +65,7 @@ export function LogSheetHost({ sheet, ...hostProps }: LogSheetHostProps): ReactN
                     onClose={onClose}
                 />
             );
-        case 'resumeDay': {
-            const { step, index: entryIndex } = getStepPosition(editor, sheet.pitch.id);
-            return (
-                <GameDaySheet
-                    title={`When did play resume with pitch ${sheet.pitch.seq}?`}
-                    firstDay={editor.game.date}
-                    currentDay={step.before.date}
-                    onSelect={(date) =>
-                        date !== step.before.date &&
-                        onSave(`Resumed ${formatDay(date, 'short')}`, [
-                            { kind: 'insertEvent', entryIndex, payload: { kind: 'gameResumed', date } },
-                        ])
-                    }
-                    onClose={onClose}
-                />
-            );
-        }
+        case 'resumeDay':
+            return <GameDaySheet editor={editor} entryIndex={getStepPosition(editor, sheet.pitch.id).index} onClose={onClose} />;
     }
 }
