@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 import { finalizeGame } from '../src/domain/game';
@@ -7,6 +6,7 @@ import { buildPitcher, TEST_NOW, TEST_TODAY } from '../test/builders/records';
 import { openApp } from './support/browserStorage';
 import { expect, test } from './support/fixtures';
 import { openLiveGame, readStoredLog, tapPitches } from './support/liveScreen';
+import { expectAccessible } from './support/pageChecks';
 
 async function openLiveLog(page: Page, builder: GameBuilder) {
     await openLiveGame(page, builder);
@@ -18,11 +18,6 @@ async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
     for (const name of names) await page.getByRole('button', { name, exact: true }).tap();
 }
 
-async function expectAccessiblePage(page: Page) {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-}
-
 test('a live pitch is corrected from the latest at-bat, and undoing that keeps the next pitch', async ({ page }) => {
     const builder = new GameBuilder().recordPlays(...Array<'out'>(20).fill('out')).recordPitches('ball', 'ball');
     await openLiveLog(page, builder);
@@ -32,7 +27,7 @@ test('a live pitch is corrected from the latest at-bat, and undoing that keeps t
     await page.getByRole('radio', { name: 'Called strike' }).tap();
     await tapButtons(page, 'Low-away', 'Add mph', '7', '4');
     await page.getByRole('radio', { name: 'Target' }).tap();
-    await expectAccessiblePage(page);
+    await expectAccessible(page);
     await tapButtons(page, 'Low', 'Save', 'Back');
     await expect(page.getByTestId('live-count')).toHaveText('1-1');
     await expect
@@ -50,7 +45,7 @@ test('an added fourth ball is marked where it occurs, and one tap fixes it', asy
     await tapButtons(page, /^Pitch 1,/, 'More', 'Add a pitch before', 'Add pitch');
     await expect(page.getByTestId('log-problem')).toContainText('That is ball four, but the at-bat goes on.');
     await expect(page.getByTestId('log-appearance')).toHaveCount(1);
-    await expectAccessiblePage(page);
+    await expectAccessible(page);
 
     await tapButtons(page, 'Give the next pitch to the next hitter');
     await expect(page.getByTestId('log-problem')).toHaveCount(0);
@@ -61,7 +56,7 @@ test('a finished game gets another outcome, hitter and pitcher, and a restart ke
     const reliever = buildPitcher({ name: 'Lee Novak' });
     const builder = new GameBuilder().recordPitch('ball').recordPlays('1B', 'out', 'out').endGame();
     await openApp(page, `/game/${builder.gameId}/log`, builder.applyChanges({ upsert: { pitchers: [reliever] } }).database);
-    await tapButtons(page, /^Hitter 1,/, 'Home run', /^Hitter 3,/, 'Wrong hitter', /^Hitter 7,/);
+    await tapButtons(page, /^Hitter 1,/, 'Home run', /^Hitter 3,/, 'Wrong hitter', /^Hitter 7/);
     await tapButtons(page, /^Pitch 3,/, 'More', /^Another pitcher threw it/, /^Really thrown by/, /^Lee Novak/, 'Move 2 pitches');
     await tapButtons(page, /^Pitch 1,/, 'Delete pitch');
     await expect.poll(async () => (await readStoredLog(page)).pitches).toHaveLength(3);
@@ -87,7 +82,7 @@ test('ending an at-bat early asks before later pitches go to the next hitter', a
 test('velocities are entered down one list', async ({ page }) => {
     const { gameId, database } = new GameBuilder().recordPitches('ball', 'foul', 'ball').endGame();
     await openApp(page, `/game/${gameId}/velocities`, database);
-    await expectAccessiblePage(page);
+    await expectAccessible(page);
     await tapButtons(page, '7', '8', 'Skip', '2', '5');
     await expect(page.getByText(/25 is out of range/)).toBeVisible();
     await tapButtons(page, '1', '0', '1');
@@ -110,7 +105,7 @@ test('the replay steps through pitches, the ball in play and hitters', async ({ 
     builder.recordPitch('inPlay', { play: '2B', contact: { fieldLocation: { x: -0.4, y: 0.7 } } }).recordPlays('HR', 'out');
     await openApp(page, `/game/${builder.gameId}/replay`, builder.endGame().database);
     await expect(page.getByTestId('replay-caption')).toContainText('1. Curveball 66');
-    await expectAccessiblePage(page);
+    await expectAccessible(page);
     await tapButtons(page, 'Next');
     await expect(page.getByTestId('replay-Count')).toHaveText('1-0');
     await tapButtons(page, 'Next');

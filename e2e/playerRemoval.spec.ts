@@ -22,7 +22,7 @@ test('deleting a hitter names what goes, and the live game keeps its pitch count
     await openApp(page, `/game/${gameId}/live`);
     await expect(page.getByTestId('pitch-count-chip')).toHaveText('3/85');
     await expect(page.getByTestId('live-count')).toHaveText('0-1');
-    await expect(page.getByLabel(/^At bat: Hitter 2/)).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Hitter 2/ })).toBeVisible();
 });
 
 test('the confirmation offers Archive first, which keeps the pitches', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { formatQuantity } from '../../domain/labels';
 import type { WristbandCard } from '../../domain/model';
 import { formatInsertZone, formatWindowDimensions, INSERT_LEGEND, INSERT_TYPE_LABELS, layOutInsert } from '../../domain/wristband';
 import { RADIUS } from '../../styles/metrics';
@@ -18,7 +19,7 @@ export const InsertPreviewCard = memo(function InsertPreviewCard({ card }: Inser
     return (
         <SectionCard
             title="His insert"
-            subtitle={`Prints at ${formatWindowDimensions(card.windowSize)}. Code 123 is row 12, column 3.`}
+            subtitle={`Fills ${formatQuantity(panels.length, 'window')} of ${formatWindowDimensions(card.windowSize)}. Code 123 is row 12, column 3.`}
         >
             <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.content}>
                 <FontScaleLimitContext value={1.15}>

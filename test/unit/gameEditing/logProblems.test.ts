@@ -113,14 +113,14 @@ describe('outs that no longer add up in a finished inning', () => {
     });
 });
 
-test('a game charted through any sequence of live commands has no problem', () => {
+test('a game charted through any sequence of live commands has no problem', async () => {
     const property = fc.property(fc.integer(), (seed) => {
         expect(listProblemMessages(chartRandomGame(createSeededRandom(seed), 100))).toEqual([]);
     });
-    fc.assert(property, { seed: 20270107, numRuns: 60 });
+    await fc.assert(property, { seed: 20270107, numRuns: 60 });
 });
 
-test('after any edits, taking the first fix of each problem leads to a log without problems', () => {
+test('after any edits, taking the first fix of each problem leads to a log without problems', async () => {
     const property = fc.property(fc.integer(), (seed) => {
         const random = createSeededRandom(seed);
         const builder = chartRandomGame(random, 60);
@@ -132,5 +132,5 @@ test('after any edits, taking the first fix of each problem leads to a log witho
         }
         expect(listProblemMessages(builder)).toEqual([]);
     });
-    fc.assert(property, { seed: 20270107, numRuns: 60 });
+    await fc.assert(property, { seed: 20270107, numRuns: 60 });
 });

@@ -41,7 +41,7 @@ test('undo is refused when it would restore a reference to a deleted hitter', ()
     expect(isEditRevertible(builder.database, record)).toBe(false);
 });
 
-test('any edits followed by as many undos restore the exact database', () => {
+test('any edits followed by as many undos restore the exact database', async () => {
     const property = fc.property(fc.integer(), (seed) => {
         const random = createSeededRandom(seed);
         const builder = chartRandomGame(random, 50);
@@ -54,10 +54,10 @@ test('any edits followed by as many undos restore the exact database', () => {
             expect(normalizeDatabase(builder.database)).toEqual(normalizeDatabase(snapshot));
         }
     });
-    fc.assert(property, { seed: 20270107, numRuns: 40 });
+    await fc.assert(property, { seed: 20270107, numRuns: 40 });
 });
 
-test('undo never discards a pitch that was recorded after the edit', () => {
+test('undo never discards a pitch that was recorded after the edit', async () => {
     const property = fc.property(fc.integer(), (seed) => {
         const random = createSeededRandom(seed);
         const builder = chartRandomGame(random, 12);
@@ -71,5 +71,5 @@ test('undo never discards a pitch that was recorded after the edit', () => {
         expect(builder.log.pitches.map(({ id }) => id)).toEqual([...pitches, ...newPitches].map(({ id }) => id));
         expect(builder.replay.steps.filter(({ entry, appearance }) => 'paId' in entry && !appearance)).toEqual([]);
     });
-    fc.assert(property, { seed: 20270107, numRuns: 200 });
+    await fc.assert(property, { seed: 20270107, numRuns: 200 });
 });

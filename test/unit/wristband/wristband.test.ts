@@ -54,7 +54,7 @@ function decodeCode(inserts: string[][][], code: string) {
     return [...new Set(cells)];
 }
 
-test("every code on a recommendation or on the coach's sheet decodes to its call on the printed insert", () => {
+test("every code on a recommendation or on the coach's sheet decodes to its call on the printed insert", async () => {
     const property = fc.property(arsenalArbitrary, optionsArbitrary, (arsenal, options) => {
         const builder = new GameBuilder({ pitcher: buildPitcher({ arsenal }) });
         const card = addCard(builder, options);
@@ -77,7 +77,7 @@ test("every code on a recommendation or on the coach's sheet decodes to its call
         }
         expect(layOutInsert(card).panels).toHaveLength(countCardWindows(arsenal, options));
     });
-    fc.assert(property, { seed: 20270107, numRuns: 40, examples: [[['OTHER'], DEFAULT_OPTIONS]] });
+    await fc.assert(property, { seed: 20270107, numRuns: 40, examples: [[['OTHER'], DEFAULT_OPTIONS]] });
 });
 
 test('no two calls print alike on the insert', () => {
