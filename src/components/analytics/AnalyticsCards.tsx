@@ -3,7 +3,7 @@ import type { DateRange } from '../../domain/calendar';
 import type { PitcherReport } from '../../reports/pitcher/pitcherReport';
 import { CommandTrendCard } from '../bullpen';
 import { LineChart } from '../charts';
-import { AppText, Columns, DataTable, SectionCard } from '../common';
+import { AppText, Columns, DataTable, FigureGrid, SectionCard } from '../common';
 import { InsightList } from '../report/InsightList';
 import { LocationCard } from '../report/LocationCard';
 import { PitchTypesCard } from '../report/PitchTypesCard';
@@ -22,11 +22,20 @@ export function AnalyticsCards({ pitcherId, range, report }: AnalyticsCardsProps
     const hasGamePitches = breakdown.mix.pitchCount > 0;
     const firstColumn = (
         <>
-            <SectionCard title="Game totals" subtitle={report.scopeText} testID="analytics-summary">
+            <SectionCard
+                title={report.gameCount > 0 ? 'Game totals' : 'Bullpen totals'}
+                subtitle={report.scopeText}
+                testID="analytics-summary"
+            >
                 {report.gameCount > 0 ? (
                     <SummaryFigures lineFigures={report.lineFigures} rateFigures={breakdown.rateFigures} />
                 ) : (
-                    <AppText tone="muted">Chart a game to see his strike %, pitch patterns and results against hitters.</AppText>
+                    <>
+                        <FigureGrid figures={report.bullpenFigures} />
+                        <AppText variant="small" tone="muted">
+                            Chart a game to see his strike %, pitch patterns and results against hitters.
+                        </AppText>
+                    </>
                 )}
             </SectionCard>
             {patterns.length > 0 && (

@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import clamp from 'lodash/clamp';
 import type { ChartData } from './chartData';
 
 export const CHART_FONT_SIZE = 12;
@@ -44,7 +45,7 @@ interface ChartFrame {
 const LINE_HEIGHT = 14;
 const CHARACTER_WIDTH = 6;
 const MARGIN = { top: 36, right: 4, bottom: 38, left: 38 };
-const Y_TICK_COUNT = 4;
+const Y_TICK_SPACING = 30;
 
 /** An estimate: SVG text cannot be measured before it is drawn. */
 export function estimateTextWidth(text: string): number {
@@ -72,8 +73,9 @@ export function layoutChartFrame(chart: ChartData, { width, height }: ChartSize,
     const categoryLines = fitCategoryLabels(chart, bandWidth);
     const bottom = height - MARGIN.bottom - (categoryLines.some((lines) => lines.length > 1) ? LINE_HEIGHT : 0);
     const getX = (index: number): number => left + (index + 0.5) * bandWidth;
-    const getY = scaleLinear(domain, [bottom, top]).nice(Y_TICK_COUNT);
-    const ticks = getY.ticks(Y_TICK_COUNT).filter(Number.isInteger);
+    const tickCount = clamp(Math.round((bottom - top) / Y_TICK_SPACING), 2, 5);
+    const getY = scaleLinear(domain, [bottom, top]).nice(tickCount);
+    const ticks = getY.ticks(tickCount).filter(Number.isInteger);
     const tickTexts = ticks.map((tick): ChartText => ({
         text: `${tick}${chart.unit === 'percent' ? '%' : ''}`,
         x: left - 6,

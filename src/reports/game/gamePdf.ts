@@ -38,7 +38,7 @@ interface GamePdfOptions {
 }
 
 const GAME_STYLES = `
-.score { display: flex; align-items: flex-start; gap: 16px; margin-top: 14px; padding: 12px; text-align: center; }
+.score { display: flex; align-items: flex-start; gap: 16px; margin-top: 14px; padding: 6px 12px 8px; text-align: center; }
 .score > div { flex: 1; font-size: 13px; }
 .score b { display: block; font-size: 38px; line-height: 1.1; color: ${NAVY[900]}; }
 .score .result b { font-size: 18px; line-height: 42px; }
@@ -46,7 +46,7 @@ const GAME_STYLES = `
 .box-score td { min-width: 38px; }
 .pitcher-page { margin-top: 20px; break-inside: avoid; }
 .pitcher-name { margin-bottom: 0; padding-bottom: 5px; border-bottom: 3px solid ${NAVY[700]}; font-size: 19px; color: ${NAVY[900]}; }
-.rest { padding-left: 18px; }
+.rest { margin-top: 2px; padding-left: 18px; }
 .hitter { break-inside: avoid; }
 .hitter + .hitter { padding-top: 6px; border-top: 1px solid ${GRAY[300]}; }
 .appearance { display: flex; align-items: flex-start; gap: 8px; margin-top: 4px; }
@@ -54,7 +54,9 @@ const GAME_STYLES = `
 .appearance small { display: block; }
 `;
 
-const CHART_SIZE = { width: 400, height: 170 };
+/** At these sizes a pitcher with six pitch types fits one page. */
+const INNING_CHART_SIZE = { width: 400, height: 135 };
+const VELOCITY_CHART_SIZE = { width: 400, height: 225 };
 
 export function listGameFileNameParts({ date, opponent }: Game): string[] {
     return ['Game', date, `vs ${opponent}`];
@@ -75,15 +77,16 @@ function renderTakeaways({ pitcher, takeaways, baselineText, rest }: PitcherGame
 
 function renderPitcherPage(report: PitcherGameReport, viewpoint: Viewpoint): Html {
     const { pitcher, lineFigures, breakdown, inningChart, velocityChart, orderTable } = report;
+    const inningSection = renderSection('Pitches by inning', renderBarChart(inningChart, INNING_CHART_SIZE));
     const orderSection = renderSection('Times through the order', renderTable(orderTable));
-    const velocitySection = velocityChart && renderSection('Velocity by inning', renderLineChart(velocityChart, CHART_SIZE));
+    const velocitySection =
+        velocityChart && renderSection('Velocity by inning', renderLineChart(velocityChart, VELOCITY_CHART_SIZE));
     return html`<div class="pitcher-page">
         <h2 class="pitcher-name">${formatPlayerName(pitcher)} <span class="muted">${describePitcher(pitcher)}</span></h2>
         ${renderSummary(lineFigures, breakdown)}
         ${renderPitchTypes(breakdown)}
         ${renderLocations(breakdown.sideSplits, listTypeFilters(breakdown.mix), viewpoint)}
-        ${renderColumns(renderSection('Pitches by inning', renderBarChart(inningChart, CHART_SIZE)), velocitySection ?? orderSection)}
-        ${velocitySection && orderSection}
+        ${velocitySection ? renderColumns([inningSection, orderSection], velocitySection) : renderColumns(inningSection, orderSection)}
     </div>`;
 }
 
@@ -91,8 +94,7 @@ function renderHitter({ name, summaryText, appearances }: HitterSequences, pitch
     const rows = appearances.map(
         ({ charted, outcomeText }) => html`<div class="appearance">
             <p>
-                ${outcomeText}
-                <small>${formatAppearanceTitle(charted.appearance)}</small>
+                ${formatAppearanceTitle(charted.appearance)}: ${outcomeText}
                 <small>${describeAppearance(charted, pitchers)}</small>
             </p>
             ${renderPitchTiles(charted)}

@@ -37,7 +37,7 @@ const SITUATION_RULES: readonly SituationRule[] = [
     { topic: 'full', phrase: 'full-count pitches', matches: ({ pitch }) => getCountBucket(pitch) === 'full' },
     { topic: 'side', phrase: 'pitches to lefties', matches: ({ appearance }) => appearance.batterSide === 'L' },
     { topic: 'side', phrase: 'pitches to righties', matches: ({ appearance }) => appearance.batterSide === 'R' },
-    { topic: 'previousResult', phrase: 'pitches after a ball', matches: ({ previousPitch }) => previousPitch?.result === 'ball' },
+    { topic: 'behind', phrase: 'pitches after a ball', matches: ({ previousPitch }) => previousPitch?.result === 'ball' },
     {
         topic: 'previousResult',
         phrase: 'pitches after a whiff',

@@ -2,10 +2,12 @@ import type { DateRange } from '../../domain/calendar';
 import { getRecord, type Database } from '../../domain/database';
 import type { CalendarDay, Pitcher, Viewpoint } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
+import { buildCommandTrend, listAimedBullpens } from '../bullpen';
 import { formatFileNameRange } from '../dateRanges';
 import {
     buildPdfDocument,
     renderColumns,
+    renderFigures,
     renderLineChart,
     renderSection,
     renderTable,
@@ -61,13 +63,16 @@ function renderOutingLog({ outings }: PitcherReport): Html {
     return renderSection('Outing log', renderTable(table), { subtitle, isBreakable: true });
 }
 
-function renderAnalysis(report: PitcherReport, viewpoint: Viewpoint): HtmlContent {
+function renderAnalysis(report: PitcherReport, commandSection: HtmlContent, viewpoint: Viewpoint): HtmlContent {
     const { breakdown, patterns, strikeTrend, velocityTrend, mixesByPreviousPitch } = report;
     const velocitySection =
         velocityTrend && renderSection('Velocity by pitch', renderLineChart(velocityTrend), { subtitle: 'Games and bullpens' });
     const bullpenSection = renderSection('Bullpen versus game', renderTable(report.bullpenTable));
-    const summary = report.gameCount > 0 && renderSummary(report.lineFigures, breakdown);
-    if (!strikeTrend) return [summary, renderColumns(bullpenSection, velocitySection)];
+    const summary =
+        report.gameCount > 0
+            ? renderSummary(report.lineFigures, breakdown)
+            : renderSection('Bullpen totals', renderFigures(report.bullpenFigures));
+    if (!strikeTrend) return [summary, renderColumns(bullpenSection, [commandSection, velocitySection])];
     return [
         summary,
         patterns.length > 0 &&
@@ -76,10 +81,10 @@ function renderAnalysis(report: PitcherReport, viewpoint: Viewpoint): HtmlConten
         renderPitchTypes(breakdown),
         renderColumns(renderSection('Against lefties and righties', renderTable(report.sideTable)), bullpenSection),
         renderLocations(breakdown.sideSplits, [...SIDE_FILTERS, ...listTypeFilters(breakdown.mix)], viewpoint),
-        renderColumns(
-            renderSection('Mix by count', report.mixesByCount.map(renderMix)),
-            mixesByPreviousPitch.length > 0 && renderSection('What follows each pitch', mixesByPreviousPitch.map(renderMix))
-        ),
+        renderColumns(renderSection('Mix by count', report.mixesByCount.map(renderMix)), [
+            mixesByPreviousPitch.length > 0 && renderSection('What follows each pitch', mixesByPreviousPitch.map(renderMix)),
+            commandSection,
+        ]),
     ];
 }
 
@@ -89,6 +94,8 @@ export function buildPitcherReportPdf(
 ): HtmlDocument {
     const pitcher = getRecord(database.pitchers, pitcherId);
     const report = buildPitcherReport(database, pitcherId, range);
+    const commandTrend = buildCommandTrend(listAimedBullpens(database, pitcherId, range));
+    const commandSection = commandTrend && renderSection('Bullpen command', renderLineChart(commandTrend.chart));
     const outingNotes = report.outings.map((outing) => ({
         ...(outing.kind === 'game' ? outing.game : outing.session),
         name: formatOutingName(outing),
@@ -100,7 +107,7 @@ export function buildPitcherReportPdf(
         today,
         styles: PITCHING_STYLES,
         body: [
-            renderAnalysis(report, database.settings.viewpoint),
+            renderAnalysis(report, commandSection, database.settings.viewpoint),
             renderOutingLog(report),
             includesNotes && renderOutingNotes(outingNotes),
         ],

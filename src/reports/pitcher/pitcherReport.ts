@@ -10,10 +10,10 @@ import { buildPitchMix, type PitchMix } from '../pitching/pitchMix';
 import type { Figure, Insight, Table } from '../reportParts';
 import { findPitchPatterns } from './pitchPatterns';
 import { formatPreviousType, groupByPreviousType, listPitchContexts } from './pitchSituations';
-import { buildBullpenComparison, buildSideTable, listMixesByCount } from './splitTables';
+import { buildBullpenComparison, buildSideTable, listBullpenTotals, listMixesByCount } from './splitTables';
 import { buildStrikeTrend, buildVelocityTrend } from './trendCharts';
 
-/** The content of Pitcher Analytics and of its PDF. Bullpen pitches feed only `velocityTrend` and `bullpenTable`. */
+/** The content of Pitcher Analytics and of its PDF. Bullpen pitches feed only `velocityTrend` and the `bullpen…` fields. */
 export interface PitcherReport {
     /** Newest first. */
     readonly outings: readonly PitcherOuting[];
@@ -29,6 +29,7 @@ export interface PitcherReport {
     readonly mixesByCount: readonly PitchMix[];
     readonly mixesByPreviousPitch: readonly PitchMix[];
     readonly sideTable: Table;
+    readonly bullpenFigures: readonly Figure[];
     readonly bullpenTable: Table;
 }
 
@@ -60,6 +61,7 @@ export function buildPitcherReport(database: Database, pitcherId: string, range:
             buildPitchMix(capitalizeText(formatPreviousType(type)), pitches)
         ),
         sideTable: buildSideTable(breakdown.sideSplits),
+        bullpenFigures: listBullpenTotals(bullpenPitches),
         bullpenTable: buildBullpenComparison(bullpenPitches, gamePitches),
     };
 }

@@ -17,7 +17,7 @@ import {
 } from '../../domain/statistics';
 import { createVelocityCell } from '../pitching/pitchBreakdown';
 import { buildPitchMix, type PitchMix } from '../pitching/pitchMix';
-import { createRateCell, type Table, type TableCell } from '../reportParts';
+import { createRateCell, createRateFigure, type Figure, type Table, type TableCell } from '../reportParts';
 
 type PitchColumns = readonly (readonly Pitch[])[];
 
@@ -54,6 +54,14 @@ export function buildSideTable(sideSplits: SideSplits): Table {
             createRateRow('Chases', columns, computeChaseRate),
         ],
     };
+}
+
+export function listBullpenTotals(pitches: readonly Pitch[]): Figure[] {
+    return [
+        { label: 'Bullpen pitches', value: String(pitches.length) },
+        createRateFigure('Target hit', computeCommandRate(pitches)),
+        createRateFigure('In the zone', computeZoneRate(pitches)),
+    ];
 }
 
 /** Compares only what a bullpen measures: there is no hitter, so "In the zone" stands in for strike %. */

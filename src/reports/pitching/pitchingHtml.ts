@@ -44,9 +44,11 @@ const TONE_MARKERS: Record<Insight['tone'], { symbol: string; color: string }> =
     neutral: { symbol: '●', color: GRAY[500] },
 };
 
+/** A hexadecimal alpha that lightens the bars, so that their labels stay legible in gray. */
+const MIX_FILL_ALPHA = 'aa';
 const SIDE_TITLES = { L: 'vs Left', R: 'vs Right' };
 /** CSS pixels. */
-const GRID_LAYOUT = { rowWidth: 718, gap: 12, maxWidth: 160, maxCountPerRow: 6 };
+const GRID_LAYOUT = { rowWidth: 718, gap: 12, maxWidth: 150, maxCountPerRow: 6 };
 
 export function renderSummary(lineFigures: readonly Figure[], { rateFigures }: PitchBreakdown): Html {
     return html`<div class="panel">${renderFigures(lineFigures)}${renderFigures(rateFigures)}</div>
@@ -63,9 +65,9 @@ export function renderInsights(insights: readonly Insight[]): Html {
 
 export function renderMix(mix: PitchMix): Html {
     const segments = mix.shares.map(({ type, rate }) => {
-        const { fill, text } = PITCH_TYPE_COLORS[type];
+        const fill = PITCH_TYPE_COLORS[type].fill + MIX_FILL_ALPHA;
         const label = rate.count / rate.total >= MIN_LABELLED_SHARE && type;
-        return html`<span style="flex-grow: ${rate.count}; background: ${fill}; color: ${text}">${label}</span>`;
+        return html`<span style="flex-grow: ${rate.count}; background: ${fill}">${label}</span>`;
     });
     const legendItems = mix.shares.map(
         ({ type, rate }) =>

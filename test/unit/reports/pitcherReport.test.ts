@@ -32,10 +32,14 @@ test('bullpens change only the velocity trend, the comparison and the log', () =
         remove: { bullpenSessions: sessionIds },
         outings: Object.fromEntries(sessionIds.map((id) => [id, null])),
     });
-    const { velocityTrend, bullpenTable, outings, bullpenCount, scopeText, ...gameFields } = buildReport({ database, pitcher });
+    const { velocityTrend, bullpenFigures, bullpenTable, outings, bullpenCount, scopeText, ...gameFields } = buildReport({
+        database,
+        pitcher,
+    });
     const gamesOnlyReport = buildReport({ database: gamesOnly, pitcher });
     expect(bullpenCount).toBeGreaterThan(0);
     expect(gamesOnlyReport).toMatchObject(gameFields);
+    expect(gamesOnlyReport.bullpenFigures).not.toEqual(bullpenFigures);
     expect(gamesOnlyReport.bullpenTable).not.toEqual(bullpenTable);
     expect(velocityTrend?.categories).toHaveLength(outings.length);
 });

@@ -29,7 +29,7 @@ const MIN_EFFECTIVE_CSW = 0.33;
 const MAX_WILD_STRIKE_PROPORTION = 0.45;
 /** Miles per hour. */
 const MIN_VELOCITY_CHANGE = 1;
-const MIN_VELOCITY_DROP = 2;
+const MIN_VELOCITY_DROP = 3;
 
 function listTypeRates(input: TakeawayInput, computeRate: (pitches: readonly Pitch[]) => Rate): TypeRate[] {
     const baselineGroups = new Map(groupByNamedType(input.baselinePitches));
