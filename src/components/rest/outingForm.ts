@@ -21,7 +21,7 @@ const outingFieldsSchema = z.object({
     lastHitterPitchCount: createNumberTextSchema(shape.lastHitterPitchCount),
 });
 
-export type OutingFormValues = z.input<typeof outingFieldsSchema>;
+type OutingFormValues = z.input<typeof outingFieldsSchema>;
 
 /** Returns which counts besides the pitch count the pitcher's rule set reads. */
 export function getRelevantCounts(

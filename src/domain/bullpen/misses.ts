@@ -19,7 +19,7 @@ export interface Miss extends MissDirection {
     readonly isNear: boolean;
 }
 
-export interface Handedness {
+interface Handedness {
     readonly throws: Side;
     readonly batterSide: Side;
 }

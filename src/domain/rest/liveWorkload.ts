@@ -9,7 +9,7 @@ import { formatInnings, formatNearbyDay } from './restLabels';
 import { describeNextTier } from './restProjection';
 import { computeRestStatus, getRestContext, replaceCurrentOutings, type RestContext, type RestStatus } from './restStatus';
 
-export type LimitLevel = 'normal' | 'warning' | 'limit';
+type LimitLevel = 'normal' | 'warning' | 'limit';
 
 export interface LiveWorkload {
     /** His pitches in this game against his own limit. */

@@ -57,7 +57,7 @@ function describeTierDistance({ ruleSet }: RestContext, { kind, pitchCount, outC
     return kind === 'game' && ruleSet.usesLastHitterCount && pitchCount === 1 ? 'New hitter' : `${pitchCount} more`;
 }
 
-export interface NextTierTexts {
+interface NextTierTexts {
     /** "3 more and he is out until Friday". */
     readonly text: string;
     /** "3 more: out until Fri". */

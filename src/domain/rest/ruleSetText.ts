@@ -3,7 +3,7 @@ import type { RestRule } from '../model';
 import { formatInnings } from './restLabels';
 import { sortRestRules, type RuleSet } from './ruleSets';
 
-export interface RestRange {
+interface RestRange {
     /** "21–35" or "66+". */
     readonly label: string;
     readonly restDays: number;

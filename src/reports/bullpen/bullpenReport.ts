@@ -47,16 +47,14 @@ export function listCommandFigures(pitches: readonly Pitch[]): Figure[] {
 
 function buildTypeTable(pitches: readonly Pitch[]): Table {
     return {
-        columns: ['Pitch', 'Thrown', 'On target', 'Near miss', 'Avg mph', 'Top mph'],
+        columns: ['Pitch', 'On target', 'Near miss', 'Avg mph'],
         rows: groupPitchesByType(pitches).map(([type, typePitches]) => {
             const { average, maximum } = summarizeVelocity(typePitches);
             return [
-                PITCH_TYPE_LABELS[type],
-                String(typePitches.length),
+                { value: PITCH_TYPE_LABELS[type], detail: `${typePitches.length} thrown` },
                 createRateCell(computeCommandRate(typePitches)),
                 createRateCell(computeNearMissRate(typePitches)),
-                formatVelocity(average),
-                formatVelocity(maximum),
+                { value: formatVelocity(average), detail: maximum === null ? undefined : `top ${Math.round(maximum)}` },
             ];
         }),
     };

@@ -26,9 +26,6 @@ interface BullpenPdfOptions {
 }
 
 const GRID_OPTIONS = { width: 205 };
-const TREND_CHART_SIZE = { width: 300, height: 190 };
-/** The table needs more width than the chart beside it. */
-const STYLES = '.table-and-chart .columns > :first-child { flex: 1.6; }';
 
 function renderMissDiagram({ sectors, texts, hitCount, caption }: MissDiagram): Html {
     const { viewBox, fontSize, targetRadius } = MISS_DIAGRAM_FRAME;
@@ -58,20 +55,19 @@ export function buildBullpenReportPdf(database: Database, { sessionId, includesN
     ];
     const breakdowns = [
         renderSection('By pitch type', renderTable(typeTable)),
-        trend && renderSection('Progress', [html`<p>${trend.summary}</p>`, renderLineChart(trend.chart, TREND_CHART_SIZE)]),
+        trend && renderSection('Progress', [html`<p>${trend.summary}</p>`, renderLineChart(trend.chart)]),
     ];
     return buildPdfDocument({
         fileNameParts: ['Bullpen', pitcher.name, session.date],
         title: formatPlayerName(pitcher),
         subtitle,
         today,
-        styles: STYLES,
         body: [
             renderSection('This bullpen', renderFigures(figures), {
                 subtitle: 'Command is pitches that hit their target cell. A near miss lands in a cell beside it.',
             }),
             renderColumns(...pictures.filter(Boolean)),
-            html`<div class="table-and-chart">${renderColumns(...breakdowns.filter(Boolean))}</div>`,
+            renderColumns(...breakdowns.filter(Boolean)),
             renderSection('Rest', html`<p>${describeDatedRest(restStatus)}</p>`, {
                 subtitle: getRuleSet(database, pitcher.restRuleSetId).name,
             }),

@@ -6,12 +6,12 @@ import type { Side, Viewpoint } from '../../domain/model';
 import { computeRate, formatSample } from '../../domain/rate';
 import { isInsideOnLeft, VIEWPOINT_LABELS, type Point } from '../../domain/zoneGeometry';
 
-export interface DiagramText extends Point {
+interface DiagramText extends Point {
     readonly text: string;
     readonly anchor: 'start' | 'middle' | 'end';
 }
 
-export interface MissSector {
+interface MissSector {
     readonly label: string;
     readonly missCount: number;
     /** The whole sector, drawn as a faint track. */

@@ -116,7 +116,7 @@ export function AvailabilityBoard({ pitchers, ...rowProps }: AvailabilityBoardPr
 const styles = StyleSheet.create({
     header: { paddingHorizontal: SPACING.list, paddingVertical: SPACING.inline },
     row: { gap: SPACING.tight, paddingHorizontal: SPACING.list, paddingVertical: SPACING.inline },
-    nameColumn: { flex: 1 },
+    nameColumn: { flex: 1, minWidth: 0 },
     dayColumns: { flex: 2.3 },
     legend: { gap: SPACING.inline, padding: SPACING.list },
 });
