@@ -47,7 +47,7 @@ test('acceptance check 9: 30 of 40 on target show 75%, and he is unavailable for
     await expect(page.getByTestId('figure-Command')).toHaveText('75%Command30 of 40');
     await expect(page.getByTestId('bullpen-rest-status')).toContainText('Unavailable for 2 days, back Sunday');
     await expect(page.getByText('10 of 10 misses were up')).toBeVisible();
-    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
     await expect(page.getByTestId('bullpen-card')).toContainText('Unavailable for 2 days');
 });
 
@@ -126,7 +126,7 @@ test('a plan is written, reordered and used', async ({ page }) => {
     }
     await page.getByLabel('Move step 2 up').click();
     await page.getByTestId('save-button').click();
-    await page.getByRole('button', { name: /^Glove side, 10 pitches/ }).click();
+    await page.getByRole('button', { name: /^Glove side 10 pitches/ }).click();
     await page.getByTestId('use-plan-button').click();
     await page.getByTestId('start-bullpen-button').click();
     await expect(page.getByTestId('bullpen-call')).toHaveText('Change-up low-in off');

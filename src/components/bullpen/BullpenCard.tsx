@@ -28,7 +28,6 @@ export function BullpenCard({ database, session, showsRestStatus }: BullpenCardP
     const commandRate = computeCommandRate(pitches);
     const title = formatPlayerName(getRecord(database.pitchers, pitcherId));
     const facts = [formatDay(session.date, 'withWeekday'), formatPitchQuantity(pitches.length), session.planName].filter(Boolean);
-    const commandText = commandRate.total > 0 ? `command ${formatRate(commandRate)}` : 'no targets';
     const menuActions: MenuAction[] = [
         { id: 'summary', label: 'Summary', icon: 'chart-box-outline', onPress: () => router.push(`/bullpen/${id}/summary`) },
         { id: 'export', label: 'Export', icon: 'export-variant', onPress: () => router.push(`/export?report=bullpen&id=${id}`) },
@@ -36,7 +35,6 @@ export function BullpenCard({ database, session, showsRestStatus }: BullpenCardP
     return (
         <ActionCard
             title={title}
-            summary={[...facts, commandText].join(', ')}
             menuActions={menuActions}
             onDelete={() => deleteBullpen(session)}
             onPress={() => router.push(`/bullpen/${id}/${session.status === 'active' ? 'live' : 'summary'}`)}
@@ -53,7 +51,7 @@ export function BullpenCard({ database, session, showsRestStatus }: BullpenCardP
                     <View style={styles.command}>
                         <AppText variant="figure">{formatRate(commandRate)}</AppText>
                         <AppText variant="caption" tone="muted">
-                            {commandRate.total > 0 ? `hit ${formatSample(commandRate)}` : commandText}
+                            {commandRate.total > 0 ? `hit ${formatSample(commandRate)}` : 'no targets'}
                         </AppText>
                     </View>
                 </Row>

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Pitcher } from '../../domain/model';
-import { describeRestStatus, getRestStatus } from '../../domain/rest';
-import { useDatabase } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, Touchable, useCardStyle } from '../common';
@@ -19,8 +16,6 @@ interface PitcherStripProps {
 /** Every pitcher with his rest status, on one scrolling line. A tap filters the bullpens below. */
 export function PitcherStrip({ pitchers, selectedId, onSelect }: PitcherStripProps): ReactNode {
     const { colors } = useAppTheme();
-    const database = useDatabase();
-    const today = useToday();
     const cardStyle = useCardStyle();
     return (
         <FlatList
@@ -35,7 +30,7 @@ export function PitcherStrip({ pitchers, selectedId, onSelect }: PitcherStripPro
                     <Touchable
                         role="checkbox"
                         aria-checked={isSelected}
-                        label={`${name}, ${describeRestStatus(getRestStatus(database, id, today))}`}
+                        label={null}
                         onPress={() => onSelect(isSelected ? null : id)}
                         style={[cardStyle, styles.card, isSelected && { backgroundColor: colors.primary }]}
                         testID="pitcher-rest-card"

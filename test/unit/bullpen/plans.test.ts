@@ -58,8 +58,8 @@ test('editing and then deleting a plan leaves an open bullpen on its original st
     expect(backup.database.bullpenSessions).toMatchObject([{ planId: null, planName: 'Mine', planSteps: STEPS, status: 'active' }]);
 });
 
-test('every built-in plan fits every arsenal', () => {
-    fc.assert(
+test('every built-in plan fits every arsenal', async () => {
+    await fc.assert(
         fc.property(fc.subarray([...PITCH_TYPES], { minLength: 1 }), fc.constantFrom(...BUILT_IN_PLANS), (arsenal, { steps }) => {
             expect(arsenal).toEqual(expect.arrayContaining(fitStepsToArsenal(steps, arsenal).map(({ type }) => type)));
         }),

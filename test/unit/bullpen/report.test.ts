@@ -80,7 +80,12 @@ test('the type table gives command, near misses and velocity', () => {
         .recordPitches(2, { zone: 1 })
         .recordPitches(1, { type: 'CH', intendedZone: null });
     expect(buildBullpenReport(database, sessionId).typeTable.rows).toEqual([
-        [{ value: 'Fastball', detail: '4 thrown' }, { value: '25%', detail: '1/4' }, { value: '25%', detail: '1/4' }, { value: '78.7', detail: 'top 80' }],
+        [
+            { value: 'Fastball', detail: '4 thrown' },
+            { value: '25%', detail: '1/4' },
+            { value: '25%', detail: '1/4' },
+            { value: '78.7', detail: 'top 80' },
+        ],
         [{ value: 'Change-up', detail: '1 thrown' }, { value: '–' }, { value: '–' }, { value: '–' }],
     ]);
 });

@@ -63,9 +63,9 @@ test('the tier table covers every rule set that counts pitches', () => {
     expect(ruleSets.map(({ id }) => id)).toEqual(PITCH_COUNT_TABLE.map(([id]) => id));
 });
 
-test('rules entered in any order give the same rest', () => {
+test('rules entered in any order give the same rest', async () => {
     const permutations = fc.shuffledSubarray(DEFAULT_REST_RULES, { minLength: DEFAULT_REST_RULES.length });
-    fc.assert(
+    await fc.assert(
         fc.property(permutations, fc.integer({ min: 1, max: 90 }), (restRules, pitchCount) => {
             const expectedRestDays = [20, 35, 50, 65].filter((upperEdge) => pitchCount > upperEdge).length;
             expect(getStatusAfter(createDatabase(null, restRules), pitchCount).restDayCount).toBe(expectedRestDays);

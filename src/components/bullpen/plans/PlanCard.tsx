@@ -18,12 +18,7 @@ export function PlanCard({ plan, onPress }: PlanCardProps): ReactNode {
         .map(([label, steps]) => `${label} ${countPlanPitches(steps)}`)
         .join(' · ');
     return (
-        <Touchable
-            label={`${plan.name}, ${totalText}, ${mixText}`}
-            onPress={() => onPress()}
-            style={[useCardStyle(), styles.card]}
-            testID="plan-card"
-        >
+        <Touchable label={null} onPress={() => onPress()} style={[useCardStyle(), styles.card]} testID="plan-card">
             <Row>
                 <AppText variant="title" style={styles.name}>
                     {plan.name}

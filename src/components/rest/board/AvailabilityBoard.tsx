@@ -9,7 +9,7 @@ import { SPACING } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
 import { AppText, Row, StatusChip, Touchable } from '../../common';
 import { REST_APPEARANCE } from '../restAppearance';
-import { DayCells, DayLabels, describeDays } from './DayCells';
+import { DayCells, DayLabels } from './DayCells';
 
 interface AvailabilityBoardProps {
     database: Database;
@@ -42,7 +42,7 @@ function BoardRow({ database, pitcher, today, selectedId, onSelect }: BoardRowPr
     const notes = uniqBy(statuses, ({ reason, day }) => reason ?? day).flatMap((status) => describeDay(status, today) ?? []);
     return (
         <Touchable
-            label={`${pitcher.name}. ${describeDays(statuses)}`}
+            label={null}
             onPress={() => onSelect(pitcher.id)}
             style={[styles.row, { backgroundColor: pitcher.id === selectedId ? colors.primaryContainer : colors.surface }]}
             testID="board-row"

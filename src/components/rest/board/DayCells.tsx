@@ -21,11 +21,9 @@ interface DayCellsProps {
 /** Seven columns beside a name leave about 30 points each. */
 const MAX_FONT_SCALE = 1.15;
 
-/** What a screen reader announces in place of the cells. */
-export function describeDays(statuses: readonly RestStatus[]): string {
-    return statuses
-        .map((status) => [`${formatDay(status.day, 'weekday')}: ${explainRestStatus(status)}`, ...status.cautions].join(', '))
-        .join('. ');
+/** What a screen reader announces for a cell. */
+function describeCell(status: RestStatus): string {
+    return [`${formatDay(status.day, 'weekday')}: ${explainRestStatus(status)}`, ...status.cautions].join(', ');
 }
 
 export function DayLabels({ days }: DayLabelsProps): ReactNode {
@@ -55,11 +53,18 @@ export function DayLabels({ days }: DayLabelsProps): ReactNode {
 export function DayCells({ statuses, outingDay }: DayCellsProps): ReactNode {
     const theme = useAppTheme();
 
-    function renderCell({ day, level, allowedPitchCount, allowedOutCount }: RestStatus): ReactNode {
+    function renderCell(status: RestStatus): ReactNode {
+        const { day, level, allowedPitchCount, allowedOutCount } = status;
         if (day === outingDay) {
             const { primary, onPrimary } = theme.colors;
             return (
-                <View key={day} style={[styles.column, styles.cell, { backgroundColor: primary, borderColor: primary }]}>
+                <View
+                    key={day}
+                    accessible
+                    role="img"
+                    aria-label={`${formatDay(day, 'weekday')}: he pitches`}
+                    style={[styles.column, styles.cell, { backgroundColor: primary, borderColor: primary }]}
+                >
                     <AppIcon name="baseball" size={18} color={onPrimary} />
                 </View>
             );
@@ -69,6 +74,9 @@ export function DayCells({ statuses, outingDay }: DayCellsProps): ReactNode {
         return (
             <View
                 key={day}
+                accessible
+                role="img"
+                aria-label={describeCell(status)}
                 style={[styles.column, styles.cell, { backgroundColor: fill, borderColor: level === 'limited' ? text : fill }]}
                 testID={`day-${level}`}
             >
@@ -91,7 +99,7 @@ export function DayCells({ statuses, outingDay }: DayCellsProps): ReactNode {
     }
 
     return (
-        <View aria-hidden style={styles.row}>
+        <View style={styles.row}>
             <FontScaleLimitContext value={MAX_FONT_SCALE}>{statuses.map(renderCell)}</FontScaleLimitContext>
         </View>
     );

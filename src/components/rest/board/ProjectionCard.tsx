@@ -17,7 +17,7 @@ import {
 } from '../../../domain/rest';
 import { SPACING } from '../../../styles/metrics';
 import { AppText, ChoiceChips, DataTable, Notice, SectionCard, Stepper } from '../../common';
-import { DayCells, DayLabels, describeDays } from './DayCells';
+import { DayCells, DayLabels } from './DayCells';
 
 interface ProjectionCardProps {
     database: Database;
@@ -89,7 +89,7 @@ export function ProjectionCard({ database, pitcher, today }: ProjectionCardProps
             <AppText weight="bold" aria-live="polite" testID="projected-rest">
                 {capitalizeText(describeRestCost(projectRestStatus(database, pitcher.id, date, projection)))}
             </AppText>
-            <View accessible role="img" aria-label={describeDays(statuses)} style={styles.week}>
+            <View style={styles.week}>
                 <DayLabels days={days} />
                 <DayCells statuses={statuses} outingDay={date} />
             </View>
