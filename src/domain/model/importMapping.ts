@@ -31,7 +31,7 @@ export const LOCATION_SCHEMES = ['catcherView', 'pitcherView', 'hitterRelative',
 export type LocationScheme = (typeof LOCATION_SCHEMES)[number];
 
 /** The user's corrections to how a file is read. Whatever is absent or null keeps the format's own reading. */
-export const fileMappingSchema = z.object({
+const fileMappingSchema = z.object({
     /** Zero-based column indexes; null leaves the field unread. */
     columns: z.partialRecord(z.enum(CHART_FIELDS), z.int().min(0).nullable()).default({}),
     /** The three value tables are keyed by the comparison key of the cell's text. */

@@ -16,7 +16,7 @@ export interface GroupedRows {
 }
 
 /** Cuts `rows` wherever `isBoundary` holds between two neighbours. `index` is that of `next`. */
-export function splitRows<Row>(rows: readonly Row[], isBoundary: (row: Row, next: Row, index: number) => boolean): RowGroup<Row>[] {
+function splitRows<Row>(rows: readonly Row[], isBoundary: (row: Row, next: Row, index: number) => boolean): RowGroup<Row>[] {
     const groups: RowGroup<Row>[] = [];
     rows.forEach((next, index) => {
         const row = rows[index - 1];

@@ -48,7 +48,7 @@ export function* convertRecords(
     const dateOrder = resolveConvention(conventions.dateOrder, mapping.dateOrder) ?? 'monthFirst';
     const readMoment = createMomentReader(table, dateOrder, defaultDay);
     const readParticipants = createParticipantReader(table, conventions);
-    const readKey = memoize(toKey);
+    const readKey = memoize((text: string) => toKey(text.normalize('NFC')));
     const readHand = memoize(parseHand);
     const readRunnerOut = memoize(parseRunnerOut);
     const readBattedBallType = memoize(parseBattedBallType);
