@@ -40,7 +40,7 @@ export function DugoutCardForm({ teamNames, teamName, pitcherId, onChange }: Dug
                     isBusy={isSharing}
                     disabled={hitterIds.length === 0}
                     onPress={() =>
-                        sharePdf(() => buildDugoutCardPdf(database, { teamName, hitterIds, pitcherId, includesNotes, today }))
+                        void sharePdf(() => buildDugoutCardPdf(database, { teamName, hitterIds, pitcherId, includesNotes, today }))
                     }
                     testID="share-dugout-card-button"
                 />
