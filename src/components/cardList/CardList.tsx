@@ -45,6 +45,7 @@ export function CardList<Item extends Identified, Group extends CardGroup<Item>>
             keyboardShouldPersistTaps="handled"
             stickySectionHeadersEnabled={false}
             initialNumToRender={14}
+            windowSize={7}
             contentContainerStyle={[getPageStyle({ width: 'wide', hasFab }), styles.page]}
             ListHeaderComponent={header}
             ListHeaderComponentStyle={styles.header}

@@ -9,6 +9,7 @@ import type { Game } from '../../domain/model';
 import { EMPTY_VALUE_TEXT } from '../../domain/rate';
 import { GAME_RESULT_LABELS, getGameResult, type GameResult } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
+import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../styles/metrics';
 import type { StatusTone } from '../../styles/theme';
 import { ActionCard, type MenuAction } from '../cardList';
@@ -36,7 +37,12 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     const result = getGameResult(game);
     const scoreText = result === 'unscored' ? EMPTY_VALUE_TEXT : `${ourRuns}-${theirRuns}`;
     const title = `vs ${game.opponent}`;
-    const facts = [formatDay(game.date, 'withWeekday'), game.level, formatPitchQuantity(pitches.length)].filter(Boolean);
+    const isThisYear = game.date.slice(0, 4) === useToday().slice(0, 4);
+    const facts = [
+        formatDay(game.date, isThisYear ? 'withWeekday' : 'long'),
+        game.level,
+        formatPitchQuantity(pitches.length),
+    ].filter(Boolean);
     const pitcherIds = [...new Set(pitches.map(({ pitcherId }) => pitcherId))];
     const pitcherNames = pitcherIds.flatMap((pitcherId) => findRecord(database.pitchers, pitcherId)?.name ?? []);
     const menuActions: MenuAction[] = [

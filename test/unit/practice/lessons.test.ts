@@ -50,12 +50,12 @@ test.each(BUILT_IN_SCENARIOS)('the lesson of $id describes the first call for th
     expect(selectLessonText(scenario, firstCall, DEFAULT_PITCHER.throws)).toBe(text);
 });
 
-test('the lesson that is shown agrees with the first call for any arm, arsenal and record', () => {
+test('the lesson that is shown agrees with the first call for any arm, arsenal and record', async () => {
     const database = generateDemoSeason({ today: TEST_TODAY, gameCount: 4 });
     const pitcherArbitrary = fc
         .tuple(fc.constantFrom(...database.pitchers), fc.constantFrom('L', 'R'), fc.subarray([...PITCH_TYPES], { minLength: 1 }))
         .map(([pitcher, throws, arsenal]) => ({ ...pitcher, throws, arsenal }));
-    fc.assert(
+    await fc.assert(
         fc.property(pitcherArbitrary, fc.constantFrom(...BUILT_IN_SCENARIOS), (pitcher, scenario) => {
             const [firstCall] = recommendForScenario(database, scenario, pitcher).calls;
             const text = selectLessonText(scenario, firstCall, pitcher.throws);
