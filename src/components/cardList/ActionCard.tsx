@@ -10,8 +10,6 @@ import type { MenuAction } from './ActionMenuSheet';
 interface ActionCardProps {
     /** Names the menu. */
     title: string;
-    /** Announced after the visible text, which names the card. */
-    summary?: string;
     /** Listed in the menu, before the swipe actions. */
     menuActions: readonly MenuAction[];
     /** Revealed beside Delete by a swipe to the left. It must remove the card from its list. */
@@ -25,16 +23,7 @@ interface ActionCardProps {
 const SWIPE_ACTION_WIDTH = 84;
 
 /** A pressable card of a deletable record. Every swipe action is also in its menu. */
-export function ActionCard({
-    title,
-    summary,
-    menuActions,
-    swipeAction,
-    onDelete,
-    onPress,
-    testID,
-    children,
-}: ActionCardProps): ReactNode {
+export function ActionCard({ title, menuActions, swipeAction, onDelete, onPress, testID, children }: ActionCardProps): ReactNode {
     const { colors } = useAppTheme();
     // The buttons are mounted only while they are uncovered, so that a screen reader does not find them under the card.
     const [isRevealed, setIsRevealed] = useState(false);
@@ -83,13 +72,7 @@ export function ActionCard({
             )}
         >
             <Row gap={0} style={styles.fill}>
-                <Touchable
-                    label={null}
-                    accessibilityHint={summary}
-                    onPress={isRevealed ? undefined : () => onPress()}
-                    style={styles.content}
-                    testID={testID}
-                >
+                <Touchable label={null} onPress={isRevealed ? undefined : () => onPress()} style={styles.content} testID={testID}>
                     {children}
                 </Touchable>
                 <ActionMenuButton title={title} actions={[...menuActions, ...swipeActions]} />
