@@ -2,8 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findRecord } from '../../domain/database';
 import type { Hitter } from '../../domain/model';
-import { getLiveScouting, listZoneWeaknesses, type LiveScouting } from '../../domain/scouting';
+import { getHitterBrief, getLiveScouting, listZoneWeaknesses, type LiveScouting } from '../../domain/scouting';
 import { listSequences } from '../../domain/sequences';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppSelector, useDatabase } from '../../hooks/useStore';
 import { buildWeaknessHeatCells, formatBattingLine, WEAKNESS_DEFINITION } from '../../reports/hitter';
 import { SPACING } from '../../styles/metrics';
@@ -12,6 +13,7 @@ import { SequenceSummary } from '../sequences';
 import { HeatGrid } from '../zone';
 import { AppearanceSummary } from './AppearanceSummary';
 import { ExpandableList } from './ExpandableList';
+import { HitterBriefCard } from './HitterBriefCard';
 import { HitterNotesCard } from './HitterNotesCard';
 import { TendencyList } from './TendencyList';
 
@@ -40,7 +42,7 @@ const PanelCards = memo(function PanelCards({ hitter, pitcherId, scouting }: Pan
     const gameLine = formatBattingLine(gameAppearances);
     const pastLine = formatBattingLine(pastAppearances);
     return (
-        <View style={styles.panel} testID="hitter-panel">
+        <>
             <SectionCard
                 title="Earlier at-bats"
                 subtitle={[gameLine && `This game: ${gameLine}`, pastLine && `Other games: ${pastLine}`].filter(Boolean).join('\n')}
@@ -76,17 +78,26 @@ const PanelCards = memo(function PanelCards({ hitter, pitcherId, scouting }: Pan
                     </View>
                 </SectionCard>
             )}
-        </View>
+        </>
     );
 });
 
-/** What Live Tracking shows of the hitter at bat. It does not scroll. */
+/** What Live Tracking shows of the hitter at bat. It does not scroll. A phone shows the brief in its scoreboard instead. */
 export function HitterPanel({ hitterId, gameId, pitcherId }: HitterPanelProps): ReactNode {
     const database = useDatabase();
+    const isTablet = useIsTablet();
     const hitter = findRecord(database.hitters, hitterId);
     if (!hitter || !findRecord(database.games, gameId)) return null;
     return (
-        <PanelCards key={hitterId} hitter={hitter} pitcherId={pitcherId} scouting={getLiveScouting(database, hitterId, gameId)} />
+        <View style={styles.panel} testID="hitter-panel">
+            {isTablet && <HitterBriefCard brief={getHitterBrief(database, hitterId, gameId)} />}
+            <PanelCards
+                key={hitterId}
+                hitter={hitter}
+                pitcherId={pitcherId}
+                scouting={getLiveScouting(database, hitterId, gameId)}
+            />
+        </View>
     );
 }
 

@@ -8,13 +8,13 @@ import {
     projectFieldLocation,
 } from '../../../src/domain/scouting';
 
-test('any touch gives a valid location that survives JSON', () => {
+test('any touch gives a valid location that survives JSON', async () => {
     const coordinateArbitrary = fc.oneof(fc.double({ min: -500, max: 800, noNaN: true }), fc.constantFrom(149.9, 180.1));
     const property = fc.property(coordinateArbitrary, coordinateArbitrary, (x, y) => {
         const location = getFieldLocationAtPoint({ x, y });
         expect(fieldLocationSchema.parse(JSON.parse(JSON.stringify(location)))).toEqual(location);
     });
-    fc.assert(property, { seed: 6 });
+    await fc.assert(property, { seed: 6 });
 });
 
 test.each(FIELD_POSITIONS)('a touch on $code is stored there and described as $label', ({ location, label }) => {

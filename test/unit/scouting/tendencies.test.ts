@@ -66,7 +66,7 @@ describe('acceptance check 7', () => {
         })
         .filter(({ type, zone }) => type !== 'SL' || zone !== 13);
 
-    test.each(['pitch', 'swing'])('4 of 6 sliders are shown for any other pitches, at 20%% per %s', (denominator) => {
+    test.each(['pitch', 'swing'])('4 of 6 sliders are shown for any other pitches, at 20%% per %s', async (denominator) => {
         const arbitraries = [
             fc.integer({ min: 4, max: 40 }),
             fc.array(situationArbitrary, { minLength: 1, maxLength: 23 }),
@@ -90,7 +90,7 @@ describe('acceptance check 7', () => {
             const texts = tendencies.flatMap((tendency) => [tendency, ...tendency.parts]).map(summarizeTendency);
             expect(texts).toContainEqual(expect.stringMatching(`^${SLIDER_TENDENCY_TEXT}.*, 4 of 6$`));
         });
-        fc.assert(property, { seed: 7, numRuns: 300 });
+        await fc.assert(property, { seed: 7, numRuns: 300 });
     });
 });
 
