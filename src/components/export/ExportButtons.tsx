@@ -25,7 +25,7 @@ export function ExportButtons({ plan, includesNotes }: ExportButtonsProps): Reac
                 mode="contained-tonal"
                 disabled={!buildPdf}
                 isBusy={csvExport.isSharing}
-                onPress={() => plan && csvExport.shareFile(() => buildPitchCsv(database, plan.outings, plan.fileNameParts))}
+                onPress={() => plan && void csvExport.shareFile(() => buildPitchCsv(database, plan.outings, plan.fileNameParts))}
                 style={styles.button}
                 testID="export-csv-button"
             />
@@ -34,7 +34,7 @@ export function ExportButtons({ plan, includesNotes }: ExportButtonsProps): Reac
                 icon="file-document-outline"
                 disabled={!buildPdf}
                 isBusy={pdfExport.isSharing}
-                onPress={() => buildPdf && pdfExport.sharePdf(() => buildPdf(includesNotes))}
+                onPress={() => buildPdf && void pdfExport.sharePdf(() => buildPdf(includesNotes))}
                 style={styles.button}
                 testID="export-pdf-button"
             />

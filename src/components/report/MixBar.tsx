@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPitchQuantity } from '../../domain/labels';
-import { formatRate } from '../../domain/rate';
-import { MIN_LABELLED_SHARE, type PitchMix } from '../../reports/pitching/pitchMix';
+import { formatShare, MIN_LABELLED_SHARE, type PitchMix } from '../../reports/pitching/pitchMix';
 import { SPACING } from '../../styles/metrics';
 import { PITCH_TYPE_COLORS } from '../../styles/palette';
 import { AppText, Row } from '../common';
@@ -43,7 +42,7 @@ export function MixBar({ mix }: MixBarProps): ReactNode {
                     <Row key={type} gap={SPACING.tight}>
                         <View style={[styles.swatch, { backgroundColor: PITCH_TYPE_COLORS[type].fill }]} />
                         <AppText variant="caption" tone="muted">
-                            {type} {formatRate(rate)}
+                            {type} {formatShare(rate)}
                         </AppText>
                     </Row>
                 ))}

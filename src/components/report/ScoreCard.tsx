@@ -12,7 +12,7 @@ interface ScoreCardProps {
 
 interface TeamScoreProps {
     name: string;
-    runs: number;
+    runs: string;
     testID: string;
 }
 

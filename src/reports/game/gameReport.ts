@@ -5,6 +5,7 @@ import { getGameReplay, getGameScore, type GameScore } from '../../domain/game';
 import { countLogProblems } from '../../domain/gameEditing';
 import { formatOrdinal } from '../../domain/labels';
 import type { Game, Pitcher } from '../../domain/model';
+import { EMPTY_VALUE_TEXT } from '../../domain/rate';
 import { GAME_RESULT_LABELS, getGameResult, type GameResult } from '../../domain/roster';
 import { collectPitcherIds } from '../../domain/statistics';
 import { listBoxRows, type BoxRow } from '../pitching/boxScore';
@@ -14,7 +15,8 @@ import { buildPitcherGameReport, type PitcherGameReport } from './pitcherGameRep
 /** The content of the Post-Game Report and of its PDF. */
 export interface GameReport {
     readonly game: Game;
-    readonly score: GameScore;
+    /** Dashes for a game with no score. */
+    readonly score: Record<keyof GameScore, string>;
     /** "Win" or "In progress". */
     readonly resultText: string;
     /** "Final" or "3rd inning". */
@@ -38,9 +40,9 @@ function listGamePitchers(database: Database, game: Game): Pitcher[] {
     );
 }
 
-function describeStage(result: GameResult, inning: number): string {
-    if (result === 'active') return `${formatOrdinal(inning)} inning`;
-    return result === 'unscored' ? 'No score' : 'Final';
+function formatScore({ ourRuns, theirRuns }: GameScore, result: GameResult): GameReport['score'] {
+    const formatRuns = (runs: number): string => (result === 'unscored' ? EMPTY_VALUE_TEXT : String(runs));
+    return { ourRuns: formatRuns(ourRuns), theirRuns: formatRuns(theirRuns) };
 }
 
 export function buildGameReport(database: Database, game: Game): GameReport {
@@ -49,9 +51,9 @@ export function buildGameReport(database: Database, game: Game): GameReport {
     const pitchers = listGamePitchers(database, game).map((pitcher) => buildPitcherGameReport(database, game, pitcher));
     return {
         game,
-        score: getGameScore(database, game),
+        score: formatScore(getGameScore(database, game), result),
         resultText: GAME_RESULT_LABELS[result],
-        stageText: describeStage(result, replay.state.inning),
+        stageText: result === 'active' ? `${formatOrdinal(replay.state.inning)} inning` : 'Final',
         dateText: [`${formatDay(game.date, 'weekday')}, ${formatDay(game.date, 'long')}`, game.level].filter(Boolean).join(' · '),
         problemCount: countLogProblems(replay),
         boxRows: listBoxRows(pitchers),

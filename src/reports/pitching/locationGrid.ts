@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy';
 import type { Pitch, PitchType, Side } from '../../domain/model';
-import { formatRate } from '../../domain/rate';
 import { groupPitchesByZone, type SideSplits } from '../../domain/statistics';
 import type { HeatCells } from '../reportParts';
+import { formatShare } from './pitchMix';
 
 /** Null selects every type, or both sides. */
 export interface LocationFilter {
@@ -25,7 +25,7 @@ export function buildLocationCells(pitches: readonly Pitch[]): HeatCells {
     const maxCount = Math.max(...zoneCounts.map(({ count }) => count));
     const cells: HeatCells = {};
     for (const { zone, count } of zoneCounts) {
-        cells[zone] = { intensity: count / maxCount, value: String(count), detail: formatRate({ count, total }) };
+        cells[zone] = { intensity: count / maxCount, value: String(count), detail: formatShare({ count, total }) };
     }
     return cells;
 }

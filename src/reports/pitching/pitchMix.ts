@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import type { Pitch, PitchType } from '../../domain/model';
-import type { Rate } from '../../domain/rate';
+import { formatRate, type Rate } from '../../domain/rate';
 import { groupPitchesByType, type PitchGroups } from '../../domain/statistics';
 
 /** The share of each pitch type in one situation. */
@@ -27,6 +27,12 @@ export function groupByNamedType(pitches: readonly Pitch[]): PitchGroups<PitchTy
 
 export function findMostUsedType(pitches: readonly Pitch[]): PitchGroups<PitchType>[number] | undefined {
     return maxBy(groupByNamedType(pitches), ([, group]) => group.length);
+}
+
+/** A type that was thrown never prints as 0%. */
+export function formatShare(rate: Rate): string {
+    const text = formatRate(rate);
+    return text === '0%' && rate.count > 0 ? '<1%' : text;
 }
 
 /** A narrower part of a mix bar has no room for its type's code. */

@@ -1,7 +1,6 @@
 import zipWith from 'lodash/zipWith';
 import { formatPitchQuantity, PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { Viewpoint } from '../../domain/model';
-import { formatRate } from '../../domain/rate';
 import type { SideSplits } from '../../domain/statistics';
 import { GRAY, NAVY, OUTCOME_GROUP_COLORS, PITCH_TYPE_COLORS } from '../../styles/palette';
 import {
@@ -18,7 +17,7 @@ import type { Figure, Insight } from '../reportParts';
 import { buildLocationGrid, type LocationFilter } from './locationGrid';
 import type { PitchBreakdown } from './pitchBreakdown';
 import { RATE_GLOSSARY } from './pitchFigures';
-import { MIN_LABELLED_SHARE, type PitchMix } from './pitchMix';
+import { formatShare, MIN_LABELLED_SHARE, type PitchMix } from './pitchMix';
 
 export const PITCHING_STYLES = `
 @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 9px sans-serif; color: ${GRAY[600]}; } }
@@ -71,7 +70,7 @@ export function renderMix(mix: PitchMix): Html {
     });
     const legendItems = mix.shares.map(
         ({ type, rate }) =>
-            html`<small><i style="background: ${PITCH_TYPE_COLORS[type].fill}"></i> ${PITCH_TYPE_LABELS[type]} ${formatRate(rate)}</small>`
+            html`<small><i style="background: ${PITCH_TYPE_COLORS[type].fill}"></i> ${PITCH_TYPE_LABELS[type]} ${formatShare(rate)}</small>`
     );
     return html`<div class="mix">
         <div class="mix-heading">

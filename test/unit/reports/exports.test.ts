@@ -132,13 +132,13 @@ describe('file names', () => {
         expect(createFileName(['Pitcher', name], 'pdf')).toBe(`Moundside_Pitcher_${expectedPart}.pdf`);
     });
 
-    test('any text gives at most 255 bytes and no reserved character', () => {
+    test('any text gives at most 255 bytes and no reserved character', async () => {
         const property = fc.property(fc.array(fc.string({ unit: 'binary', size: 'medium' })), (parts) => {
             const fileName = createFileName([...parts, '投'.repeat(100)], 'csv');
             expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
             expect(fileName).toMatch(/^Moundside_[^\p{Cc}\p{Cs} <>:"/\\|?*#%.]+\.csv$/u);
         });
-        fc.assert(property, { seed: 1 });
+        await fc.assert(property, { seed: 1 });
     });
 });
 

@@ -32,14 +32,14 @@ test('four balls and a single are one walk and one strike, and each sequence inc
 
 test('a game in progress shows the live score, the inning and the hitter at bat', () => {
     const report = buildReport(new GameBuilder().recordPlays('1B', 'HR', 'out', 'out', 'out').recordPitch('ball'));
-    expect(report).toMatchObject({ score: { ourRuns: 0, theirRuns: 2 }, resultText: 'In progress', stageText: '2nd inning' });
+    expect(report).toMatchObject({ score: { ourRuns: '0', theirRuns: '2' }, resultText: 'In progress', stageText: '2nd inning' });
     expect(report.hitters[1]?.appearances[0]?.outcomeText).toBe('Home run, 2 runs');
     expect(report.hitters[5]?.appearances[0]?.outcomeText).toBe('At bat');
 });
 
 test('a game with no pitches has a report and a PDF with no pitchers', () => {
     const builder = new GameBuilder().endGame();
-    expect(buildReport(builder)).toMatchObject({ stageText: 'No score', pitchers: [], hitters: [] });
+    expect(buildReport(builder)).toMatchObject({ score: { ourRuns: '–' }, pitchers: [], hitters: [] });
     expect(buildHtml(builder)).toContain('No pitches were charted.');
 });
 
@@ -71,7 +71,7 @@ test('notes are in the PDF only when they are switched on', () => {
     expect(buildHtml(builder, true)).toContain('Sore elbow');
 });
 
-test('any game gives three to five takeaways, totals that equal its pitches, and no invalid number', () => {
+test('any game gives three to five takeaways, totals that equal its pitches, and no invalid number', async () => {
     const property = fc.property(fc.integer(), fc.integer({ min: 1, max: 150 }), (seed, commandCount) => {
         const random = createSeededRandom(seed);
         const builder = new GameBuilder().applyChanges({ upsert: { pitchers: [buildPitcher({ throws: 'L' })] } });
@@ -87,5 +87,5 @@ test('any game gives three to five takeaways, totals that equal its pitches, and
         expect(sequencePitches).toHaveLength(builder.log.pitches.length);
         expect(buildHtml(builder)).not.toMatch(/NaN|Infinity|undefined|null/);
     });
-    fc.assert(property, { seed: 1, numRuns: 40 });
+    await fc.assert(property, { seed: 1, numRuns: 40 });
 });
