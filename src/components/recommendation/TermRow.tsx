@@ -28,15 +28,16 @@ export function TermRow({ line, barColor }: TermRowProps): ReactNode {
                     {`${formatPercent(value)} of ${formatPoints(line.weight, 0)} points`}
                 </AppText>
             </Row>
-            <AppText variant="small" tone="muted">
-                {line.evidenceText}
+            <AppText variant="small">{line.sampleText}</AppText>
+            <AppText variant="caption" tone="muted">
+                {line.priorText}
             </AppText>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    container: { gap: 2 },
+    container: { gap: 2, marginBottom: SPACING.tight },
     track: { flex: 1, height: 8, borderRadius: RADIUS.pill },
     bar: { height: '100%', borderRadius: RADIUS.pill },
     tick: { position: 'absolute', top: -3, width: 2, height: 14, marginLeft: -1, borderRadius: 1 },

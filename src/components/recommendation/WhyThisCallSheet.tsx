@@ -7,7 +7,7 @@ import { AppText, Notice, SegmentedChoice, Sheet } from '../common';
 import { CallRow } from '../pitch';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { formatPoints } from './scoreLines';
-import { ZoneScoreCard } from './ZoneScoreCard';
+import { ZoneScoreSection } from './ZoneScoreSection';
 
 interface WhyThisCallSheetProps {
     recommendations: RecommendationSet;
@@ -43,7 +43,12 @@ export function WhyThisCallSheet({ recommendations, callIndex, batterSide, onClo
                 <Notice message="His clearest weak spot is always one of the three calls, even when another option scores higher." />
             )}
             <ScoreBreakdown pair={call} recommendations={recommendations} />
-            <ZoneScoreCard key={selectedIndex} recommendations={recommendations} initialType={call.type} batterSide={batterSide} />
+            <ZoneScoreSection
+                key={selectedIndex}
+                recommendations={recommendations}
+                initialType={call.type}
+                batterSide={batterSide}
+            />
         </Sheet>
     );
 }

@@ -2,62 +2,74 @@ import { getCountBucket } from '../../domain/count';
 import { PITCH_TYPE_PLURALS } from '../../domain/labels';
 import { formatPercent, formatSample } from '../../domain/rate';
 import { isChaseZone } from '../../domain/zones';
-import { BUCKET_PHRASES, TERM_WEIGHTS, type RecommendationSet, type ScoredPair, type Term } from '../../engine';
+import { BUCKET_PHRASES, TERM_WEIGHTS, type PitcherTerm, type RecommendationSet, type ScoredPair, type Term } from '../../engine';
 
 type TermName = keyof ScoredPair['terms'];
 
+interface TermEvidence {
+    readonly sampleText: string;
+    /** What the sample was smoothed toward. */
+    readonly priorText: string;
+}
+
 /** One weighted term of a score, in the user's words. */
-export interface ScoreLine {
+export interface ScoreLine extends TermEvidence {
     readonly name: TermName;
     readonly title: string;
     readonly term: Term;
     readonly weight: number;
     readonly pointsText: string;
-    /** The sample, and what it was smoothed toward. */
-    readonly evidenceText: string;
 }
 
 const TERM_NAMES: readonly TermName[] = ['hitter', 'strike', 'command'];
+const LEAGUE_SOURCE = 'the league average';
 
 /** Formats a `score` from 0 to 1 as points out of 100. */
 export function formatPoints(score: number, fractionDigits = 1): string {
     return (score * 100).toFixed(fractionDigits).replace('-', '−');
 }
 
-function describeHitterTerm({ type, terms: { hitter } }: ScoredPair, { evidenceSource }: RecommendationSet): string {
-    const prior = `the league’s ${formatPercent(hitter.prior)}`;
-    const sample = formatSample(hitter.sample);
+function describeSample(player: string, { sample }: Term, pitchesText: string): string {
+    return `${player}: ${sample.total > 0 ? `${formatSample(sample)} ${pitchesText}` : `no ${pitchesText} yet`}`;
+}
+
+function describePrior({ sample, prior }: Term, source: string): string {
+    return `${sample.total > 0 ? 'Blended with' : 'Uses'} ${formatPercent(prior)}, ${source}`;
+}
+
+/** `scope` names the pitches in the term's overall sample. */
+function describePitcherPrior(term: PitcherTerm, scope: string): string {
+    const { overallSample } = term;
+    return describePrior(
+        term,
+        overallSample.total > 0 ? `from the league and his ${formatSample(overallSample)} ${scope}` : LEAGUE_SOURCE
+    );
+}
+
+function describeHitterTerm({ type, terms: { hitter } }: ScoredPair, { evidenceSource }: RecommendationSet): TermEvidence {
+    const priorText = describePrior(hitter, LEAGUE_SOURCE);
     const hasSample = hitter.sample.total > 0;
     if (evidenceSource === 'profile') {
-        return hasSample
-            ? `His weakness counts as ${sample}, blended with ${prior}.`
-            : `Not one of his weaknesses, so this is ${prior}.`;
+        return {
+            sampleText: hasSample ? `His weakness counts as ${formatSample(hitter.sample)}` : 'Not one of his weaknesses',
+            priorText,
+        };
     }
-    const plural = PITCH_TYPE_PLURALS[type];
-    return hasSample
-        ? `This hitter: ${sample} on ${plural} there, blended with ${prior}.`
-        : `No ${plural} charted there to this hitter, so this is ${prior}.`;
+    return { sampleText: describeSample('Hitter', hitter, `${PITCH_TYPE_PLURALS[type]} there`), priorText };
 }
 
-function describeStrikeTerm({ type, terms: { strike } }: ScoredPair, { count }: RecommendationSet): string {
-    const plural = PITCH_TYPE_PLURALS[type];
-    const phrase = BUCKET_PHRASES[getCountBucket(count)];
-    const league = `the league’s ${formatPercent(strike.leagueRate)}`;
-    if (strike.overallSample.total === 0) return `No ${plural} charted in games, so this is ${league} ${phrase}.`;
-    const prior = `${league}, adjusted for his ${formatSample(strike.overallSample)} in all counts`;
-    return strike.sample.total > 0
-        ? `Your pitcher: ${formatSample(strike.sample)} ${phrase}, blended with ${formatPercent(strike.prior)} (${prior}).`
-        : `No ${plural} charted ${phrase}, so this is ${prior}.`;
+function describeStrikeTerm({ type, terms: { strike } }: ScoredPair, { count }: RecommendationSet): TermEvidence {
+    return {
+        sampleText: describeSample('Pitcher', strike, `${PITCH_TYPE_PLURALS[type]} ${BUCKET_PHRASES[getCountBucket(count)]}`),
+        priorText: describePitcherPrior(strike, 'overall'),
+    };
 }
 
-function describeCommandTerm({ zone, terms: { command } }: ScoredPair): string {
-    const area = isChaseZone(zone) ? 'off the plate' : 'in the zone';
-    const league = `the league’s ${formatPercent(command.leagueRate)}`;
-    if (command.overallSample.total === 0) return `No targets charted ${area}, so this is ${league}.`;
-    const prior = `${league}, adjusted for his ${formatSample(command.overallSample)} on all targets ${area}`;
-    return command.sample.total > 0
-        ? `Your pitcher: ${formatSample(command.sample)} aimed there, blended with ${formatPercent(command.prior)} (${prior}).`
-        : `Nothing aimed there yet, so this is ${prior}.`;
+function describeCommandTerm({ zone, terms: { command } }: ScoredPair): TermEvidence {
+    return {
+        sampleText: describeSample('Pitcher', command, 'pitches aimed there'),
+        priorText: describePitcherPrior(command, isChaseZone(zone) ? 'on all spots off the plate' : 'on all spots in the zone'),
+    };
 }
 
 const TERM_TEXTS = {
@@ -78,6 +90,7 @@ export function listScoreLines(pair: ScoredPair, recommendations: Recommendation
         term: pair.terms[name],
         weight: TERM_WEIGHTS[name],
         pointsText: formatPoints(computeRoundedSum(index + 1) - computeRoundedSum(index)),
-        evidenceText: recommendations.isGeneric ? 'League average.' : TERM_TEXTS[name].describeTerm(pair, recommendations),
+        ...TERM_TEXTS[name].describeTerm(pair, recommendations),
+        ...(recommendations.isGeneric && { sampleText: 'Too few pitches charted' }),
     }));
 }

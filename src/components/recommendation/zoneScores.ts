@@ -44,7 +44,7 @@ export function listLegendEntries({ pairs, count }: RecommendationSet, type: Pit
         {
             label: CELL_LABELS.candidate,
             description:
-                'Calls come from the league’s best targets for this count and this hitter’s weak spots. Unmarked spots are neither.',
+                'Only options become calls: the best targets for this count, and this hitter’s weak spots. An unmarked spot can score well and still be a poor target.',
         },
         { label: CELL_LABELS.excluded, description: zoneRules.map((rule) => describeZoneRule(rule, count)).join(' ') },
         ...(hasRepeat

@@ -3,23 +3,24 @@ import { StyleSheet } from 'react-native';
 import { PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { PitchType, Side } from '../../domain/model';
 import type { RecommendationSet } from '../../engine';
-import { AppText, ChoiceChips, Row, SectionCard } from '../common';
+import { AppText, ChoiceChips, Row, SectionHeading } from '../common';
 import { HeatGrid } from '../zone';
 import { buildScoreCells, listLegendEntries } from './zoneScores';
 
-interface ZoneScoreCardProps {
+interface ZoneScoreSectionProps {
     recommendations: RecommendationSet;
     initialType: PitchType;
     batterSide: Side;
 }
 
 /** The score of every zone, one pitch type at a time. */
-export function ZoneScoreCard({ recommendations, initialType, batterSide }: ZoneScoreCardProps): ReactNode {
+export function ZoneScoreSection({ recommendations, initialType, batterSide }: ZoneScoreSectionProps): ReactNode {
     const [selectedType, setSelectedType] = useState(initialType);
     const types = [...new Set(recommendations.pairs.map(({ type }) => type))];
     const options = types.map((type) => ({ value: type, label: PITCH_TYPE_LABELS[type], testID: `score-type-${type}` }));
     return (
-        <SectionCard title="Every spot’s score">
+        <>
+            <SectionHeading title="Every spot’s score" />
             <ChoiceChips label="Pitch type" options={options} value={selectedType} onChange={setSelectedType} />
             <HeatGrid cells={buildScoreCells(recommendations, selectedType)} batterSide={batterSide} testID="score-grid" />
             {listLegendEntries(recommendations, selectedType).map(({ label, description }) => (
@@ -32,7 +33,7 @@ export function ZoneScoreCard({ recommendations, initialType, batterSide }: Zone
                     </AppText>
                 </Row>
             ))}
-        </SectionCard>
+        </>
     );
 }
 
