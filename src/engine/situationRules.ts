@@ -4,6 +4,7 @@ import type { PitchType, Zone } from '../domain/model';
 import { isFastball } from '../domain/pitches';
 import { isChaseZone } from '../domain/zones';
 import { sortDescending } from './sorting';
+import { PRIOR_PITCH_COUNT } from './terms';
 import type { FirstCallRule, ScoredPair, Situation, ZoneRule } from './types';
 
 const MIDDLE_ZONE = 5;
@@ -11,10 +12,10 @@ const BOUNCE_ZONES: readonly Zone[] = [12, 13];
 
 /** The pitches of one type that are needed before its strike rate can decide the first call with three balls. */
 const MIN_STRIKE_SAMPLE_SIZE = 10;
-const MIN_RELIABLE_STRIKE_RATE = 0.4;
+const MIN_RELIABLE_STRIKE_RATES = { fastball: 0.4, other: 0.5 };
 const RELIABILITY = { low: 0, unknown: 1, high: 2 };
 
-export interface FirstCallFilter {
+interface FirstCallFilter {
     readonly rule: FirstCallRule;
     readonly isAllowed: (pair: ScoredPair) => boolean;
 }
@@ -36,16 +37,22 @@ function hasStrikeSample({ terms }: ScoredPair): boolean {
     return terms.strike.overallSample.total >= MIN_STRIKE_SAMPLE_SIZE;
 }
 
+/** Any type but a fastball loses one strike, so that it does not displace the fastball by a single pitch. */
+function computeDiscountedStrikeRate({ type, terms: { strike } }: ScoredPair): number {
+    return strike.overallValue - (isFastball(type) ? 0 : 1 / (strike.overallSample.total + PRIOR_PITCH_COUNT));
+}
+
 /** Returns the type with the best strike rate in all counts. Only a fastball qualifies without a sample. */
 function findBestStrikeType(candidates: readonly ScoredPair[]): PitchType | undefined {
-    const rankedPairs = sortDescending(candidates, ({ terms }) => terms.strike.overallValue);
+    const rankedPairs = sortDescending(candidates, computeDiscountedStrikeRate);
     return (rankedPairs.find((pair) => isFastball(pair.type) || hasStrikeSample(pair)) ?? rankedPairs[0])?.type;
 }
 
 /** A type without a sample is trusted at 3-2, when the hitter must swing, and otherwise only if it is a fastball. */
 function getReliability(pair: ScoredPair, { strikes }: Count): number {
     const { count, total } = pair.terms.strike.overallSample;
-    if (hasStrikeSample(pair)) return count / total >= MIN_RELIABLE_STRIKE_RATE ? RELIABILITY.high : RELIABILITY.low;
+    const minRate = MIN_RELIABLE_STRIKE_RATES[isFastball(pair.type) ? 'fastball' : 'other'];
+    if (hasStrikeSample(pair)) return count / total >= minRate ? RELIABILITY.high : RELIABILITY.low;
     return strikes === 2 || isFastball(pair.type) ? RELIABILITY.high : RELIABILITY.unknown;
 }
 

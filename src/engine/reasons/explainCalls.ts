@@ -14,8 +14,11 @@ const REPEAT_SUFFIXES = ['', ' too', ' also'];
 /** Lists what the players' own records say for `pair`, starting with the term that lifts its score most. */
 function listPlayerReasons(pair: ScoredPair, context: ReasonContext): (ReasonOption | null)[] {
     const { hitter, strike, command } = pair.terms;
+    const hitterLift = TERM_WEIGHTS.hitter * (hitter.value - hitter.leagueRate);
+    const isOneOfSeveral = hitter.sample.count === 1 && hitter.sample.total > 1;
     const termLifts = [
-        { lift: TERM_WEIGHTS.hitter * (hitter.value - hitter.leagueRate), findReason: findHitterReason },
+        // "1 of 3" is quoted only when no other term lifts the score.
+        { lift: isOneOfSeveral ? Math.min(hitterLift, MIN_SCORE_LIFT) : hitterLift, findReason: findHitterReason },
         { lift: TERM_WEIGHTS.strike * (strike.value - strike.leagueRate), findReason: findStrikeReason },
         // The pitcher's average command lifts every zone alike, so only the excess over it favours this one.
         { lift: TERM_WEIGHTS.command * (command.value - command.prior), findReason: findCommandReason },

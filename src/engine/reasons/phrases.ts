@@ -11,7 +11,7 @@ export const BUCKET_PHRASES: Record<CountBucket, string> = {
     even: 'at 1-1',
     behind: 'when behind',
     threeBalls: 'at 3-0 or 3-1',
-    twoStrikes: 'with 2 strikes',
+    twoStrikes: 'at 2 strikes',
     full: 'at 3-2',
 };
 

@@ -1,5 +1,6 @@
 import { getCountBucket } from '../../domain/count';
 import type { Rate } from '../../domain/rate';
+import { isChaseZone } from '../../domain/zones';
 import type { ScoredPair } from '../types';
 import { BUCKET_PHRASES, formatEvidence, formatTypeEvidence } from './phrases';
 import type { ReasonContext, ReasonOption } from './reasonOption';
@@ -13,10 +14,12 @@ function isQuotable({ count, total }: Rate, leagueRate: number): boolean {
 }
 
 /** Quotes the pitcher's strikes with the type in this count bucket or, failing that, in all counts. */
-export function findStrikeReason({ type, terms: { strike } }: ScoredPair, { count }: ReasonContext): ReasonOption | null {
+export function findStrikeReason({ type, zone, terms: { strike } }: ScoredPair, { count }: ReasonContext): ReasonOption | null {
+    // To a coach, "lands" means in the strike zone.
+    const subject = isChaseZone(zone) ? 'Gets strikes on' : 'Pitcher lands';
     const describeSample = (sample: Rate, scope: string): ReasonOption => ({
         key: `strike ${type}`,
-        reason: `Pitcher lands ${formatTypeEvidence(sample, type)} ${scope}`,
+        reason: `${subject} ${formatTypeEvidence(sample, type)} ${scope}`,
         shortReason: `${formatEvidence(sample)} strikes ${scope}`,
     });
     if (isQuotable(strike.sample, strike.leagueRate)) return describeSample(strike.sample, BUCKET_PHRASES[getCountBucket(count)]);

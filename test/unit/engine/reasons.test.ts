@@ -47,7 +47,7 @@ function deriveClaim(call: Recommendation, engineCase: EngineCase): { kind: stri
         );
         return { kind: 'command', figure: recountEvidence(batches, (batch) => batch.zone === batch.intendedZone) };
     }
-    if (reason.startsWith('Pitcher lands')) {
+    if (reason.startsWith(zone >= 10 ? 'Gets strikes on' : 'Pitcher lands')) {
         const isOverall = reason.endsWith('overall');
         const batches = pitcherBatches.filter(
             (batch) => batch.type === type && (isOverall || getCountBucket(batch) === getCountBucket(count))

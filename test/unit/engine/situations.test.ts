@@ -60,6 +60,15 @@ describe('at 3-0', () => {
             .addPitcherPitches(4, { type: 'CH', result: 'ball' });
         expect(builder.getRecommendations(count).calls[0].type).toBe('CH');
     });
+
+    test('a lead of one strike in a small sample does not displace the fastball', () => {
+        const builder = new MatchupBuilder()
+            .addPitcherPitches(60)
+            .addPitcherPitches(40, { result: 'ball' })
+            .addPitcherPitches(8, { type: 'CH' })
+            .addPitcherPitches(4, { type: 'CH', result: 'ball' });
+        expect(builder.getRecommendations(count).calls[0].type).toBe('FB4');
+    });
 });
 
 test("at 0-1 a chase zone needs the hitter's own record", () => {
