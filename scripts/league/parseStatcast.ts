@@ -1,3 +1,4 @@
+import escapeRegExp from 'lodash/escapeRegExp';
 import sortBy from 'lodash/sortBy';
 import { clampCount } from '../../src/domain/count';
 import { BASES_LOADED, resolvePlay } from '../../src/domain/game';
@@ -9,6 +10,9 @@ import { ZONE_HEIGHT, type PlateLocation, type StatcastPitch } from './StatcastP
 
 /** The pipeline substitutes a name for a missing pitcher, and reads Statcast's rare four-ball counts as missing. */
 const EXTRA_HEADERS = ['pitcher', 'balls', 'strikes', 'plate_x', 'plate_z', 'sz_top', 'sz_bot', 'delta_run_exp'] as const;
+
+/** Enough lines to hold the header and any title rows. */
+const LEADING_LINE_COUNT = 20;
 
 type ExtraHeader = (typeof EXTRA_HEADERS)[number];
 
@@ -77,21 +81,37 @@ function convertRow(row: PitchRow): StatcastPitch | null {
     };
 }
 
-function selectTeamRows(rows: readonly PitchRow[], team: string): PitchRow[] {
-    const teamRows = rows.filter(({ pitcherTeam }) => pitcherTeam.toUpperCase() === team.toUpperCase());
-    if (teamRows.length > 0) return teamRows;
-    const teams = [...new Set(rows.map(({ pitcherTeam }) => pitcherTeam))].sort();
+function readRows(text: string): readonly PitchRow[] {
+    const { rows, issues, formatName } = readPitchRows(text, EXTRA_HEADERS);
+    if (formatName !== 'Statcast') {
+        throw new Error('Expected a Statcast CSV with the columns game_date, pitch_type and description.');
+    }
+    const issue = issues.find(({ effect }) => effect === 'skipped');
+    if (issue) throw new Error(`Row ${issue.rowNumbers[0]} cannot be read: ${issue.reason}.`);
+    return rows;
+}
+
+/** Empties the lines that cannot be rows of `team`, which saves most of the parsing time and keeps the row numbers. */
+function clearUnrelatedLines(text: string, team: string): string {
+    const teamPattern = new RegExp(`\\b${escapeRegExp(team)}\\b`, 'i');
+    return text
+        .split('\n')
+        .map((line, index) => (index < LEADING_LINE_COUNT || teamPattern.test(line) ? line : line.replace(/.*/, '')))
+        .join('\n');
+}
+
+function readTeamRows(text: string, team: string): PitchRow[] {
+    const rows = readRows(clearUnrelatedLines(text, team)).filter(
+        ({ pitcherTeam }) => pitcherTeam.toUpperCase() === team.toUpperCase()
+    );
+    if (rows.length > 0) return rows;
+    const teams = [...new Set(readRows(text).map(({ pitcherTeam }) => pitcherTeam))].sort();
     throw new Error(`No pitch was thrown by team "${team}". Teams in the file: ${teams.join(', ') || 'none'}.`);
 }
 
 /** Returns the pitches of a Statcast CSV in chronological order: those thrown by `team`, or all. Throws on an unusable row. */
 export function parseStatcast(text: string, team?: string): StatcastPitch[] {
-    const { rows, issues, formatName } = readPitchRows(text, EXTRA_HEADERS);
-    if (formatName !== 'Statcast')
-        throw new Error('Expected a Statcast CSV with the columns game_date, pitch_type and description.');
-    const issue = issues.find(({ effect }) => effect === 'skipped');
-    if (issue) throw new Error(`Row ${issue.rowNumbers[0]} cannot be read: ${issue.reason}.`);
-    if (rows.length === 0) throw new Error('The file has no data rows.');
-    const pitches = (team === undefined ? rows : selectTeamRows(rows, team)).flatMap((row) => convertRow(row) ?? []);
+    const pitches = (team === undefined ? readRows(text) : readTeamRows(text, team)).flatMap((row) => convertRow(row) ?? []);
+    if (pitches.length === 0) throw new Error('The file has no pitches.');
     return sortBy(pitches, ['day', ({ gameId }) => Number(gameId), 'gameId', 'appearanceNumber', 'pitchNumber']);
 }

@@ -65,3 +65,9 @@ test('a pitch with no type or zone, or at four balls, is kept, and an automatic 
     const rows = changes.map((change, index) => ({ ...ROWS[0], pitch_number: index + 1, ...change }) as StatcastRow);
     expect(parseStatcast(formatCsv(rows))).toMatchObject([{ type: 'OTHER', zone: null, location: null }, { balls: 3 }]);
 });
+
+test("other teams' games are left out, and an error still names its row", () => {
+    const otherRows = ROWS.map((row) => ({ ...row, game_pk: 1, home_team: 'NYY', stand: '' }));
+    expect(listCalls([...otherRows, ...ROWS])).toEqual(listCalls(ROWS));
+    expect(() => listCalls([...otherRows, { ...ROWS[0], stand: '' }])).toThrow(`Row ${otherRows.length + 2} `);
+});
