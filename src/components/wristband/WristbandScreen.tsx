@@ -64,7 +64,7 @@ export function WristbandScreen({ pitcher }: WristbandScreenProps): ReactNode {
                                         label="Print"
                                         icon="printer"
                                         isBusy={isSharing}
-                                        onPress={() => sharePdf(() => buildWristbandPdf(card, pitcher, today))}
+                                        onPress={() => void sharePdf(() => buildWristbandPdf(card, pitcher, today))}
                                         style={styles.button}
                                         testID="print-card-button"
                                     />

@@ -19,7 +19,7 @@ export function isLogProblem(item: GameStep | LogProblem): item is LogProblem {
 }
 
 /** False for an event that changes nothing itself: its effect is stored on a plate appearance, or it repeats the date. */
-export function isStepVisible({ entry, before }: GameStep): boolean {
+function isStepVisible({ entry, before }: GameStep): boolean {
     if (isEventOfKind(entry, 'gameResumed')) return entry.date !== before.date;
     return !isEventOfKind(entry, 'playCorrection', 'batterSideChange');
 }

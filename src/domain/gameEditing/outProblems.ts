@@ -71,6 +71,12 @@ function getStoredSituation(step: GameStep, spans: ReadonlyMap<string, Appearanc
     return { paId: appearance.id, inning: appearance.inning, outs: appearance.outsStart, runners: appearance.runners };
 }
 
+/** False after an appearance that was stored without its outs, and between two anonymous appearances, which no edit changes. */
+function isVerifiable({ paId }: StoredSituation, { entry, appearance }: GameStep): boolean {
+    if (appearance?.outsOnPlay === null || isEventOfKind(entry, 'removedPitches')) return false;
+    return paId !== undefined || !isAnonymousEntry(entry);
+}
+
 export function listOutProblems({ steps }: GameReplay): LogProblem[] {
     const spans = getAppearanceSpans(steps);
     const problems = [...spans.values()].flatMap(listInterruptions);
@@ -81,11 +87,9 @@ export function listOutProblems({ steps }: GameReplay): LogProblem[] {
         const precedingStep = steps[entryIndex - 1];
         const folded = precedingStep?.after;
         if (folded && (folded.inning !== stored.inning || folded.outs !== stored.outs)) {
-            // A play with null `outsOnPlay` was stored without its outs, and no edit can come between two anonymous entries.
-            const isUnverifiable =
-                precedingStep.appearance?.outsOnPlay === null || (!stored.paId && isAnonymousEntry(precedingStep.entry));
             const skipsInning = stored.inning > folded.inning && playedInning !== folded.inning;
-            if (!isUnverifiable && !skipsInning) problems.push({ entryIndex, ...describeMismatch(stored, folded, entryIndex) });
+            if (isVerifiable(stored, precedingStep) && !skipsInning)
+                problems.push({ entryIndex, ...describeMismatch(stored, folded, entryIndex) });
         }
         playedInning = stored.inning;
     }
