@@ -82,5 +82,5 @@ test('a pitch of a real game is practised with its pitcher, and then shows what 
 
 test('a link to a deleted situation says so', async ({ page }) => {
     await openApp(page, '/practice/deleted');
-    await expect(page.getByText("This situation isn't here")).toBeVisible();
+    await expect(page.getByText('This situation isn’t here')).toBeVisible();
 });

@@ -23,7 +23,7 @@ export interface ZoneCell {
     readonly outline: readonly Point[];
 }
 
-export const VIEWPOINT_LABELS: Record<Viewpoint, string> = { pitcher: "Pitcher's view", catcher: "Catcher's view" };
+export const VIEWPOINT_LABELS: Record<Viewpoint, string> = { pitcher: 'Pitcher’s view', catcher: 'Catcher’s view' };
 
 const HALF_GRID = GRID_UNIT_COUNT / 2;
 const UNIT_SQUARE: readonly Point[] = [

@@ -30,7 +30,7 @@ export function useShareExport(): ShareExport {
             await share();
             return true;
         } catch {
-            showToast({ message: "The export didn't work.", action: { label: 'Retry', onPress: () => void runExport(share) } });
+            showToast({ message: 'The export didn’t work.', action: { label: 'Retry', onPress: () => void runExport(share) } });
             return false;
         } finally {
             busyServices.delete(services);

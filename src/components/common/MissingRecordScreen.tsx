@@ -11,10 +11,10 @@ interface MissingRecordScreenProps {
 export function MissingRecordScreen({ recordLabel }: MissingRecordScreenProps): ReactNode {
     const router = useRouter();
     return (
-        <Screen title="Not found">
+        <Screen title="Not Found">
             <EmptyState
                 icon="magnify-close"
-                title={`This ${recordLabel} isn't here`}
+                title={`This ${recordLabel} isn’t here`}
                 message="It may have been deleted, or the link is out of date."
                 action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
             />

@@ -18,7 +18,7 @@ export function useDeleteGame(): (gameId: string) => Promise<boolean> {
         const contents = `${formatPitchQuantity(pitches.length)} and ${formatQuantity(plateAppearances.length, 'plate appearance')}`;
         const isConfirmed = await confirm({
             title: `Delete the game vs ${opponent}?`,
-            message: `${contents} from ${formatDay(date, 'long')} will be removed from analytics, scouting and rest days. This can't be undone.`,
+            message: `${contents} from ${formatDay(date, 'long')} will be removed from analytics, scouting and rest days. This can’t be undone.`,
             confirmLabel: 'Delete game',
             isDestructive: true,
         });

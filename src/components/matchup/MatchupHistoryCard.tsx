@@ -18,7 +18,7 @@ export function MatchupHistoryCard({ history: { appearances, figures } }: Matchu
             {appearances.length > 0 ? (
                 <FigureGrid figures={figures} columnCount={4} />
             ) : (
-                <AppText tone="muted">{"They haven't met yet. The plan uses what each has done against others."}</AppText>
+                <AppText tone="muted">{'They haven’t met yet. The plan uses what each has done against others.'}</AppText>
             )}
             <ExpandableList
                 items={appearances}

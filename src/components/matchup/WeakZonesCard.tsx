@@ -18,7 +18,7 @@ interface WeakZonesCardProps {
 
 export function WeakZonesCard({ weaknesses: { cells, zones }, batterSide }: WeakZonesCardProps): ReactNode {
     return (
-        <SectionCard title="Hitter's weak zones" subtitle={WEAKNESS_DEFINITION} testID="weak-zones">
+        <SectionCard title="Hitter’s weak zones" subtitle={WEAKNESS_DEFINITION} testID="weak-zones">
             {isEmpty(cells) ? (
                 <AppText tone="muted">Chart an at-bat of his from this side of the plate to see where he struggles.</AppText>
             ) : (

@@ -45,7 +45,7 @@ export function PitchLogScreen({ game }: PitchLogScreenProps): ReactNode {
     const problemNotice = problemCount > 0 && filter !== 'problems' && (
         <Notice
             tone="warning"
-            message={`${formatQuantity(problemCount, "thing doesn't", "things don't")} add up.`}
+            message={`${formatQuantity(problemCount, 'thing doesn’t', 'things don’t')} add up.`}
             action={{ label: 'Show', onPress: () => setSelectedFilter('problems') }}
         />
     );
@@ -56,7 +56,7 @@ export function PitchLogScreen({ game }: PitchLogScreenProps): ReactNode {
 
     return (
         <Screen
-            title="Pitch log"
+            title="Pitch Log"
             subtitle={`vs ${game.opponent} · ${formatPitchQuantity(editor.log.pitches.length)}`}
             actions={hasPitches ? actions : []}
             scrolls={false}

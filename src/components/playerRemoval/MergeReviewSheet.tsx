@@ -87,7 +87,7 @@ export function MergeReviewSheet({ hitters, onMerged, onClose }: MergeReviewShee
                 <Notice tone="warning" message="These two bat differently. Each at-bat keeps the side it was charted from." />
             )}
             <AppText variant="small" tone="muted">
-                {`${formatPlayerName(kept)} gets every at-bat, note and sequence of both records. This can't be undone.`}
+                {`${formatPlayerName(kept)} gets every at-bat, note and sequence of both records. This can’t be undone.`}
             </AppText>
         </Sheet>
     );

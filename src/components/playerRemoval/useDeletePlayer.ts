@@ -34,7 +34,7 @@ function useRequestDeletion(): (request: DeletionRequest) => Promise<boolean> {
         };
         const isConfirmed = await confirm({
             title: `Delete ${name}?`,
-            message: `${lossText} This can't be undone.${archiveText}`,
+            message: `${lossText} This can’t be undone.${archiveText}`,
             confirmLabel: 'Delete',
             isDestructive: true,
             alternative: alternative ?? undefined,
@@ -54,7 +54,7 @@ export function useDeletePitcher(): (pitcherId: string) => Promise<boolean> {
         return requestDeletion({
             name,
             recordsText: describePitcherRecords(database, id),
-            unchangedText: "Scores and other pitchers' lines stay the same.",
+            unchangedText: 'Scores and other pitchers’ lines stay the same.',
             archiveThunk: active ? setPitcherArchived({ id, isArchived: true }) : null,
             deleteThunk: deletePitcher(id),
         });
@@ -70,7 +70,7 @@ export function useDeleteHitter(): (hitterId: string) => Promise<boolean> {
         return requestDeletion({
             name,
             recordsText: describeHitterRecords(database, id),
-            unchangedText: "Scores and your pitchers' rest days stay the same.",
+            unchangedText: 'Scores and your pitchers’ rest days stay the same.',
             archiveThunk: archived ? null : setHitterArchived({ id, isArchived: true }),
             deleteThunk: deleteHitter(id),
         });

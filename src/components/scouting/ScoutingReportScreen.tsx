@@ -44,7 +44,7 @@ export function ScoutingReportScreen({ hitter }: ScoutingReportScreenProps): Rea
                 <ScoutingReport hitter={hitter} appearances={appearances} />
             ) : (
                 <>
-                    <Notice message="You haven't charted him yet. His scouting report fills in once he bats in a game." />
+                    <Notice message="You haven’t charted him yet. His scouting report fills in once he bats in a game." />
                     <HitterNotesCard hitter={hitter} />
                     {database.pitchSequences.some(({ hitterId }) => hitterId === id) && <SequencesCard hitterId={id} />}
                 </>

@@ -19,7 +19,7 @@ export function CallCodesCard({ card }: CallCodesCardProps): ReactNode {
     const types = listCardTypes(card);
     const [type, setType] = useState(types[0] ?? 'OTHER');
     return (
-        <SectionCard title="Your call sheet" subtitle="In and away follow the hitter's side" testID="call-codes">
+        <SectionCard title="Your call sheet" subtitle="In and away follow the hitter’s side" testID="call-codes">
             <PitchTypeRow types={types} selectedType={type} onSelect={setType} />
             <View>
                 {ZONES.map((zone) => (

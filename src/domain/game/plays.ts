@@ -31,14 +31,14 @@ export type PlayKind =
 
 export const PLAY_LABELS: Record<PlayKind, string> = {
     ...OUTCOME_LABELS,
-    fieldersChoice: "Fielder's choice",
+    fieldersChoice: 'Fielder’s choice',
     doublePlay: 'Double play',
     triplePlay: 'Triple play',
     sacrificeBunt: 'Sacrifice bunt',
     sacrificeFly: 'Sacrifice fly',
     sacrificeFlyDoublePlay: 'Sacrifice fly, runner thrown out',
     droppedThirdStrike: 'Dropped third strike',
-    interference: "Catcher's interference",
+    interference: 'Catcher’s interference',
 };
 
 interface PlayRule {

@@ -136,6 +136,6 @@ export function findCountProblem(replay: GameReplay, span: AppearanceSpan): LogP
         label: `Change to ${OUTCOME_LABELS[play].toLowerCase()}`,
         edits: [{ kind: 'endAppearanceAt', entryId: finalStep.entry.id, play }],
     }));
-    const message = `The at-bat ends on ${ENDING_LABELS[ending]}, but it is charted as "${OUTCOME_LABELS[appearance.outcome]}".`;
+    const message = `The at-bat ends on ${ENDING_LABELS[ending]}, but it is charted as “${OUTCOME_LABELS[appearance.outcome]}”.`;
     return { entryIndex, message, fixes: [...listResultFixes(span, finalStep), ...fixes] };
 }

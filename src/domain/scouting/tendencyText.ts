@@ -17,7 +17,7 @@ const VERBS: Record<HitterBehavior, { full: string; short: string }> = {
 
 const COUNT_PHRASES: Record<CountFilter, { full: string; short: string }> = {
     firstPitch: { full: 'on the first pitch', short: 'at 0-0' },
-    hitterAhead: { full: "in hitter's counts", short: 'when ahead' },
+    hitterAhead: { full: 'in hitter’s counts', short: 'when ahead' },
     twoStrikes: { full: 'with 2 strikes', short: 'at 2 strikes' },
 };
 

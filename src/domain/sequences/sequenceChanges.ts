@@ -20,7 +20,7 @@ export function createSequenceDraftSchema(pitchers: readonly Pitcher[]): z.ZodTy
             const allowedTypes = listAllowedPitchTypes(pitcher.arsenal);
             calls.forEach(({ type }, index) => {
                 if (allowedTypes.includes(type)) return;
-                const message = `${pitcher.name} doesn't throw ${PITCH_TYPE_PLURALS[type]}. Change pitch ${index + 1} or the pitcher.`;
+                const message = `${pitcher.name} doesn’t throw ${PITCH_TYPE_PLURALS[type]}. Change pitch ${index + 1} or the pitcher.`;
                 context.addIssue({ code: 'custom', path: ['calls'], message });
             });
         });

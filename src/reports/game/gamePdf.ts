@@ -128,7 +128,7 @@ export function buildGameReportPdf(database: Database, { gameId, includesNotes, 
             renderSection('Pitching', report.pitchers.length > 0 ? boxScore : html`<p>No pitches were charted.</p>`),
             includesNotes &&
                 game.notes.trim() !== '' &&
-                renderSection("Coach's notes", renderNotes(game.notes), { isBreakable: true }),
+                renderSection('Coach’s notes', renderNotes(game.notes), { isBreakable: true }),
             report.pitchers.map(renderTakeaways),
             renderDetails(report, database),
         ],

@@ -13,5 +13,5 @@ export function renderOutingNotes(outings: readonly OutingNotes[]): HtmlContent 
     const blocks = outings
         .filter(({ notes }) => notes.trim() !== '')
         .map(({ date, name, notes }) => html`<div><h3>${formatDay(date, 'long')} · ${name}</h3>${renderNotes(notes)}</div>`);
-    return blocks.length > 0 && renderSection("Coach's notes", blocks, { isBreakable: true });
+    return blocks.length > 0 && renderSection('Coach’s notes', blocks, { isBreakable: true });
 }

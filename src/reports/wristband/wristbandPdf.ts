@@ -40,7 +40,7 @@ export function buildWristbandPdf(card: WristbandCard, pitcher: Pitcher, today: 
         subtitle: `Wristband card ${card.cardNumber}`,
         today,
         styles: CALL_SHEET_STYLES + INSERT_STYLES,
-        body: html`${renderSection("Coach's call sheet", callSheet)}
+        body: html`${renderSection('Coach’s call sheet', callSheet)}
             <div class="insert-page">${renderSection('Wristband inserts', inserts, { subtitle: insertSubtitle, isBreakable: true })}</div>`,
     });
 }

@@ -93,7 +93,7 @@ describe('sequences', () => {
         };
         expect(schema.safeParse({ ...draft, pitcherId: null }).success).toBe(true);
         expect(schema.safeParse({ ...draft, pitcherId: pitcher.id }).error?.issues.map(({ message }) => message)).toEqual([
-            "Sam Rivera doesn't throw knuckleballs. Change pitch 2 or the pitcher.",
+            'Sam Rivera doesn’t throw knuckleballs. Change pitch 2 or the pitcher.',
         ]);
     });
 });

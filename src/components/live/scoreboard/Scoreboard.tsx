@@ -67,7 +67,7 @@ export function Scoreboard({ live, openSheet, showsStatusLines, style }: Scorebo
             </View>
             <View style={styles.playerRow}>
                 <PlayerRow
-                    hint="Shows this hitter's at-bats and notes"
+                    hint="Shows this hitter’s at-bats and notes"
                     name={hitterName}
                     detail={describeHitter(live)}
                     lines={showsStatusLines ? hitterLines : []}

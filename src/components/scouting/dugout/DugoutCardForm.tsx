@@ -31,11 +31,11 @@ export function DugoutCardForm({ teamNames, teamName, pitcherId, onChange }: Dug
         editedOrder?.teamName === teamName ? editedOrder.hitterIds.filter((id) => findRecord(candidates, id)) : defaultHitterIds;
     return (
         <Screen
-            title="Dugout card"
+            title="Dugout Card"
             width="wide"
             footer={
                 <AppButton
-                    label={hitterIds.length > 0 ? 'Share or print PDF' : 'Pick at least one hitter'}
+                    label={hitterIds.length > 0 ? 'Export PDF' : 'Pick at least one hitter'}
                     icon="export-variant"
                     isBusy={isSharing}
                     disabled={hitterIds.length === 0}
@@ -50,7 +50,7 @@ export function DugoutCardForm({ teamNames, teamName, pitcherId, onChange }: Dug
                 first={
                     <SectionCard>
                         <AppText tone="muted">
-                            {"One page with each hitter's weak zones, top tendency, first pitch and put-away pitch."}
+                            {'One page with each hitter’s weak zones, top tendency, first pitch and put-away pitch.'}
                         </AppText>
                         <SelectField
                             label="Opponent"

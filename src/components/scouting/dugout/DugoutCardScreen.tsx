@@ -19,11 +19,11 @@ export function DugoutCardScreen({ team = '', pitcherId, onChange }: DugoutCardS
     const teamName = teamNames.find((name) => normalizeName(name) === normalizeName(team)) ?? teamNames[0];
     if (teamName === undefined) {
         return (
-            <Screen title="Dugout card">
+            <Screen title="Dugout Card">
                 <EmptyState
                     icon="card-text-outline"
                     title="No opponents yet"
-                    message="Add a team's hitters, then print one page on how to pitch each of them."
+                    message="Add a team’s hitters, then print one page on how to pitch each of them."
                     action={{ label: 'Add hitters', onPress: () => router.dismissTo('/roster/hitters') }}
                 />
             </Screen>
