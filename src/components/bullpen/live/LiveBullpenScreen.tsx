@@ -58,7 +58,7 @@ export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNod
             scrolls={false}
             actions={[
                 { icon: 'note-edit-outline', label: 'Notes', onPress: () => setOpenSheet('notes'), testID: 'bullpen-notes-button' },
-                { icon: 'flag-checkered', label: 'End bullpen', onPress: endBullpen, testID: 'end-bullpen-button' },
+                { icon: 'flag-checkered', label: 'End bullpen', onPress: () => void endBullpen(), testID: 'end-bullpen-button' },
                 {
                     icon: 'dots-vertical',
                     label: 'More actions',

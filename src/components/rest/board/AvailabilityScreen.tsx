@@ -72,15 +72,13 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
             scrolls={false}
             actions={[{ icon: 'tune-variant', label: 'Rest rules', onPress: () => router.push('/rest-rules') }]}
             footer={
-                !hasSidePane && (
-                    <AppButton
-                        label="Add outing without a chart"
-                        icon="plus"
-                        mode="contained-tonal"
-                        onPress={openNewOuting}
-                        testID="add-outing-button"
-                    />
-                )
+                <AppButton
+                    label="Add outing without a chart"
+                    icon="plus"
+                    mode="contained-tonal"
+                    onPress={openNewOuting}
+                    testID="add-outing-button"
+                />
             }
         >
             <View style={styles.columns}>
