@@ -4,10 +4,7 @@ import type { PitcherReport } from '../../reports/pitcher/pitcherReport';
 import { CommandTrendCard } from '../bullpen';
 import { LineChart } from '../charts';
 import { AppText, Columns, DataTable, FigureGrid, SectionCard } from '../common';
-import { InsightList } from '../report/InsightList';
-import { LocationCard } from '../report/LocationCard';
-import { PitchTypesCard } from '../report/PitchTypesCard';
-import { SummaryFigures } from '../report/SummaryFigures';
+import { InsightList, LocationCard, PitchTypesCard, SummaryFigures } from '../pitching';
 import { OutingLogCard } from './OutingLogCard';
 import { SituationMixCard } from './SituationMixCard';
 

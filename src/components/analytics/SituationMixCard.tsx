@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { PitcherReport } from '../../reports/pitcher/pitcherReport';
 import { AppText, SectionCard, SegmentedChoice, type ChoiceOption } from '../common';
-import { MixBar } from '../report/MixBar';
+import { MixBar } from '../pitching';
 
 type MixView = 'mixesByCount' | 'mixesByPreviousPitch';
 

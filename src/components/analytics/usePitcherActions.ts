@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { Pitcher } from '../../domain/model';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { MenuAction } from '../cardList';
-import { useDeletePitcher } from '../playerRemoval';
+import { useDeletePitcher } from '../playerRemoval/useDeletePlayer';
 import { useArchiveAction } from '../roster/useArchiveAction';
 
 /** Returns the entries of Pitcher Analytics' menu. */

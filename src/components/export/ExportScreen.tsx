@@ -1,13 +1,11 @@
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
 import { capitalizeText, formatQuantity } from '../../domain/labels';
+import { useSetting } from '../../hooks/useSetting';
 import { ALL_OUTINGS_ID, isOutingReport, REPORT_KINDS, type ReportKind } from '../../reports/export';
-import { Screen, SectionCard, SegmentedChoice } from '../common';
-import { FieldFrame } from '../form';
+import { Screen, SectionCard, SegmentedChoice, SwitchRow } from '../common';
+import { DateRangeFilter, FieldFrame } from '../form';
 import { DamagedOutingsNotice } from '../recovery/DamagedOutingsNotice';
-import { SwitchRow } from '../settings/SwitchRow';
-import { useSetting } from '../settings/useSetting';
-import { DateRangeFilter } from './DateRangeFilter';
 import { EmptyExport } from './EmptyExport';
 import { ExportButtons } from './ExportButtons';
 import { SubjectField } from './SubjectField';

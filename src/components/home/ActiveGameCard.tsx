@@ -8,7 +8,7 @@ import { useDatabase } from '../../hooks/useStore';
 import { SPACING } from '../../styles/metrics';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppText, Row, Touchable } from '../common';
-import { SituationPanel } from '../games/SituationPanel';
+import { SituationPanel } from '../pitch';
 
 interface ActiveGameCardProps {
     game: Game;

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatQuantity } from '../../domain/labels';
 import type { RowIssue } from '../../importers/RowIssueLog';
-import { StatusChip } from '../common';
-import { DetailRow } from './DetailRow';
+import { DetailRow, StatusChip } from '../common';
 import { ListCard } from './ListCard';
 
 interface IssuesCardProps {

@@ -5,8 +5,7 @@ import { z } from 'zod';
 import { nameSchema } from '../../domain/model';
 import { listOpponentNames } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
-import { FormSheet } from '../form';
-import { SuggestionField } from '../roster/SuggestionField';
+import { FormSheet, SuggestionField } from '../form';
 
 interface OpponentNameSheetProps {
     initialName: string;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SectionCard } from '../common';
-import { DetailRow } from './DetailRow';
+import { DetailRow, SectionCard } from '../common';
 
 export function SupportedSourcesCard(): ReactNode {
     return (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { NotSeenButton } from '../bullpen/live/NotSeenButton';
-import { listPitchMarkers, ZonePanel } from '../zone';
+import { listPitchMarkers, NotSeenButton, ZonePanel } from '../zone';
 import { FlickLayer } from './flick/FlickLayer';
 import type { LiveGame } from './useLiveGame';
 import type { PitchEntry } from './usePitchEntry';

@@ -6,7 +6,7 @@ import { TARGET_COLORS } from '../../styles/palette';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, IconAction, Touchable, useCardStyle } from '../common';
 import { CallRow } from '../pitch';
-import { CallTile } from './CallTile';
+import { RecommendationTile } from './RecommendationTile';
 import type { LiveGame } from './useLiveGame';
 import type { PitchEntry } from './usePitchEntry';
 
@@ -47,7 +47,7 @@ export function RecommendationCard({
                     testID={`recommendation-${position}`}
                 >
                     {isCompact ? (
-                        <CallTile badgeText={code ?? String(position)} call={call} />
+                        <RecommendationTile badgeText={code ?? String(position)} call={call} />
                     ) : (
                         <CallRow position={position} call={call} reason={call.reason} code={code} isSingleLine />
                     )}

@@ -6,7 +6,7 @@ import { useDatabase } from '../../hooks/useStore';
 import { buildMatchupReport } from '../../reports/matchup';
 import { Columns, ListRow, SectionCard } from '../common';
 import { TendencyList } from '../scouting/TendencyList';
-import { SequencesCard } from '../sequences';
+import { SequencesCard } from '../sequences/SequencesCard';
 import { BestPitchesCard } from './BestPitchesCard';
 import { MatchupHistoryCard } from './MatchupHistoryCard';
 import { SequencePlanCard } from './SequencePlanCard';

@@ -2,10 +2,9 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 import { createDraftFromAppearance, type SequenceDraft } from '../../domain/sequences';
 import type { MatchupHistory } from '../../reports/matchup';
-import { AppText, FigureGrid, SectionCard } from '../common';
-import { AppearanceSummary } from '../scouting/AppearanceSummary';
-import { ExpandableList } from '../scouting/ExpandableList';
-import { SequenceFormSheet } from '../sequences';
+import { AppText, ExpandableList, FigureGrid, SectionCard } from '../common';
+import { AppearanceSummary } from '../pitch';
+import { SequenceFormSheet } from '../sequences/SequenceFormSheet';
 
 interface MatchupHistoryCardProps {
     history: MatchupHistory;

@@ -4,7 +4,7 @@ import type { RecommendationSet, SequencePlan } from '../../engine';
 import { createDraftFromPlan, listPlanSteps, type PlanBranch } from '../../reports/matchup';
 import { AppButton, Notice, SectionCard } from '../common';
 import { WhyThisCallSheet } from '../recommendation/WhyThisCallSheet';
-import { SequenceFormSheet } from '../sequences';
+import { SequenceFormSheet } from '../sequences/SequenceFormSheet';
 import { PlanStepView } from './PlanStepView';
 
 interface SequencePlanCardProps {

@@ -8,8 +8,7 @@ import { formatZone } from '../../domain/zones';
 import { WEAKNESS_DEFINITION } from '../../reports/hitter';
 import type { HitterWeaknesses } from '../../reports/matchup';
 import { AppIcon, AppText, Row, SectionCard } from '../common';
-import { SideHeading } from '../scouting/SideHeading';
-import { HeatGrid } from '../zone';
+import { HeatGrid, SideHeading } from '../zone';
 
 interface WeakZonesCardProps {
     weaknesses: HitterWeaknesses;

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatOrdinal } from '../../domain/labels';
 import { SPACING } from '../../styles/metrics';
 import { AppButton, AppText, Row, SegmentedChoice } from '../common';
-import { BATS_OPTIONS } from '../roster/handOptions';
-import { PlayerNameFields } from '../roster/PlayerNameFields';
+import { BATS_OPTIONS, PlayerNameFields } from '../form';
 import type { LineupEditor } from './useNewGameForm';
 
 interface DraftHitterFieldsProps {

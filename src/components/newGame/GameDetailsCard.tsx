@@ -3,10 +3,9 @@ import { useController, type Control } from 'react-hook-form';
 import { listLevels, listOpponentNames, type GameSetup } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
 import { SectionCard } from '../common';
-import { DateField, SelectField } from '../form';
+import { DateField, SelectField, SuggestionField } from '../form';
 import { PitcherSelectField } from '../rest';
 import { PitcherFormSheet } from '../roster/PitcherFormSheet';
-import { SuggestionField } from '../roster/SuggestionField';
 import { LastLineupChip } from './LastLineupChip';
 import type { LineupEditor } from './useNewGameForm';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { countGamePitches } from '../../domain/game';
+import { getPitcherName } from '../../domain/gameEditing';
 import { formatOrdinal } from '../../domain/labels';
 import { computePitcherLine, formatInningsPitched } from '../../domain/statistics';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { ChoiceChips, DataTable, SectionCard, type ChoiceOption } from '../common';
-import { getPitcherName } from './logText';
 import type { GameEditor } from './useGameEditor';
 
 /** A number selects that inning. */

@@ -2,15 +2,21 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { describeOutcome, describeRunners, describeStep, getEntryResult, isGameEvent, type GameStep } from '../../domain/game';
-import { isLogProblem, type LogGroup, type LogProblem } from '../../domain/gameEditing';
+import {
+    describePitchLocation,
+    formatPitchName,
+    getHitterName,
+    getPitcherName,
+    isLogProblem,
+    type LogGroup,
+    type LogProblem,
+} from '../../domain/gameEditing';
 import { formatQuantity } from '../../domain/labels';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppIcon, AppText, StatusChip, Touchable, useCardStyle } from '../common';
-import { BaseDiamond } from '../pitch';
+import { BaseDiamond, OutcomeChip } from '../pitch';
 import { EventRow } from './EventRow';
-import { describePitchLocation, formatPitchName, getHitterName, getPitcherName } from './logText';
-import { OutcomeChip } from './OutcomeChip';
 import { PitchRow } from './PitchRow';
 import { ProblemBlock } from './ProblemBlock';
 import { findEventSheet, type LogSheet } from './sheets/logSheet';

@@ -7,7 +7,7 @@ import { SPACING } from '../../styles/metrics';
 import { PITCH_TYPE_COLORS } from '../../styles/palette';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, Touchable } from '../common';
-import { ResultTag } from './ResultTag';
+import { ResultTag } from '../pitch';
 
 interface PitchRowProps {
     pitch: Pitch;

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getOutingLog } from '../../domain/database';
 import { getEntryResult, listChartedAppearances } from '../../domain/game';
+import { getHitterName, getPitcherName } from '../../domain/gameEditing';
 import { formatOrdinal, formatPitchQuantity, PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { Game, Pitch } from '../../domain/model';
 import { isFastball } from '../../domain/pitches';
@@ -13,9 +14,7 @@ import { setPitchVelocities } from '../../state/games/gameEditThunks';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppButton, AppText, Chip, Notice, Row, Screen } from '../common';
-import { VelocityKeypad } from '../pitch';
-import { getHitterName, getPitcherName } from './logText';
-import { NoPitchesState } from './NoPitchesState';
+import { NoPitchesState, VelocityKeypad } from '../pitch';
 import { PitchRow } from './PitchRow';
 
 interface VelocityListScreenProps {

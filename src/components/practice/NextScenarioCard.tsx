@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { PracticeScenario } from '../../domain/model';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppText, Touchable } from '../common';
-import { SituationPanel } from '../games/SituationPanel';
+import { SituationPanel } from '../pitch';
 
 interface NextScenarioCardProps {
     scenario: PracticeScenario;

@@ -6,7 +6,7 @@ import { describeBats } from '../../domain/roster';
 import { formatZone, isChaseZone, ZONE_DIRECTIONS } from '../../domain/zones';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppText } from '../common';
-import { SituationPanel } from '../games/SituationPanel';
+import { SituationPanel } from '../pitch';
 
 interface ScenarioBriefProps {
     scenario: PracticeScenario;

@@ -12,10 +12,8 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { saveScenario } from '../../state/practice/practiceThunks';
 import { SPACING } from '../../styles/metrics';
 import { Row, SectionHeading, Stepper, type ChoiceOption } from '../common';
-import { FieldFrame, FormSheet, SegmentedField, TextField } from '../form';
+import { BATS_OPTIONS, FieldFrame, FormSheet, PitchTypesField, SegmentedField, TextField } from '../form';
 import { BaseSelector } from '../pitch';
-import { BATS_OPTIONS } from '../roster/handOptions';
-import { PitchTypesField } from '../roster/PitchTypesField';
 import { ZonePanel } from '../zone';
 import { PreviousPitchesField } from './PreviousPitchesField';
 

@@ -14,7 +14,7 @@ import { ArsenalRow } from './ArsenalRow';
 import { RecommendedCallsCard } from './RecommendedCallsCard';
 import { ScenarioBrief } from './ScenarioBrief';
 import { getScenarioHref } from './scenarioHref';
-import { ScoreCard } from './ScoreCard';
+import { AnswerScoreCard } from './AnswerScoreCard';
 import { useScenarioAnswer } from './useScenarioAnswer';
 
 interface ScenarioScreenProps {
@@ -70,7 +70,7 @@ export function ScenarioScreen({ scenario, pitcher }: ScenarioScreenProps): Reac
                 <Columns
                     first={
                         <>
-                            <ScoreCard
+                            <AnswerScoreCard
                                 result={result}
                                 scenario={scenario}
                                 lessonText={selectLessonText(scenario, calls[0], throws)}

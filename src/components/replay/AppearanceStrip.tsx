@@ -1,12 +1,11 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import type { AppearanceSpan } from '../../domain/gameEditing';
+import { getHitterName, type AppearanceSpan } from '../../domain/gameEditing';
 import { formatOrdinal, OUTCOME_LABELS } from '../../domain/labels';
 import { useDatabase } from '../../hooks/useStore';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, Touchable } from '../common';
-import { getHitterName } from '../pitchLog/logText';
 
 interface AppearanceStripProps {
     spans: readonly AppearanceSpan[];

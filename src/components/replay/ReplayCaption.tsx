@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeStep, getEntryResult, isGameEvent } from '../../domain/game';
+import { describePitchLocation, formatPitchName } from '../../domain/gameEditing';
 import { capitalizeText } from '../../domain/labels';
 import { useDatabase } from '../../hooks/useStore';
 import { describeContact } from '../../reports/hitter';
 import { SPACING } from '../../styles/metrics';
 import { AppText, Row, useCardStyle } from '../common';
-import { describePitchLocation, formatPitchName } from '../pitchLog/logText';
-import { OutcomeChip } from '../pitchLog/OutcomeChip';
-import { ResultTag } from '../pitchLog/ResultTag';
+import { OutcomeChip, ResultTag } from '../pitch';
 import type { ReplayFrame } from './replayFrames';
 
 interface ReplayCaptionProps {

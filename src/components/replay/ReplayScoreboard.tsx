@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/count';
 import { isGameEvent } from '../../domain/game';
+import { getHitterName, getPitcherName } from '../../domain/gameEditing';
 import { formatOrdinal } from '../../domain/labels';
 import { useDatabase } from '../../hooks/useStore';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppText, Row } from '../common';
 import { BaseDiamond } from '../pitch';
-import { getHitterName, getPitcherName } from '../pitchLog/logText';
 import type { ReplayFrame } from './replayFrames';
 
 interface ReplayScoreboardProps {

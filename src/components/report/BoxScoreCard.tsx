@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { GameReport } from '../../reports/game/gameReport';
 import { SPACING } from '../../styles/metrics';
 import { AppText, SectionCard } from '../common';
-import { BoxLine } from './BoxLine';
+import { BoxLine } from '../pitching';
 
 type BoxScoreCardProps = Pick<GameReport, 'boxRows'>;
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { ChartedAppearance } from '../../domain/game';
 import type { HitterSequences } from '../../reports/game/hitterSequences';
 import { Chip, Columns, Row, SectionCard, SectionHeading } from '../common';
-import { AppearanceSummary } from '../scouting/AppearanceSummary';
+import { AppearanceSummary } from '../pitch';
 
 interface HitterSectionProps {
     gameId: string;

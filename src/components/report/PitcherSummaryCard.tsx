@@ -7,8 +7,8 @@ import type { PitcherGameReport } from '../../reports/game/pitcherGameReport';
 import { describePitcher } from '../../reports/pitching/pitchFigures';
 import { SPACING } from '../../styles/metrics';
 import { AppIcon, AppText, Chip, Row, SectionCard } from '../common';
+import { SummaryFigures } from '../pitching';
 import { OfficialCountSheet } from '../rest';
-import { SummaryFigures } from './SummaryFigures';
 
 interface PitcherSummaryCardProps {
     gameId: string;

@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import type { GameReport } from '../../reports/game/gameReport';
 import { ChoiceChips, Columns, EmptyState, SectionCard } from '../common';
+import { InsightList, LocationCard, PitchTypesCard } from '../pitching';
 import { BoxScoreCard } from './BoxScoreCard';
 import { InningCards } from './InningCards';
-import { InsightList } from './InsightList';
-import { LocationCard } from './LocationCard';
 import { PitcherSummaryCard } from './PitcherSummaryCard';
-import { PitchTypesCard } from './PitchTypesCard';
 
 interface PitchingSectionProps extends Pick<GameReport, 'pitchers' | 'boxRows'> {
     gameId: string;

@@ -3,8 +3,8 @@ import type { Game } from '../../domain/model';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { MenuAction } from '../cardList';
 import { useDeleteGame } from '../games/useDeleteGame';
+import { useReopenGame } from '../games/useReopenGame';
 import { useSendToPhone } from '../import/useSendToPhone';
-import { useReopenGame } from '../pitchLog';
 
 /** Returns the entries of the report's menu. */
 export function useGameActions({ id, status }: Game): MenuAction[] {

@@ -9,7 +9,7 @@ import { listHitterAppearances } from '../../domain/statistics';
 import { useDatabase } from '../../hooks/useStore';
 import { ActionCard, CardBadge, type MenuAction } from '../cardList';
 import { AppText } from '../common';
-import { useDeleteHitter } from '../playerRemoval';
+import { useDeleteHitter } from '../playerRemoval/useDeletePlayer';
 import { useArchiveAction } from './useArchiveAction';
 
 interface HitterCardProps {

@@ -7,10 +7,7 @@ import { createHitterDetailsSchema, hasGeneratedName, listOpponentNames, type Hi
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { saveHitter } from '../../state/roster/rosterThunks';
 import { Notice } from '../common';
-import { FormSheet, SegmentedField } from '../form';
-import { BATS_OPTIONS } from './handOptions';
-import { PlayerNameFields } from './PlayerNameFields';
-import { SuggestionField } from './SuggestionField';
+import { BATS_OPTIONS, FormSheet, PlayerNameFields, SegmentedField, SuggestionField } from '../form';
 
 interface HitterFormSheetProps {
     /** The hitter to edit; without it the sheet adds one. */

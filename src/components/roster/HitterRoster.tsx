@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import type { Hitter } from '../../domain/model';
 import { useDatabase } from '../../hooks/useStore';
-import { MergeHitterSheet } from '../playerRemoval';
+import { MergeHitterSheet } from '../playerRemoval/MergeHitterSheet';
 import { EmptyRoster } from './EmptyRoster';
 import { HitterCard } from './HitterCard';
 import { HitterFormSheet } from './HitterFormSheet';
 import { OpponentMenuButton } from './OpponentMenuButton';
-import { OpponentNameSheet } from './OpponentNameSheet';
 import { PlayerList } from './PlayerList';
+import { RenameOpponentSheet } from './RenameOpponentSheet';
 import { useAddFormParam } from './useAddFormParam';
 
 type OpenSheet = { kind: 'edit' | 'merge'; hitter: Hitter } | { kind: 'addToTeam' | 'renameTeam'; teamName: string };
@@ -55,7 +55,7 @@ export function HitterRoster(): ReactNode {
             {sheet?.kind === 'addToTeam' && <HitterFormSheet teamName={sheet.teamName} onClose={closeSheet} />}
             {sheet?.kind === 'edit' && <HitterFormSheet hitter={sheet.hitter} onClose={closeSheet} />}
             {sheet?.kind === 'merge' && <MergeHitterSheet hitterId={sheet.hitter.id} onClose={closeSheet} />}
-            {sheet?.kind === 'renameTeam' && <OpponentNameSheet teamName={sheet.teamName} onClose={closeSheet} />}
+            {sheet?.kind === 'renameTeam' && <RenameOpponentSheet teamName={sheet.teamName} onClose={closeSheet} />}
         </>
     );
 }

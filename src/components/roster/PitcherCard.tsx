@@ -7,7 +7,7 @@ import { formatPlayerBadge } from '../../domain/roster';
 import { SPACING } from '../../styles/metrics';
 import { ActionCard, CardBadge, type MenuAction } from '../cardList';
 import { AppText, StatusChip } from '../common';
-import { useDeletePitcher } from '../playerRemoval';
+import { useDeletePitcher } from '../playerRemoval/useDeletePlayer';
 import { RestStatusChip } from '../rest';
 import { ArsenalTags } from './ArsenalTags';
 import { useArchiveAction } from './useArchiveAction';

@@ -7,12 +7,17 @@ import { listPitcherTeamNames, pitcherDetailsSchema } from '../../domain/roster'
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { savePitcher } from '../../state/roster/rosterThunks';
 import { Notice } from '../common';
-import { createNumberTextSchema, FormSheet, SegmentedField, TextField } from '../form';
+import {
+    createNumberTextSchema,
+    FormSheet,
+    PitchTypesField,
+    PlayerNameFields,
+    SegmentedField,
+    SuggestionField,
+    TextField,
+    THROWS_OPTIONS,
+} from '../form';
 import { RuleSetSelectField } from '../rest';
-import { THROWS_OPTIONS } from './handOptions';
-import { PitchTypesField } from './PitchTypesField';
-import { PlayerNameFields } from './PlayerNameFields';
-import { SuggestionField } from './SuggestionField';
 
 interface PitcherFormSheetProps {
     /** The pitcher to edit; without it the sheet adds one. */

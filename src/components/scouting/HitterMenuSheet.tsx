@@ -5,7 +5,7 @@ import { formatPlayerName } from '../../domain/players';
 import { useGoBack } from '../../hooks/useGoBack';
 import { ActionMenuSheet, type MenuAction } from '../cardList';
 import { useSendToPhone } from '../import/useSendToPhone';
-import { useDeleteHitter } from '../playerRemoval';
+import { useDeleteHitter } from '../playerRemoval/useDeletePlayer';
 import { useArchiveAction } from '../roster/useArchiveAction';
 
 interface HitterMenuSheetProps {

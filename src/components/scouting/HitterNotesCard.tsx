@@ -7,8 +7,7 @@ import { formatNoteDate, listHitterNotes, type NoteInput } from '../../domain/sc
 import { useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { deleteNote } from '../../state/scoutingNotes/scoutingNoteThunks';
-import { AppButton, AppText, IconAction, Row, SectionCard } from '../common';
-import { ExpandableList } from './ExpandableList';
+import { AppButton, AppText, ExpandableList, IconAction, Row, SectionCard } from '../common';
 import { NoteFormSheet } from './NoteFormSheet';
 
 interface HitterNotesCardProps {

@@ -5,7 +5,7 @@ import { findTendencies, listAppearancePitches, tallyPitches } from '../../domai
 import type { HitterAppearance } from '../../domain/statistics';
 import { buildHitterFigures, buildTypeTable } from '../../reports/hitter';
 import { AppButton, Columns, DataTable, FigureGrid, SectionCard } from '../common';
-import { SequencesCard } from '../sequences';
+import { SequencesCard } from '../sequences/SequencesCard';
 import { CountResultsCard } from './CountResultsCard';
 import { HitterNotesCard } from './HitterNotesCard';
 import { SprayChartCard } from './SprayChartCard';

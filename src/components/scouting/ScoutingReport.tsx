@@ -8,8 +8,8 @@ import { formatBattingSide } from '../../reports/hitter';
 import { SPACING } from '../../styles/metrics';
 import { CardList } from '../cardList';
 import { SectionCard, SegmentedChoice } from '../common';
-import { SequenceFormSheet } from '../sequences';
-import { AppearanceSummary } from './AppearanceSummary';
+import { AppearanceSummary } from '../pitch';
+import { SequenceFormSheet } from '../sequences/SequenceFormSheet';
 import { ScoutingOverview } from './ScoutingOverview';
 
 interface ScoutingReportProps {

@@ -3,7 +3,7 @@ import type { ChartedAppearance } from '../../domain/game';
 import { groupAppearancesBySide, listFieldMarkers } from '../../domain/scouting';
 import { AppText, SectionCard } from '../common';
 import { SprayChart } from '../field/SprayChart';
-import { SideHeading } from './SideHeading';
+import { SideHeading } from '../zone';
 
 interface SprayChartCardProps {
     appearances: readonly ChartedAppearance[];

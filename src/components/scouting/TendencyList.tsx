@@ -11,8 +11,7 @@ import {
 import { NO_TENDENCY_TEXT } from '../../reports/hitter';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { AppIcon, AppText, Row, StatusChip } from '../common';
-import { ExpandableList } from './ExpandableList';
+import { AppIcon, AppText, ExpandableList, Row, StatusChip } from '../common';
 
 interface TendencyListProps {
     tendencies: readonly Tendency[];

@@ -6,8 +6,7 @@ import { groupAppearancesBySide, listAppearancePitches } from '../../domain/scou
 import { groupPitchesByType } from '../../domain/statistics';
 import { buildMetricHeatCells, HEAT_METRICS } from '../../reports/hitter';
 import { ChoiceChips, SectionCard, SegmentedChoice } from '../common';
-import { HeatGrid } from '../zone';
-import { SideHeading } from './SideHeading';
+import { HeatGrid, SideHeading } from '../zone';
 
 interface ZoneRatesCardProps {
     appearances: readonly ChartedAppearance[];

@@ -6,8 +6,7 @@ import { listSequences, type SequenceDraft, type SequenceOwners } from '../../do
 import { useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { deleteSequence } from '../../state/pitchSequences/pitchSequenceThunks';
-import { AppText, IconAction, Row, SectionCard } from '../common';
-import { ExpandableList } from '../scouting/ExpandableList';
+import { AppText, ExpandableList, IconAction, Row, SectionCard } from '../common';
 import { SequenceFormSheet } from './SequenceFormSheet';
 import { SequenceSummary } from './SequenceSummary';
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Settings, Viewpoint } from '../../domain/model';
-import { SectionCard, type ChoiceOption } from '../common';
+import { useSetting } from '../../hooks/useSetting';
+import { SectionCard, SwitchRow, type ChoiceOption } from '../common';
 import { ChoiceSetting } from './ChoiceSetting';
-import { SwitchRow } from './SwitchRow';
-import { useSetting } from './useSetting';
 
 const THEME_OPTIONS: ChoiceOption<Settings['theme']>[] = [
     { value: 'light', label: 'Light', testID: 'theme-light' },

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { formatQuantity } from '../../domain/labels';
 import { pitchLimitSchema, type RestRule } from '../../domain/model';
 import { listRestRanges } from '../../domain/rest';
+import { useSetting } from '../../hooks/useSetting';
 import { AppText, ListRow, SectionCard, Stepper } from '../common';
-import { useSetting } from './useSetting';
 
 const PITCH_LIMIT_STEP = 5;
 

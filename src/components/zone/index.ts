@@ -1,4 +1,5 @@
-export { HeatGrid } from './HeatGrid';
-export { listPitchMarkers } from './pitchMarkers';
-export type { ZoneMarker } from './ZoneMarkers';
-export { ZonePanel } from './ZonePanel';
+export * from './HeatGrid';
+export * from './NotSeenButton';
+export * from './pitchMarkers';
+export * from './SideHeading';
+export * from './ZonePanel';

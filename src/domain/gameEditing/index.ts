@@ -5,6 +5,7 @@ export type { GameEdit, PitchDetails } from './gameEdit';
 export * from './listLogProblems';
 export * from './logGroups';
 export type { LogProblem, ProblemFix } from './logProblem';
+export * from './logText';
 export { getEndingPlay, getInsertionPoint } from './pitchEdits';
 export { listStintPitches } from './pitcherEdits';
 export { inferPlayKind } from './propagateSituations';

@@ -7,10 +7,9 @@ import { toggleBullpenSide } from '../../../state/bullpens/bullpenThunks';
 import { RESULT_COLORS, TARGET_COLORS } from '../../../styles/palette';
 import { useAppTheme } from '../../../styles/theme';
 import { PitchTypeRow } from '../../pitch';
-import { ZonePanel } from '../../zone';
+import { NotSeenButton, ZonePanel } from '../../zone';
 import { CallStrip } from './CallStrip';
 import { LastPitchBar } from './LastPitchBar';
-import { NotSeenButton } from './NotSeenButton';
 import { useBullpenEntry } from './useBullpenEntry';
 
 interface BullpenEntryPanelProps {

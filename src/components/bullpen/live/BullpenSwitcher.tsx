@@ -11,8 +11,8 @@ import { startBullpen } from '../../../state/bullpens/bullpenThunks';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
 import { AppText, Row, Touchable } from '../../common';
+import { LiveButton } from '../../pitch';
 import { PitcherPickerSheet } from '../../rest';
-import { LiveButton } from './LiveButton';
 
 interface BullpenSwitcherProps {
     session: BullpenSession;

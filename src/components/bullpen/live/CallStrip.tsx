@@ -6,8 +6,8 @@ import { formatShortZone } from '../../../domain/zones';
 import { SPACING } from '../../../styles/metrics';
 import { TARGET_COLORS } from '../../../styles/palette';
 import { AppText, Row, useCardStyle } from '../../common';
+import { LiveButton } from '../../pitch';
 import { PlanBar } from '../PlanBar';
-import { LiveButton } from './LiveButton';
 import type { BullpenSelection } from './useBullpenEntry';
 
 interface CallStripProps {

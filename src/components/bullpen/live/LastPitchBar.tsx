@@ -7,8 +7,7 @@ import { undoBullpenPitch } from '../../../state/bullpens/bullpenThunks';
 import { setPitchVelocities } from '../../../state/games/gameEditThunks';
 import { SPACING } from '../../../styles/metrics';
 import { AppText, Row } from '../../common';
-import { VelocitySheet } from '../../pitch';
-import { LiveButton } from './LiveButton';
+import { LiveButton, VelocitySheet } from '../../pitch';
 import { describeAccuracy, formatBullpenPitch } from './pitchText';
 
 interface LastPitchBarProps {

@@ -9,7 +9,7 @@ import {
     type PlayEffect,
 } from '../../../domain/game';
 import { AppButton, Sheet } from '../../common';
-import { PlayEffectFields } from '../../pitchLog/PlayEffectFields';
+import { PlayEffectFields } from '../../pitch';
 import type { LiveSheetProps } from './liveSheet';
 import { RunnerPlayChips } from './RunnerPlayChips';
 

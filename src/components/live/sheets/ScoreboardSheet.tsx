@@ -3,9 +3,9 @@ import { Divider } from 'react-native-paper';
 import { MAX_INNING, type StateCorrection } from '../../../domain/model';
 import { Stepper } from '../../common';
 import { FormSheet } from '../../form';
+import { ScoreSteppers } from '../../games/ScoreSteppers';
 import { BaseSelector } from '../../pitch';
 import type { LiveSheetProps } from './liveSheet';
-import { ScoreSteppers } from '../ScoreSteppers';
 
 /** Sets the score, inning, count, outs and runners by hand. */
 export function ScoreboardSheet({ live: { game, state }, onSubmit, onClose }: LiveSheetProps): ReactNode {

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
+import { FinalScoreSheet } from '../../games/FinalScoreSheet';
 import { ResumeGameSheet } from '../../pitchLog/ResumeGameSheet';
-import { FinalScoreSheet } from '../FinalScoreSheet';
 import { RelieverPicker } from '../RelieverPicker';
 import { BattingOrderSheet } from './BattingOrderSheet';
 import { CatchUpSheet } from './CatchUpSheet';

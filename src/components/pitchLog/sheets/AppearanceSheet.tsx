@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeOutcome, PLAY_LABELS, type PlayKind } from '../../../domain/game';
-import { isOutcomeOfEnding, type AppearanceSpan, type GameEdit } from '../../../domain/gameEditing';
+import {
+    formatSpanSituation,
+    getHitterName,
+    isOutcomeOfEnding,
+    type AppearanceSpan,
+    type GameEdit,
+} from '../../../domain/gameEditing';
 import { HAND_LABELS } from '../../../domain/labels';
 import { getOppositeSide } from '../../../domain/players';
 import { SPACING } from '../../../styles/metrics';
 import { AppButton, Chip, Row, Sheet, type IconName } from '../../common';
 import { FieldFrame } from '../../form';
 import { IN_PLAY_ROWS, PlayButtons, type PlayRow } from '../../pitch';
-import { formatSpanSituation, getHitterName } from '../logText';
 import type { LogSheetProps } from './logSheet';
 
 interface AppearanceSheetProps extends LogSheetProps {

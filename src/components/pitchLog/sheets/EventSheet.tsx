@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { formatDay } from '../../../domain/calendar';
 import { formatCount } from '../../../domain/count';
 import { describeRunners, describeStep, type GameDraft, type GameState, type GameStep } from '../../../domain/game';
-import { isEventOfKind } from '../../../domain/gameEditing';
+import { getPitcherName, isEventOfKind } from '../../../domain/gameEditing';
 import { formatOrdinal, formatQuantity } from '../../../domain/labels';
 import { AppText, ListRow, Sheet } from '../../common';
 import { FieldFrame } from '../../form';
-import { getPitcherName } from '../logText';
 import { findFirstStintPitch, type LogSheetProps } from './logSheet';
 
 interface EventSheetProps extends LogSheetProps {

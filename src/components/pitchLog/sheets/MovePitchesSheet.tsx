@@ -2,13 +2,19 @@ import uniqBy from 'lodash/uniqBy';
 import { useState, type ReactNode } from 'react';
 import { formatCount } from '../../../domain/count';
 import { countGamePitches } from '../../../domain/game';
-import { getAppearanceSpan, getStepPosition, listStintPitches } from '../../../domain/gameEditing';
+import {
+    formatSpanSituation,
+    getAppearanceSpan,
+    getHitterName,
+    getPitcherName,
+    getStepPosition,
+    listStintPitches,
+} from '../../../domain/gameEditing';
 import { formatPitchQuantity } from '../../../domain/labels';
 import type { Pitch } from '../../../domain/model';
 import { AppButton, ChoiceChips, Notice, Sheet, Stepper } from '../../common';
 import { FieldFrame } from '../../form';
 import { PitcherSelectField } from '../../rest';
-import { formatSpanSituation, getHitterName, getPitcherName } from '../logText';
 import type { LogSheetProps } from './logSheet';
 
 interface MovePitchesSheetProps extends LogSheetProps {

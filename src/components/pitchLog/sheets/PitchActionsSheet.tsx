@@ -5,7 +5,7 @@ import { getAppearanceSpan } from '../../../domain/gameEditing';
 import { describePitch } from '../../../domain/labels';
 import type { Pitch } from '../../../domain/model';
 import { ListRow, Sheet } from '../../common';
-import { usePractisePitch } from '../../practice/usePractisePitch';
+import { usePracticePitch } from '../../practice/usePracticePitch';
 import type { LogSheetProps } from './logSheet';
 
 interface PitchActionsSheetProps extends LogSheetProps {
@@ -13,13 +13,13 @@ interface PitchActionsSheetProps extends LogSheetProps {
 }
 
 export function PitchActionsSheet({ editor, pitch, onOpenSheet, onClose }: PitchActionsSheetProps): ReactNode {
-    const practisePitch = usePractisePitch();
+    const practicePitch = usePracticePitch();
     const span = getAppearanceSpan(editor, pitch.paId);
     const pitchIndex = span.pitches.indexOf(pitch);
 
     function openPractice(): void {
         onClose();
-        practisePitch(editor.game.id, pitch.id);
+        practicePitch(editor.game.id, pitch.id);
     }
 
     return (

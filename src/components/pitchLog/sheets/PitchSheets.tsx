@@ -6,6 +6,7 @@ import { getRecord } from '../../../domain/database';
 import { getEntryResult } from '../../../domain/game';
 import {
     getAppearanceSpan,
+    getHitterName,
     getInsertionPoint,
     getStepPosition,
     type AppearanceSpan,
@@ -16,7 +17,6 @@ import { contactSchema, type Pitch } from '../../../domain/model';
 import { resolveBatterSide } from '../../../domain/players';
 import { useAppTheme } from '../../../styles/theme';
 import { AppButton, IconAction } from '../../common';
-import { getHitterName } from '../logText';
 import type { LogSheetProps } from './logSheet';
 import { PitchFormSheet } from './PitchFormSheet';
 

@@ -3,7 +3,7 @@ import { countRunners, describeRunners, getPlayEffect } from '../../../domain/ga
 import type { AppearanceSpan } from '../../../domain/gameEditing';
 import { OUTCOME_LABELS } from '../../../domain/labels';
 import { AppButton, Sheet } from '../../common';
-import { PlayEffectFields } from '../PlayEffectFields';
+import { PlayEffectFields } from '../../pitch';
 import type { LogSheetProps } from './logSheet';
 
 interface PlayEffectSheetProps extends LogSheetProps {

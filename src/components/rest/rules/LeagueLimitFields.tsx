@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { USSSA_INNING_LIMITS } from '../../../domain/rest';
+import { SwitchRow } from '../../common';
 import { TextField } from '../../form';
-import { SwitchRow } from '../../settings/SwitchRow';
 import { formatInningLimits, type RuleSetFormOutput, type RuleSetFormValues } from './ruleSetForm';
 
 type LeagueLimitFieldsProps = Pick<UseFormReturn<RuleSetFormValues, unknown, RuleSetFormOutput>, 'control' | 'setValue'>;

@@ -4,10 +4,9 @@ import { useShareExport } from '../../../hooks/useShareExport';
 import { useDatabase } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { buildDugoutCardPdf, getDugoutLineup } from '../../../reports/dugout';
-import { AppButton, AppText, Columns, PickerSheet, Screen, SectionCard } from '../../common';
+import { AppButton, AppText, Columns, PickerSheet, Screen, SectionCard, SwitchRow } from '../../common';
 import { SelectField } from '../../form';
 import { PitcherSelectField } from '../../rest';
-import { SwitchRow } from '../../settings/SwitchRow';
 import { LineupChecklist } from './LineupChecklist';
 
 export type DugoutCardParams = { team?: string; pitcherId?: string };

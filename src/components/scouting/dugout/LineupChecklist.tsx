@@ -6,8 +6,7 @@ import { MAX_LINEUP_SIZE, type Hitter } from '../../../domain/model';
 import { formatPlayerName } from '../../../domain/players';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
-import { AppText, SectionCard, Touchable } from '../../common';
-import { ExpandableList } from '../ExpandableList';
+import { AppText, ExpandableList, SectionCard, Touchable } from '../../common';
 
 interface LineupChecklistProps {
     candidates: readonly Hitter[];

@@ -1,6 +1,6 @@
-import type { Settings } from '../../domain/model';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { changeSettings } from '../../state/settings/settingsThunks';
+import type { Settings } from '../domain/model';
+import { useAppDispatch, useAppSelector } from './useStore';
+import { changeSettings } from '../state/settings/settingsThunks';
 
 export function useSetting<Name extends keyof Settings>(
     name: Name

@@ -5,7 +5,7 @@ import type { DateRange } from '../../domain/calendar';
 import { useToday } from '../../hooks/useToday';
 import { createRecentRange, listDateRangePresets } from '../../reports/dateRanges';
 import { Chip, Row } from '../common';
-import { DateField } from '../form';
+import { DateField } from './DateField';
 
 interface DateRangeFilterProps {
     range: DateRange;

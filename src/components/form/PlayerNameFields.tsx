@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Row } from '../common';
-import { TextField } from '../form';
+import { TextField } from './TextField';
 
 interface NameValues {
     name: string;

@@ -1,9 +1,9 @@
-import { findRecord, type Database } from '../../domain/database';
-import type { AppearanceSpan } from '../../domain/gameEditing';
-import { formatOrdinal, formatQuantity, PITCH_TYPE_LABELS } from '../../domain/labels';
-import type { Pitch } from '../../domain/model';
-import { formatPlayerName } from '../../domain/players';
-import { formatShortZone } from '../../domain/zones';
+import { findRecord, type Database } from '../database';
+import { formatOrdinal, formatQuantity, PITCH_TYPE_LABELS } from '../labels';
+import type { Pitch } from '../model';
+import { formatPlayerName } from '../players';
+import { formatShortZone } from '../zones';
+import type { AppearanceSpan } from './appearanceSpans';
 
 export function getHitterName({ hitters }: Pick<Database, 'hitters'>, hitterId: string | undefined): string {
     const hitter = findRecord(hitters, hitterId);

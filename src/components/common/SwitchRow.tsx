@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { AppIcon, AppText, Touchable } from '../common';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
     title: string;

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/metrics';
-import { AppIcon, AppText, Row, type IconName } from '../common';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
+import { Row } from './Row';
 
 interface DetailRowProps {
     title: string;

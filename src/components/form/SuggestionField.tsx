@@ -5,7 +5,7 @@ import { normalizeName } from '../../domain/players';
 import { resolveKnownName } from '../../domain/roster';
 import { SPACING } from '../../styles/metrics';
 import { ChoiceChips } from '../common';
-import { TextField, type FieldProps } from '../form';
+import { TextField, type FieldProps } from './TextField';
 
 interface SuggestionFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
     /** Known values, the most relevant first. */

@@ -4,7 +4,7 @@ import { savePitchScenario } from '../../state/practice/practiceThunks';
 import { getScenarioHref } from './scenarioHref';
 
 /** Returns a function that stores the situation before a game pitch and opens it with that pitcher's arsenal. */
-export function usePractisePitch(): (gameId: string, pitchId: string) => void {
+export function usePracticePitch(): (gameId: string, pitchId: string) => void {
     const router = useRouter();
     const dispatch = useAppDispatch();
     return (gameId, pitchId) => {

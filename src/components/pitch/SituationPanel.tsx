@@ -6,7 +6,7 @@ import { formatOrdinal } from '../../domain/labels';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppIcon, AppText, Row } from '../common';
-import { BaseDiamond } from '../pitch';
+import { BaseDiamond } from './BaseDiamond';
 
 interface SituationPanelProps {
     situation: Pick<GameState, 'inning' | 'balls' | 'strikes' | 'outs' | 'runners'>;

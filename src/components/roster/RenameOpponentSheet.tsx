@@ -9,14 +9,14 @@ import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { saveOpponentName } from '../../state/roster/rosterThunks';
 import { FormSheet, TextField } from '../form';
 
-interface OpponentNameSheetProps {
+interface RenameOpponentSheetProps {
     teamName: string;
     onClose: () => void;
 }
 
 const opponentFormSchema = gameSchema.pick({ opponent: true });
 
-export function OpponentNameSheet({ teamName, onClose }: OpponentNameSheetProps): ReactNode {
+export function RenameOpponentSheet({ teamName, onClose }: RenameOpponentSheetProps): ReactNode {
     const dispatch = useAppDispatch();
     const database = useDatabase();
     const confirm = useConfirm();

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../styles/metrics';
-import { AppButton } from '../common';
+import { AppButton } from './AppButton';
 
 interface ExpandableListProps<Item> {
     items: readonly Item[];

@@ -11,7 +11,7 @@ import { AppText, Notice, Row, SectionCard } from '../common';
 import { getScoreTone } from './scoreAppearance';
 import type { ScoredAnswer } from './useScenarioAnswer';
 
-interface ScoreCardProps {
+interface AnswerScoreCardProps {
     result: ScoredAnswer;
     scenario: PracticeScenario;
     lessonText: string;
@@ -19,7 +19,7 @@ interface ScoreCardProps {
 
 const VERDICTS_BY_CALL_INDEX = ['That’s the top call', 'Good call: second best', 'Good call: third best'];
 
-export function ScoreCard({ result, scenario, lessonText }: ScoreCardProps): ReactNode {
+export function AnswerScoreCard({ result, scenario, lessonText }: AnswerScoreCardProps): ReactNode {
     const { status } = useAppTheme();
     const { score, callIndex, pair, answer } = result;
     const tone = getScoreTone(score);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { balancePlayEffect, type PlayEffect } from '../../domain/game';
 import { AppText, Stepper } from '../common';
-import { BaseSelector } from '../pitch';
+import { BaseSelector } from './BaseSelector';
 
 interface PlayEffectFieldsProps {
     effect: PlayEffect;

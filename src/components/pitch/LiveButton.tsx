@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../../../styles/metrics';
-import { useAppTheme } from '../../../styles/theme';
-import { AppIcon, AppText, Touchable, type IconActionProps } from '../../common';
+import { RADIUS } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { AppIcon, AppText, Touchable, type IconActionProps } from '../common';
 
 interface LiveButtonProps extends Omit<IconActionProps, 'color'> {
     /** Shown in place of `icon`. */

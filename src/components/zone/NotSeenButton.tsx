@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../../../styles/metrics';
-import { useAppTheme } from '../../../styles/theme';
-import { AppText, Touchable } from '../../common';
+import { RADIUS } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { AppText, Touchable } from '../common';
 
 interface NotSeenButtonProps {
     isSelected?: boolean;

@@ -6,14 +6,14 @@ import type { Recommendation } from '../../engine';
 import { PITCH_TYPE_COLORS } from '../../styles/palette';
 import { AppText, Row } from '../common';
 
-interface CallTileProps {
+interface RecommendationTileProps {
     /** The call's position, or its wristband code. */
     badgeText: string;
     call: Recommendation;
 }
 
 /** The compact form of a recommendation, a third of the screen wide. */
-export function CallTile({ badgeText, call }: CallTileProps): ReactNode {
+export function RecommendationTile({ badgeText, call }: RecommendationTileProps): ReactNode {
     const { fill, text } = PITCH_TYPE_COLORS[call.type];
     return (
         <View style={[styles.tile, { borderColor: fill }]}>

@@ -4,7 +4,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { PITCH_TYPE_LABELS } from '../../domain/labels';
 import { PITCH_TYPES, type PitchType } from '../../domain/model';
 import { Chip, Row } from '../common';
-import { FieldFrame, type FieldProps } from '../form';
+import { FieldFrame } from './FieldFrame';
+import type { FieldProps } from './TextField';
 
 /** A multiple choice among the pitch types, bound to a `PitchType[]` field. */
 export function PitchTypesField<Values extends FieldValues, Output>({

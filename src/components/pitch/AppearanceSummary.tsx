@@ -9,7 +9,7 @@ import { describeAppearance, formatAppearanceTitle } from '../../reports/hitter'
 import { SPACING } from '../../styles/metrics';
 import type { StatusTone } from '../../styles/theme';
 import { AppText, IconAction, Row, StatusChip } from '../common';
-import { PitchTiles } from '../pitch';
+import { PitchTiles } from './PitchTiles';
 
 interface AppearanceSummaryProps {
     /** The date is printed when `game` is present. */

@@ -1,2 +1,0 @@
-export { ResumeGameSheet } from './ResumeGameSheet';
-export { useReopenGame } from './useReopenGame';

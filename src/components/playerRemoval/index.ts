@@ -1,2 +1,0 @@
-export { MergeHitterSheet } from './MergeHitterSheet';
-export { useDeleteHitter, useDeletePitcher } from './useDeletePlayer';

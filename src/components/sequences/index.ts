@@ -1,3 +1,0 @@
-export { SequenceFormSheet } from './SequenceFormSheet';
-export { SequencesCard } from './SequencesCard';
-export { SequenceSummary } from './SequenceSummary';
