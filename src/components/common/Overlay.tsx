@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
+import { BackHandler, Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_WIDTH, RADIUS, SPACING } from '../../styles/metrics';
@@ -29,6 +29,9 @@ export function Overlay({ label, placement, onDismiss, testID, children }: Overl
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
         return () => subscription.remove();
     }, []);
+    // A `KeyboardAvoidingView` ignores a keyboard that was open before it mounted, so that keyboard would cover the surface.
+    // The portal mounts `children` after this effect, so an `autoFocus` field among them keeps its focus.
+    useLayoutEffect(() => Keyboard.dismiss(), []);
 
     const isCentered = placement === 'center';
     return (

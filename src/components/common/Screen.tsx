@@ -1,18 +1,11 @@
-import type { ReactNode, Ref } from 'react';
-import {
-    KeyboardAvoidingView,
-    ScrollView,
-    StyleSheet,
-    View,
-    type ScrollViewInstance,
-    type StyleProp,
-    type ViewStyle,
-} from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewInstance, type StyleProp, type ViewStyle } from 'react-native';
 import { FAB, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_WIDTH, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppIcon } from './AppIcon';
+import { FormScrollView } from './FormScrollView';
 import type { IconActionProps } from './IconAction';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useVisibleToast } from './ToastProvider';
@@ -22,7 +15,7 @@ interface ScreenProps extends ScreenHeaderProps {
     scrolls?: boolean;
     /** `wide` is for a page with `Columns`. */
     width?: 'narrow' | 'wide';
-    scrollRef?: Ref<ScrollViewInstance>;
+    scrollRef?: RefObject<ScrollViewInstance | null>;
     /** Stays visible below the content and above the keyboard. */
     footer?: ReactNode;
     fab?: Pick<IconActionProps, 'icon' | 'label' | 'onPress' | 'testID'>;
@@ -54,14 +47,9 @@ export function Screen({ scrolls = true, width, scrollRef, footer, fab, children
             >
                 <View style={styles.fill}>
                     {scrolls ? (
-                        <ScrollView
-                            ref={scrollRef}
-                            tabIndex={0}
-                            keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={getPageStyle({ width, hasFab: Boolean(fab) })}
-                        >
+                        <FormScrollView scrollRef={scrollRef} contentContainerStyle={getPageStyle({ width, hasFab: Boolean(fab) })}>
                             {children}
-                        </ScrollView>
+                        </FormScrollView>
                     ) : (
                         children
                     )}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconAction } from './IconAction';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
@@ -39,14 +40,9 @@ export function Sheet({ title, subtitle, onClose, footer, scrolls = true, testID
             </Row>
             <Divider />
             {scrolls ? (
-                <ScrollView
-                    tabIndex={0}
-                    keyboardShouldPersistTaps="handled"
-                    style={styles.body}
-                    contentContainerStyle={styles.content}
-                >
+                <FormScrollView style={styles.body} contentContainerStyle={styles.content}>
                     {children}
-                </ScrollView>
+                </FormScrollView>
             ) : (
                 <View style={[styles.body, styles.content]}>{children}</View>
             )}

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewInstance, type ViewStyle } from 'react-native';
 import { AppText } from '../common';
 
 interface FieldFrameProps {
+    ref?: Ref<ViewInstance>;
     label?: string;
     /** Shown below the control while there is no `error`. */
     hint?: string;
@@ -12,10 +13,14 @@ interface FieldFrameProps {
 }
 
 /** A control with its label above and its error or hint below. */
-export function FieldFrame({ label, hint, error, style, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({ ref, label, hint, error, style, children }: FieldFrameProps): ReactNode {
     const message = error ?? hint;
+    useEffect(() => {
+        // VoiceOver and TalkBack do not announce a view with the `alert` role when it appears.
+        if (error) AccessibilityInfo.announceForAccessibility(error);
+    }, [error]);
     return (
-        <View style={[styles.frame, style]}>
+        <View ref={ref} style={[styles.frame, style]}>
             {label ? (
                 <AppText variant="label" tone="muted">
                     {label}

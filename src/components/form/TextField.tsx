@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextInputProps, type ViewInstance, type ViewStyle } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { RADIUS } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { SetFocusedFieldContext } from '../common/FormScrollView';
 import { FieldFrame } from './FieldFrame';
 
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -48,6 +49,13 @@ export function TextField<Values extends FieldValues, Output>({
         field: { ref, value, onChange, onBlur },
         fieldState,
     } = useController({ control, name });
+    const frameRef = useRef<ViewInstance>(null);
+    const setFocusedField = useContext(SetFocusedFieldContext);
+
+    function blurField(): void {
+        setFocusedField?.(null);
+        onBlur();
+    }
 
     function changeText(text: string): void {
         onChange(text);
@@ -55,7 +63,7 @@ export function TextField<Values extends FieldValues, Output>({
     }
 
     return (
-        <FieldFrame hint={hint} error={fieldState.error?.message} style={style}>
+        <FieldFrame ref={frameRef} hint={hint} error={fieldState.error?.message} style={style}>
             <TextInput
                 ref={ref}
                 mode="outlined"
@@ -63,7 +71,10 @@ export function TextField<Values extends FieldValues, Output>({
                 aria-label={label}
                 value={value}
                 onChangeText={changeText}
-                onBlur={onBlur}
+                onFocus={() => setFocusedField?.(frameRef.current)}
+                onBlur={blurField}
+                // An iOS number pad has no return key, and gets a toolbar with one only when a hint is set.
+                enterKeyHint={inputProps.multiline ? undefined : 'done'}
                 error={fieldState.invalid}
                 outlineStyle={styles.outline}
                 style={[{ backgroundColor: colors.surface }, inputProps.multiline && styles.multiline]}
