@@ -12,12 +12,17 @@ export const unstable_settings = {
     screenErrorBoundary: RenderErrorScreen,
 };
 
+/** From iOS 26 the back swipe starts anywhere on a screen, so it would take over a flick to the right. */
+const LIVE_ROUTE_NAMES = ['game/[id]/live', 'bullpen/[id]/live'];
+
 export default function RootLayout(): ReactNode {
     useOrientationLock();
     return (
         <AppProviders>
             <StartupGate>
-                <Stack screenOptions={{ headerShown: false }} />
+                <Stack
+                    screenOptions={({ route }) => ({ headerShown: false, gestureEnabled: !LIVE_ROUTE_NAMES.includes(route.name) })}
+                />
                 <ActiveGameRedirect />
             </StartupGate>
         </AppProviders>
