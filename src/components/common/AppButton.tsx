@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button } from 'react-native-paper';
-import { FONT_FAMILIES } from '../../styles/fonts';
-import { RADIUS } from '../../styles/metrics';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface AppButtonProps {
     label: string;
@@ -19,6 +19,7 @@ interface AppButtonProps {
     testID?: string;
 }
 
+/** A pill button whose label wraps. Paper's `Button` truncates its label to one line. */
 export function AppButton({
     label,
     onPress,
@@ -31,29 +32,48 @@ export function AppButton({
     testID,
 }: AppButtonProps): ReactNode {
     const { colors } = useAppTheme();
-    const destructiveColors =
-        mode === 'contained' ? { buttonColor: colors.error, textColor: colors.onError } : { textColor: colors.error };
+    const accentColor = isDestructive ? colors.error : colors.primary;
+    const { fill, text } = {
+        contained: { fill: accentColor, text: isDestructive ? colors.onError : colors.onPrimary },
+        'contained-tonal': { fill: colors.secondaryContainer, text: isDestructive ? colors.error : colors.onSecondaryContainer },
+        outlined: { fill: undefined, text: accentColor },
+        text: { fill: undefined, text: accentColor },
+    }[mode];
     return (
-        <Button
-            mode={mode}
-            accessibilityLabel={label}
-            icon={icon && (({ color }) => <AppIcon name={icon} size={20} color={color} />)}
+        <Touchable
+            label={label}
+            aria-busy={isBusy}
             onPress={() => onPress()}
-            loading={isBusy}
             disabled={disabled || isBusy}
-            style={[styles.button, style]}
-            contentStyle={styles.content}
-            labelStyle={styles.label}
+            style={[
+                styles.button,
+                { backgroundColor: fill, borderColor: colors.outline },
+                mode === 'outlined' && styles.outlinedButton,
+                mode === 'text' && styles.textButton,
+                style,
+            ]}
             testID={testID}
-            {...(isDestructive && destructiveColors)}
         >
-            {label}
-        </Button>
+            {isBusy ? <ActivityIndicator aria-hidden color={text} /> : icon && <AppIcon name={icon} size={20} color={text} />}
+            <AppText weight="medium" align="center" color={text} style={styles.label}>
+                {label}
+            </AppText>
+        </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    button: { borderRadius: RADIUS.pill },
-    content: { minHeight: 48 },
-    label: { fontFamily: FONT_FAMILIES.medium, fontSize: 15 },
+    button: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.inline,
+        maxWidth: '100%',
+        minHeight: 48,
+        paddingHorizontal: SPACING.page,
+        paddingVertical: SPACING.tight,
+        borderRadius: RADIUS.pill,
+    },
+    outlinedButton: { borderWidth: 1 },
+    textButton: { paddingHorizontal: SPACING.list },
+    label: { flexShrink: 1, minWidth: 0 },
 });

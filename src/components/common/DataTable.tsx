@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import sum from 'lodash/sum';
+import { useContext, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { Table, TableCell } from '../../reports/reportParts';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { AppText, FontScaleLimitContext } from './AppText';
 import { Row } from './Row';
+import { listMinColumnWidths, splitTableCell } from './tableColumnWidths';
 
 interface DataTableProps {
     /** A phone fits the label column and up to five others. */
@@ -15,13 +17,14 @@ interface DataTableProps {
 interface BodyCellProps {
     cell: TableCell;
     isLabel: boolean;
+    style: ViewStyle | undefined;
 }
 
-function BodyCell({ cell, isLabel }: BodyCellProps): ReactNode {
-    const { value, detail } = typeof cell === 'string' ? { value: cell, detail: undefined } : cell;
+function BodyCell({ cell, isLabel, style }: BodyCellProps): ReactNode {
+    const { value, detail } = splitTableCell(cell);
     const align = isLabel ? 'left' : 'right';
     return (
-        <View role={isLabel ? 'rowheader' : 'cell'} style={isLabel ? styles.labelCell : styles.valueCell}>
+        <View role={isLabel ? 'rowheader' : 'cell'} style={style}>
             <AppText variant="label" weight={isLabel ? 'medium' : 'regular'} align={align}>
                 {value}
             </AppText>
@@ -34,11 +37,20 @@ function BodyCell({ cell, isLabel }: BodyCellProps): ReactNode {
     );
 }
 
+/** When the columns do not fit side by side, each row's label moves to a line above its values. */
 export function DataTable({ table, testID }: DataTableProps): ReactNode {
     const { colors } = useAppTheme();
+    const fontScale = Math.min(useWindowDimensions().fontScale, useContext(FontScaleLimitContext));
+    const [width, setWidth] = useState(Infinity);
+    const minWidths = listMinColumnWidths(table, fontScale);
+    const isStacked = sum(minWidths) + SPACING.tight * (minWidths.length - 1) > width;
+    const cellStyles = minWidths.map((minWidth, index): ViewStyle => ({
+        flexBasis: isStacked && index === 0 ? '100%' : minWidth,
+        flexGrow: index === 0 ? 2 : 1,
+    }));
     return (
-        <View role="table" testID={testID}>
-            <Row role="row" gap={SPACING.tight} style={styles.headerRow}>
+        <View role="table" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} testID={testID}>
+            <Row role="row" gap={SPACING.tight} wraps style={styles.headerRow}>
                 {table.columns.map((column, index) => (
                     <AppText
                         key={index}
@@ -47,16 +59,22 @@ export function DataTable({ table, testID }: DataTableProps): ReactNode {
                         weight="medium"
                         tone="muted"
                         align={index === 0 ? 'left' : 'right'}
-                        style={index === 0 ? styles.labelCell : styles.valueCell}
+                        style={cellStyles[index]}
                     >
                         {column}
                     </AppText>
                 ))}
             </Row>
             {table.rows.map((row, rowIndex) => (
-                <Row key={rowIndex} role="row" gap={SPACING.tight} style={[styles.bodyRow, { borderColor: colors.outlineVariant }]}>
+                <Row
+                    key={rowIndex}
+                    role="row"
+                    gap={SPACING.tight}
+                    wraps
+                    style={[styles.bodyRow, { borderColor: colors.outlineVariant }]}
+                >
                     {row.map((cell, index) => (
-                        <BodyCell key={index} cell={cell} isLabel={index === 0} />
+                        <BodyCell key={index} cell={cell} isLabel={index === 0} style={cellStyles[index]} />
                     ))}
                 </Row>
             ))}
@@ -67,6 +85,4 @@ export function DataTable({ table, testID }: DataTableProps): ReactNode {
 const styles = StyleSheet.create({
     headerRow: { paddingBottom: SPACING.inline, alignItems: 'flex-end' },
     bodyRow: { paddingVertical: SPACING.inline, borderTopWidth: 1 },
-    labelCell: { flex: 1.7 },
-    valueCell: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { useAppTheme } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconAction, type IconActionProps } from './IconAction';
 import { Row } from './Row';
+import { TextFitView } from './TextFitView';
 import { Touchable } from './Touchable';
 import { UnsavedMarker } from './UnsavedMarker';
 
@@ -21,6 +22,8 @@ export interface ScreenHeaderProps {
     isLive?: boolean;
 }
 
+const LIVE_HEADING_SIZE = { width: 185, height: 36 };
+
 export function ScreenHeader({
     title,
     subtitle,
@@ -32,6 +35,28 @@ export function ScreenHeader({
     const { header } = useAppTheme();
     const insets = useSafeAreaInsets();
     const goBack = useGoBack();
+    const heading = toast ? (
+        <AppText variant="small" weight="medium" color={header.text} numberOfLines={2} role="alert" testID="toast">
+            {toast.message}
+        </AppText>
+    ) : (
+        <>
+            <AppText
+                variant={subtitle || isLive ? 'title' : 'headline'}
+                color={header.text}
+                numberOfLines={isLive ? 1 : 3}
+                role="heading"
+                aria-level={1}
+            >
+                {title}
+            </AppText>
+            {subtitle ? (
+                <AppText variant="caption" color={header.text} numberOfLines={isLive ? 1 : undefined}>
+                    {subtitle}
+                </AppText>
+            ) : null}
+        </>
+    );
     return (
         <View
             style={{ backgroundColor: header.fill, paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
@@ -40,30 +65,13 @@ export function ScreenHeader({
                 {!isTabRoot && (
                     <IconAction icon="arrow-left" label="Back" color={header.text} onPress={goBack} testID="back-button" />
                 )}
-                <View style={[styles.heading, isTabRoot && styles.rootHeading, !isLive && styles.paddedHeading]}>
-                    {toast ? (
-                        <AppText variant="small" weight="medium" color={header.text} numberOfLines={2} role="alert" testID="toast">
-                            {toast.message}
-                        </AppText>
-                    ) : (
-                        <>
-                            <AppText
-                                variant={subtitle || isLive ? 'title' : 'headline'}
-                                color={header.text}
-                                numberOfLines={isLive ? 1 : 3}
-                                role="heading"
-                                aria-level={1}
-                            >
-                                {title}
-                            </AppText>
-                            {subtitle ? (
-                                <AppText variant="caption" color={header.text} numberOfLines={isLive ? 1 : undefined}>
-                                    {subtitle}
-                                </AppText>
-                            ) : null}
-                        </>
-                    )}
-                </View>
+                {isLive ? (
+                    <TextFitView contentSize={LIVE_HEADING_SIZE} style={[styles.heading, styles.liveHeading]}>
+                        {heading}
+                    </TextFitView>
+                ) : (
+                    <View style={[styles.heading, styles.paddedHeading, isTabRoot && styles.rootHeading]}>{heading}</View>
+                )}
                 {toast?.action && (
                     <Touchable {...toast.action}>
                         <AppText variant="label" weight="bold" color={header.text} align="center">
@@ -84,6 +92,7 @@ const styles = StyleSheet.create({
     bar: { minHeight: 56, paddingHorizontal: SPACING.tight },
     liveBar: { minHeight: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
     heading: { flex: 1, paddingHorizontal: SPACING.tight },
+    liveHeading: { alignSelf: 'stretch', justifyContent: 'center' },
     paddedHeading: { paddingVertical: SPACING.inline },
     rootHeading: { paddingLeft: SPACING.list },
 });
