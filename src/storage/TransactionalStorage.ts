@@ -7,7 +7,7 @@ import { getKeyGeneration, getPartKey, listStoredKeys, MANIFEST_KEY } from './st
 import { MAX_ITEM_BYTES, padItem, serializeParts } from './valueParts';
 
 /** Writes `value` under keys that no manifest references yet. */
-export type ValueWriter = (name: string, value: unknown) => Promise<ValueLocation>;
+type ValueWriter = (name: string, value: unknown) => Promise<ValueLocation>;
 
 /**
  * Atomic multi-value writes over a store that can only write one key at a time. A transaction writes new keys, then the

@@ -30,8 +30,8 @@ export function BackupCard(): ReactNode {
             <ListRow
                 icon="export-variant"
                 title="Export a backup"
-                description={isExporting ? 'Preparing the file…' : 'Everything in one file, to keep off this device'}
-                onPress={exportBackup}
+                description={isExporting ? 'Preparing the file…' : 'One file, to keep off this device'}
+                onPress={() => void exportBackup()}
                 testID="backup-export-button"
             />
             <BackupImportRow />

@@ -12,8 +12,8 @@ export function BackupImportRow(): ReactNode {
             <ListRow
                 icon="backup-restore"
                 title="Restore from a backup"
-                description="Import a backup file in place of what’s here"
-                onPress={importBackup}
+                description="Import a file in place of what’s here"
+                onPress={() => void importBackup()}
                 testID="backup-import-button"
             />
             {errorText && <Notice tone="error" message={errorText} testID="backup-error" />}

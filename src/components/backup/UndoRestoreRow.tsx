@@ -25,7 +25,7 @@ export function UndoRestoreRow(): ReactNode {
     const { progress, runWithProgress } = useProgress();
     if (!snapshot) return null;
     const { verb, progressTitle, successMessage } = SNAPSHOT_TEXTS[snapshot.cause];
-    const description = `Back to what you replaced on ${formatTimestamp(snapshot.createdAt)}`;
+    const description = `Back to your data of ${formatTimestamp(snapshot.createdAt)}`;
 
     async function swapData(): Promise<void> {
         const isConfirmed = await confirm({

@@ -12,7 +12,7 @@ export function RawDataRow(): ReactNode {
             icon="file-code-outline"
             title="Export raw data"
             description={isSharing ? 'Preparing the file…' : 'A copy of everything stored, including what didn’t open'}
-            onPress={() => shareFile(() => dispatch(createRawDataFile()))}
+            onPress={() => void shareFile(() => dispatch(createRawDataFile()))}
             testID="raw-export-button"
         />
     );

@@ -53,7 +53,7 @@ export function DataCard(): ReactNode {
                 title="Delete all data"
                 description="Erase everything Moundside has stored"
                 isDestructive
-                onPress={confirmAndDeleteData}
+                onPress={() => void confirmAndDeleteData()}
                 testID="delete-all-button"
             />
             <ProgressDialog progress={progress} />
