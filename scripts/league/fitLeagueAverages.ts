@@ -17,7 +17,7 @@ const AMATEUR_STRIKE_RATE_SHIFT = -0.06;
  * Whiffs plus outs in play per pitch, in that season over MLB: 0.85 overall and on fastballs, and 0.77 on change-ups. The
  * season's kinds of breaking ball disagree, so that factor is tuned to make about half of the first calls fastballs.
  */
-const AMATEUR_WHIFF_OR_WEAK_FACTORS = { overall: 0.85, fastball: 0.85, breaking: 0.81, offSpeed: 0.77 };
+const AMATEUR_WHIFF_OR_WEAK_FACTORS = { overall: 0.85, fastball: 0.85, breaking: 0.79, offSpeed: 0.77 };
 /** The weight, in pitches, of a coarser estimate in a finer one. */
 const SHRINKAGE_PITCH_COUNT = 100;
 

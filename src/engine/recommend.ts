@@ -36,7 +36,8 @@ export function buildRecommendationSet(
         selectCandidates(rankTargets(pairs, getAimValue), situation, isGeneric),
         ({ score }) => score
     );
-    const { selectedPairs, ...appliedRules } = selectCalls(candidates, situation);
+    // The generic plan leads with a chase zone at two strikes, whatever its league value.
+    const { selectedPairs, ...appliedRules } = selectCalls(candidates, situation, isGeneric ? null : getAimValue);
     const count = { balls: situation.balls, strikes: situation.strikes };
     const [firstCall, ...otherCalls] = explainCalls(selectedPairs, { count, evidenceSource, pairs, getAimValue });
     if (!firstCall) throw new Error(`No candidate exists at count ${formatCount(count)}.`);

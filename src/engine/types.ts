@@ -45,7 +45,7 @@ export interface PitcherTerm extends Term {
 export type ZoneRule = 'chase' | 'middle';
 
 /** The rule by which a situation restricts the first call. */
-export type FirstCallRule = 'bestStrikeType' | 'reliableType' | 'noBounce';
+export type FirstCallRule = 'bestStrikeType' | 'reliableType' | 'noBounce' | 'leagueValue';
 
 export interface ScoredPair extends PitchCall {
     readonly score: number;

@@ -5,6 +5,8 @@ const FIRST_CALL_RULE_TEXTS: Record<FirstCallRule, string> = {
     bestStrikeType: 'At 3-0 the first call is his surest strike, even when another pitch scores higher.',
     reliableType: 'With three balls, a pitch that he has not shown he can land is not called first, even when it scores higher.',
     noBounce: 'With a runner on third, a pitch that could bounce is not called first, even when it scores higher.',
+    leagueValue:
+        'A spot that does clearly worse across the league in this count is not called first until a player’s own record backs it.',
 };
 
 export function describeFirstCallRule(rule: FirstCallRule): string {

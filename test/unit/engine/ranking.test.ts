@@ -1,5 +1,5 @@
 import { formatCount } from '../../../src/domain/count';
-import { formatCallKey, listCallKeys } from '../../builders/MatchupBuilder';
+import { formatCallKey, listCallKeys, MatchupBuilder } from '../../builders/MatchupBuilder';
 import { checkEngineCases } from './engineCases';
 
 test('there are always three distinct calls from the arsenal, chosen among at least six candidates of every type', async () => {
@@ -32,4 +32,14 @@ test('no record puts a call in a zone that the situation excludes', async () => 
         expect(calls.filter(({ zone }) => excludedZones.includes(zone))).toEqual([]);
         expect(runners >= 4 && calls[0].zone >= 12).toBe(false);
     });
+});
+
+test('an edge zone at 2-0 leads only once it has beaten the hitter three times', () => {
+    const recommendAfterWhiffs = (whiffCount: number) =>
+        new MatchupBuilder({ arsenal: ['FB4'] })
+            .addPitcherPitches(3)
+            .addHitterPitches(whiffCount, { type: 'FB4', zone: 6, result: 'swingingStrike' })
+            .getRecommendations({ balls: 2, strikes: 0 });
+    expect(recommendAfterWhiffs(2)).toMatchObject({ firstCallRule: 'leagueValue', calls: [{}, { zone: 6 }, {}] });
+    expect(recommendAfterWhiffs(3)).toMatchObject({ firstCallRule: null, calls: [{ zone: 6 }, {}, {}] });
 });
