@@ -1,15 +1,15 @@
 import groupBy from 'lodash/groupBy';
 import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
-import { formatCount } from '../../src/domain/count';
+import { COUNTS, formatCount } from '../../src/domain/count';
 import { ZONES, type Zone } from '../../src/domain/model';
-import { getZoneCell } from '../../src/domain/zoneGeometry';
+import { getZoneCell, REFERENCE_ORIENTATION } from '../../src/domain/zoneGeometry';
 import { isChaseZone } from '../../src/domain/zones';
 import type { LeagueAverages } from '../../src/engine/league';
-import { ZONE_HEIGHT, ZONE_WIDTH, type StatcastPitch, type PlateLocation } from './StatcastPitch';
 import { CELL_COUNT, computeMissDistribution } from './locationGrid';
 import { fitResultModel, getResultClass, RESULT_CLASSES } from './resultModel';
-import { buildZoneTable, COUNTS } from './tables';
+import { ZONE_HEIGHT, ZONE_WIDTH, type StatcastPitch, type PlateLocation } from './StatcastPitch';
+import { buildZoneTable } from './tables';
 
 // Lengths are in feet.
 const MISS_DEVIATION = 8 / 12;
@@ -17,7 +17,7 @@ const CHASE_TARGET_X = 0.75;
 const CHASE_TARGET_Z = ZONE_HEIGHT / 2 + 0.15;
 
 function getTarget(zone: Zone): PlateLocation {
-    const { column, row } = getZoneCell(zone, { batterSide: 'R', viewpoint: 'catcher' });
+    const { column, row } = getZoneCell(zone, REFERENCE_ORIENTATION);
     const [xSign, zSign] = [Math.sign(column - 2), Math.sign(2 - row)];
     if (isChaseZone(zone)) return { x: xSign * CHASE_TARGET_X, z: zSign * CHASE_TARGET_Z };
     return { x: (xSign * ZONE_WIDTH) / 3, z: (zSign * ZONE_HEIGHT) / 3 };

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { clampCount } from '../../src/domain/count';
 import { BASES_LOADED, resolvePlay } from '../../src/domain/game';
 import type { Outcome, Side } from '../../src/domain/model';
+import { toStoredResult } from '../../src/domain/pitches';
 import { getPlatoon } from '../../src/engine/league';
 import { readPitchRows, type PitchRow } from '../../src/importers';
 import { parseNumber } from '../../src/importers/csv/cells';
@@ -73,7 +74,7 @@ function convertRow(row: PitchRow): StatcastPitch | null {
         type: row.type,
         zone: row.zone?.[batterSide] ?? null,
         intendedZone: null,
-        result: result === 'hitByPitch' ? 'ball' : result,
+        result: toStoredResult(result),
         outcome: readOutcome(row),
         contactQuality: null,
         location: readLocation(row, batterSide),

@@ -1,8 +1,5 @@
-import type { Count } from '../../src/domain/count';
 import { PITCH_TYPES, type PitchType } from '../../src/domain/model';
 import { PLATOONS, type Platoon, type ZoneTable } from '../../src/engine/league';
-
-export const COUNTS: readonly Count[] = [0, 1, 2, 3].flatMap((balls) => [0, 1, 2].map((strikes) => ({ balls, strikes })));
 
 /** The estimates of a type with few pitches are shrunk toward those of its family. */
 export const TYPE_FAMILIES: Record<PitchType, 'fastball' | 'breaking' | 'offSpeed'> = {

@@ -5,6 +5,9 @@ export interface Count {
     readonly strikes: number;
 }
 
+export const FIRST_PITCH_COUNT: Count = { balls: 0, strikes: 0 };
+export const COUNTS: readonly Count[] = [0, 1, 2, 3].flatMap((balls) => [0, 1, 2].map((strikes) => ({ balls, strikes })));
+
 export const COUNT_BUCKETS = ['firstPitch', 'ahead', 'even', 'behind', 'threeBalls', 'twoStrikes', 'full'] as const;
 export type CountBucket = (typeof COUNT_BUCKETS)[number];
 
@@ -42,6 +45,10 @@ export function getCountOutcome({ balls, strikes }: Count): 'BB' | 'K' | null {
 /** Limits `count` to the storable range, 3-2 at most. */
 export function clampCount({ balls, strikes }: Count): Count {
     return { balls: Math.min(balls, 3), strikes: Math.min(strikes, 2) };
+}
+
+export function isSameCount(first: Count, second: Count): boolean {
+    return first.balls === second.balls && first.strikes === second.strikes;
 }
 
 export function formatCount({ balls, strikes }: Count): string {

@@ -1,5 +1,5 @@
-import type { Bats, BattedBallType, ContactQuality, Outcome, Pitch, PitchCall, PitchResult, PitchType } from './model';
-import { formatZone } from './zones';
+import type { Bats, BattedBallType, ContactQuality, Outcome, Pitch, PitchCall, PitchResult, PitchType, Side } from './model';
+import { formatShortZone, formatZone } from './zones';
 
 export const PITCH_TYPE_LABELS: Record<PitchType, string> = {
     FB4: 'Fastball',
@@ -71,6 +71,19 @@ export const BATTED_BALL_LABELS: Record<BattedBallType, string> = {
 
 export const HAND_LABELS: Record<Bats, string> = { L: 'Left', R: 'Right', S: 'Switch' };
 
+export function describeBats(bats: Bats): string {
+    return bats === 'S' ? 'Switch hitter' : `Bats ${HAND_LABELS[bats].toLowerCase()}`;
+}
+
+export function formatBattingSide(side: Side): string {
+    return `Batting ${HAND_LABELS[side].toLowerCase()}`;
+}
+
+/** Formats "Slider low-away off", or "Slider" for a null `zone`. */
+export function formatShortPitchCall({ type, zone }: Pick<Pitch, 'type' | 'zone'>): string {
+    return zone === null ? PITCH_TYPE_LABELS[type] : `${PITCH_TYPE_LABELS[type]} ${formatShortZone(zone)}`;
+}
+
 export function formatPitchCall({ type, zone }: PitchCall): string {
     return `${PITCH_TYPE_LABELS[type]} ${formatZone(zone)}`;
 }
@@ -81,14 +94,28 @@ export function describePitch({ type, zone, velocity }: Pitch, result: EntryResu
     return `${call}, ${RESULT_LABELS[result].toLowerCase()}${velocity === null ? '' : `, ${Math.round(velocity)} mph`}`;
 }
 
+/** Formats "3,400". */
+export function formatInteger(value: number): string {
+    return value < 1000 ? String(value) : value.toLocaleString('en-US');
+}
+
 /** Formats "1 pitch" or "3 pitches". `plural` defaults to `singular` plus "s". */
 export function formatQuantity(quantity: number, singular: string, plural = `${singular}s`): string {
-    const digits = quantity < 1000 ? String(quantity) : quantity.toLocaleString('en-US');
-    return `${digits} ${quantity === 1 ? singular : plural}`;
+    return `${formatInteger(quantity)} ${quantity === 1 ? singular : plural}`;
 }
 
 export function formatPitchQuantity(pitchCount: number): string {
     return formatQuantity(pitchCount, 'pitch', 'pitches');
+}
+
+/** The arguments of `formatQuantity`. */
+export type Quantity = Parameters<typeof formatQuantity>;
+
+/** Formats "41 pitches, 9 at-bats and 1 note", without the zero quantities. Returns null when all are zero. */
+export function formatQuantities(quantities: readonly Quantity[]): string | null {
+    const texts = quantities.filter(([quantity]) => quantity > 0).map((quantity) => formatQuantity(...quantity));
+    const lastText = texts.pop() ?? null;
+    return texts.length === 0 ? lastText : `${texts.join(', ')} and ${lastText}`;
 }
 
 export function formatOrdinal(position: number): string {

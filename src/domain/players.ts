@@ -1,4 +1,4 @@
-import type { Bats, Side } from './model';
+import type { Bats, Pitcher, Side } from './model';
 
 interface NamedPlayer {
     readonly name: string;
@@ -46,4 +46,15 @@ export function compareNames(first: string, second: string): number {
 
 export function sortByName<Item extends { readonly name: string }>(items: readonly Item[]): Item[] {
     return [...items].sort((first, second) => compareNames(first.name, second.name));
+}
+
+/** Lists the pitchers who are not archived, by name. */
+export function listActivePitchers(pitchers: readonly Pitcher[]): Pitcher[] {
+    return sortByName(pitchers.filter(({ active }) => active));
+}
+
+/** Returns the pitcher of a roster of one, whom forms preselect. */
+export function findOnlyActivePitcher(pitchers: readonly Pitcher[]): Pitcher | undefined {
+    const [firstPitcher, secondPitcher] = pitchers.filter(({ active }) => active);
+    return secondPitcher ? undefined : firstPitcher;
 }

@@ -31,3 +31,13 @@ export function formatRate(rate: Rate): string {
 export function formatSample({ count, total }: Rate): string {
     return `${count} of ${total}`;
 }
+
+/** Formats "4/6", where `formatSample` is too long. */
+export function formatShortSample({ count, total }: Rate): string {
+    return `${count}/${total}`;
+}
+
+/** Returns the proportion after `priorWeight` trials with the proportion `prior` are added to the sample. */
+export function smoothRate({ count, total }: Rate, prior: number, priorWeight: number): number {
+    return (count + priorWeight * prior) / (total + priorWeight);
+}

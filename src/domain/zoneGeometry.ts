@@ -23,6 +23,9 @@ export interface ZoneCell {
     readonly outline: readonly Point[];
 }
 
+/** The orientation in which zones are drawn in numeric order: the inside of the plate is at low `x`. */
+export const REFERENCE_ORIENTATION: GridOrientation = { batterSide: 'R', viewpoint: 'catcher' };
+
 export const VIEWPOINT_LABELS: Record<Viewpoint, string> = { pitcher: 'Pitcher’s view', catcher: 'Catcher’s view' };
 
 const HALF_GRID = GRID_UNIT_COUNT / 2;

@@ -1,12 +1,12 @@
 import type { Database } from '../domain/database';
 import type { PitchCall, Pitcher, PracticeScenario } from '../domain/model';
+import { listRecommendableTypes } from '../domain/pitches';
 import { resolveBatterSide } from '../domain/players';
 import { createAimValueLookup, getPlatoon } from './league';
 import { LEAGUE_AVERAGES } from './leagueAverages.generated';
 import { DEFAULT_PITCHER, getMatchup } from './matchups';
 import { buildRecommendationSet } from './recommend';
 import { createProfileTally, type HitterProfile } from './scenarioEvidence';
-import { listRecommendableTypes } from './scorePairs';
 import type { RecommendationSet, ScoredPair } from './types';
 
 const FIRST_CALL_POINTS = 100;

@@ -1,5 +1,5 @@
 import { getCountBucket } from '../domain/count';
-import { PITCH_TYPES, type PitchType } from '../domain/model';
+import { listRecommendableTypes } from '../domain/pitches';
 import { createWhiffOrWeakLookup, type LeagueAverages, type LeagueSplit } from './league';
 import { findZoneRule } from './situationRules';
 import { computeCommandTerms, computeStrikeTerm, createHitterTermLookup } from './terms';
@@ -8,12 +8,6 @@ import type { Matchup, ScoredPair, Situation } from './types';
 export const TERM_WEIGHTS = { hitter: 0.4, strike: 0.35, command: 0.25 } as const;
 export const REPEAT_PENALTY = 0.2;
 const PENALIZED_PITCH_COUNT = 2;
-
-/** Returns the types of `arsenal` in `PITCH_TYPES` order. OTHER is included only when there is no other type. */
-export function listRecommendableTypes(arsenal: readonly PitchType[]): PitchType[] {
-    const types = PITCH_TYPES.filter((type) => type !== 'OTHER' && arsenal.includes(type));
-    return types.length > 0 ? types : ['OTHER'];
-}
 
 /** Scores every recommendable type in every zone, ordered by type and then by zone. */
 export function scorePairs(matchup: Matchup, situation: Situation & LeagueSplit, league: LeagueAverages): ScoredPair[] {

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import type { Database, RecordContext } from '../domain/database';
 import { EMPTY_FILE_MAPPING, type CalendarDay, type FileMapping, type ImportMapping } from '../domain/model';
+import { createTaskCache, scaleProgress, type Task } from '../domain/task';
 import { toKey } from './csv/cells';
 import type { CsvText } from './csv/csvText';
 import type { ImportDocument } from './openText';
@@ -17,7 +18,6 @@ import { createPitchSource } from './sources/pitchSource';
 import { createRosterSource, type RosterChoices } from './sources/rosterSource';
 import { inferOurTeam, listPitchingTeams, type PitchingTeam } from './sources/teams';
 import { createTransferSource } from './sources/transferSource';
-import { createTaskCache, scaleProgress, type Task } from './task';
 
 /** Everything that the user can decide on the preview. */
 export interface ImportChoices extends MatchChoices, RosterChoices {

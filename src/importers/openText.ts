@@ -1,4 +1,5 @@
 import type { Database } from '../domain/database';
+import { formatInteger } from '../domain/labels';
 import { findCsvHeader, type CsvText } from './csv/csvText';
 import { MOUNDSIDE_FORMAT, UNKNOWN_CHART_FORMAT } from './formats/chartFormats';
 import { assignColumns, countPitchHeaders, detectFormat } from './formats/detectFormat';
@@ -34,9 +35,7 @@ function assertRowCount(text: string, headerLineCount: number): void {
     const filledLinePattern = /[^\s,;][^\r\n]*/g;
     for (let lineCount = 1; filledLinePattern.test(text); lineCount += 1) {
         if (lineCount - headerLineCount <= MAX_ROW_COUNT) continue;
-        throw new ImportError(
-            `This file is too large: it has more than ${MAX_ROW_COUNT.toLocaleString('en-US')} rows. ${SPLIT_ADVICE}`
-        );
+        throw new ImportError(`This file is too large: it has more than ${formatInteger(MAX_ROW_COUNT)} rows. ${SPLIT_ADVICE}`);
     }
 }
 

@@ -1,5 +1,6 @@
+import clamp from 'lodash/clamp';
 import type { Zone } from '../domain/model';
-import { formatRate, formatSample, type Rate } from '../domain/rate';
+import { formatRate, formatSample, formatShortSample, type Rate } from '../domain/rate';
 
 /** A key figure, formatted once for the screen and the PDF. */
 export interface Figure {
@@ -37,7 +38,7 @@ export type HeatCells = Partial<Record<Zone, HeatCell>>;
 
 /** Returns the step of `scale` for an `intensity` from 0 to 1. */
 export function getHeatStep<Step>(scale: readonly Step[], intensity: number): Step | undefined {
-    return scale[Math.max(0, Math.min(scale.length - 1, Math.floor(intensity * scale.length)))];
+    return scale[clamp(Math.floor(intensity * scale.length), 0, scale.length - 1)];
 }
 
 /** "64%" over "18 of 28", or a dash alone for an empty sample. */
@@ -47,5 +48,5 @@ export function createRateFigure(label: string, rate: Rate): Figure {
 
 /** "64%" over "18/28", or a dash alone for an empty sample. */
 export function createRateCell(rate: Rate): TableCell {
-    return { value: formatRate(rate), detail: rate.total > 0 ? `${rate.count}/${rate.total}` : undefined };
+    return { value: formatRate(rate), detail: rate.total > 0 ? formatShortSample(rate) : undefined };
 }

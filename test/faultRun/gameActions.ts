@@ -1,8 +1,7 @@
 import { getOutingLog } from '../../src/domain/database';
 import { getGameReplay, getGameScore } from '../../src/domain/game';
 import { editGame, reopenGame, setPitchVelocities, undoGameEdit } from '../../src/state/games/gameEditThunks';
-import { setGameNotes } from '../../src/state/games/gameNoteThunks';
-import { deleteGame, endGame, recordGameEntry, startGame, undoGameEntry } from '../../src/state/games/gameThunks';
+import { deleteGame, endGame, recordGameEntry, setGameNotes, startGame, undoGameEntry } from '../../src/state/games/gameThunks';
 import { createRandomCommand } from '../builders/randomCommands';
 import { createRandomEdits } from '../builders/randomEdits';
 import { buildLineup } from '../builders/records';

@@ -1,6 +1,7 @@
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { formatInteger } from '../../domain/labels';
 import { AppButton, SectionCard, Sheet } from '../common';
 
 interface ListCardProps<Item> {
@@ -29,11 +30,7 @@ export function ListCard<Item>({ title, subtitle, items, renderItem, testID }: L
                     </Fragment>
                 ))}
                 {visibleItems !== items && (
-                    <AppButton
-                        label={`Show all ${items.length.toLocaleString('en-US')}`}
-                        mode="text"
-                        onPress={() => setIsExpanded(true)}
-                    />
+                    <AppButton label={`Show all ${formatInteger(items.length)}`} mode="text" onPress={() => setIsExpanded(true)} />
                 )}
             </View>
             {isExpanded && (

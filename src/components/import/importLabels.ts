@@ -1,6 +1,5 @@
-import { capitalizeText, formatQuantity, HAND_LABELS } from '../../domain/labels';
+import { capitalizeText, describeBats, formatInteger, formatQuantities, HAND_LABELS, type Quantity } from '../../domain/labels';
 import type { Bats, ChartField, LocationScheme } from '../../domain/model';
-import { describeBats } from '../../domain/roster';
 import type { ImportTotals } from '../../importers/plan/planImport';
 import type { PlayerRole } from '../../importers/sources/ImportSource';
 import type { Figure } from '../../reports/reportParts';
@@ -48,19 +47,14 @@ export const LOCATION_SCHEME_LABELS: Record<LocationScheme, { title: string; des
 export function listTotalFigures(totals: ImportTotals): Figure[] {
     return TOTAL_NOUNS.filter(([key]) => totals[key] > 0).map(([key, singular, plural]) => ({
         label: capitalizeText(totals[key] === 1 ? singular : plural),
-        value: totals[key].toLocaleString('en-US'),
+        value: formatInteger(totals[key]),
     }));
 }
 
 /** Formats the first `maxPartCount` totals above zero as "1 game, 104 pitches and 3 new pitchers". Empty when there are none. */
 export function describeTotals(totals: ImportTotals, maxPartCount?: number): string {
-    const parts = TOTAL_NOUNS.filter(([key]) => totals[key] > 0).map(([key, singular, plural]) =>
-        formatQuantity(totals[key], singular, plural)
-    );
-    return parts
-        .slice(0, maxPartCount)
-        .join(', ')
-        .replace(/(.*), /, '$1 and ');
+    const quantities = TOTAL_NOUNS.map(([key, singular, plural]): Quantity => [totals[key], singular, plural]);
+    return formatQuantities(quantities.filter(([quantity]) => quantity > 0).slice(0, maxPartCount)) ?? '';
 }
 
 export function describeHand(role: PlayerRole, hand: Bats): string {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatQuantity } from '../../domain/labels';
+import { formatQuantities } from '../../domain/labels';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
@@ -43,12 +43,10 @@ export function useLastImport(): LastImport {
         if (!(await confirm({ title: 'Undo this import?', message, confirmLabel: 'Undo import', isDestructive: true }))) return;
         const { keptOutingCount, keptPlayerCount } = dispatch(undoImport(lastImport));
         setLastImport(undefined);
-        const keptText = [
-            keptOutingCount && formatQuantity(keptOutingCount, 'outing'),
-            keptPlayerCount && formatQuantity(keptPlayerCount, 'player'),
-        ]
-            .filter(Boolean)
-            .join(' and ');
+        const keptText = formatQuantities([
+            [keptOutingCount, 'outing'],
+            [keptPlayerCount, 'player'],
+        ]);
         showToast({ message: keptText ? `Import undone. Kept ${keptText} that you changed or used.` : 'Import undone.' });
     }
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { findRecord } from '../../domain/database';
 import { formatPlayerName } from '../../domain/players';
+import { findPitcherOrDefault } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
 import { describeHitterProfile } from '../../reports/hitter';
-import { findPitcherOrDefault } from '../../reports/matchup';
 import { Columns, EmptyState, Screen } from '../common';
 import { SelectField } from '../form';
 import { PitcherPickerSheet, PitcherSelectField } from '../rest';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/count';
-import { formatPitchCall, PITCH_TYPE_LABELS } from '../../domain/labels';
-import { formatShortZone } from '../../domain/zones';
+import { formatPitchCall, formatShortPitchCall } from '../../domain/labels';
 import type { PlanBranch, PlanStep } from '../../reports/matchup';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
@@ -53,7 +52,7 @@ export function PlanStepView({ position, step, onSelectBranch, onExplain }: Plan
                     </AppText>
                 </Row>
                 <AppText variant="caption" color={textColor}>
-                    {nextCall ? `${PITCH_TYPE_LABELS[nextCall.type]} ${formatShortZone(nextCall.zone)}` : endingText}
+                    {nextCall ? formatShortPitchCall(nextCall) : endingText}
                 </AppText>
             </Touchable>
         );

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { formatOrdinal, formatQuantity } from '../../domain/labels';
+import { describeBats, formatOrdinal, formatQuantity } from '../../domain/labels';
 import { MAX_LINEUP_SIZE, type Hitter } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
-import { createLineupEntry, describeBats, listLineupCandidates } from '../../domain/roster';
+import { createLineupEntry, listLineupCandidates } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
 import { CardBadge } from '../cardList';
 import { AppButton, AppIcon, AppText, ListRow, SearchField, Sheet } from '../common';

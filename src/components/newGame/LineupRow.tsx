@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeBats } from '../../domain/labels';
 import { formatPlayerName } from '../../domain/players';
-import { describeBats, type HitterDetails } from '../../domain/roster';
+import type { HitterDetails } from '../../domain/roster';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { CardBadge } from '../cardList';

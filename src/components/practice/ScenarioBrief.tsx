@@ -1,8 +1,7 @@
 import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
-import { formatPitchCall, PITCH_TYPE_PLURALS } from '../../domain/labels';
+import { describeBats, formatPitchCall, PITCH_TYPE_PLURALS } from '../../domain/labels';
 import type { PracticeScenario, Side } from '../../domain/model';
-import { describeBats } from '../../domain/roster';
 import { formatZone, isChaseZone, ZONE_DIRECTIONS } from '../../domain/zones';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppText } from '../common';

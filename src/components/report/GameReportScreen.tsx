@@ -7,7 +7,7 @@ import type { Game } from '../../domain/model';
 import { createDraftFromAppearance } from '../../domain/sequences';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { buildGameReport } from '../../reports/game/gameReport';
-import { setGameNotes } from '../../state/games/gameNoteThunks';
+import { setGameNotes } from '../../state/games/gameThunks';
 import { ActionMenuSheet } from '../cardList';
 import { Notice, Screen } from '../common';
 import { NotesCard } from '../form';

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatQuantity } from '../../domain/labels';
+import { describeBats, formatQuantity } from '../../domain/labels';
 import type { Hitter } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
-import { describeBats, formatPlayerBadge } from '../../domain/roster';
+import { formatPlayerBadge } from '../../domain/roster';
 import { listHitterAppearances } from '../../domain/statistics';
 import { useDatabase } from '../../hooks/useStore';
 import { ActionCard, CardBadge, type MenuAction } from '../cardList';

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { describeBats } from '../../domain/labels';
 import { formatPlayerName, sortByName } from '../../domain/players';
-import { describeBats, listTeamHitters } from '../../domain/roster';
+import { listTeamHitters } from '../../domain/roster';
 import { useDatabase } from '../../hooks/useStore';
 import { AppButton, PickerSheet } from '../common';
 import { HitterFormSheet } from './HitterFormSheet';

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatBattingSide } from '../../domain/labels';
 import type { Hitter, Side } from '../../domain/model';
 import { groupAppearancesBySide } from '../../domain/scouting';
 import { createDraftFromAppearance, type SequenceDraft } from '../../domain/sequences';
 import type { HitterAppearance } from '../../domain/statistics';
-import { formatBattingSide } from '../../reports/hitter';
 import { SPACING } from '../../styles/metrics';
 import { CardList } from '../cardList';
 import { SectionCard, SegmentedChoice } from '../common';

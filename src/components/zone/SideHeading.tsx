@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { formatBattingSide } from '../../domain/labels';
 import type { Side } from '../../domain/model';
-import { formatBattingSide } from '../../reports/hitter';
 import { AppText } from '../common';
 
 interface SideHeadingProps {

@@ -1,7 +1,7 @@
 import { advanceCount, getCountOutcome } from '../count';
 import { getRecord, type RecordContext } from '../database';
 import { velocitySchema, type Hitter, type Pitch, type PlateAppearance } from '../model';
-import { listAllowedPitchTypes } from '../pitches';
+import { assertPitchTypeAllowed, toStoredResult } from '../pitches';
 import { createSlotHitter, OPEN_APPEARANCE_FIELDS } from './appearances';
 import { getCurrentHitterId } from './battingOrder';
 import type { PitchCommand } from './gameCommand';
@@ -64,9 +64,7 @@ export function createPitchRecords(
 ): AppearanceRecords & { pitch: Pitch } {
     const { database, log, state } = draft;
     const pitcher = getRecord(database.pitchers, getPitcherId(state));
-    if (!listAllowedPitchTypes(pitcher.arsenal).includes(command.type)) {
-        throw new RangeError(`Pitch type "${command.type}" is not in arsenal [${pitcher.arsenal.join(', ')}].`);
-    }
+    assertPitchTypeAllowed(command.type, pitcher.arsenal);
     const { appearance, hitter } = advanceAppearance(draft, getClosingPlay(state, command), context);
     const pitch: Pitch = {
         id: context.createId(),
@@ -78,7 +76,7 @@ export function createPitchRecords(
         zone: command.zone,
         intendedZone: command.intendedZone ?? null,
         velocity: typeof command.velocity === 'number' ? velocitySchema.parse(command.velocity) : null,
-        result: command.result === 'hitByPitch' ? 'ball' : command.result,
+        result: toStoredResult(command.result),
         balls: state.balls,
         strikes: state.strikes,
         createdAt: context.timestamp,

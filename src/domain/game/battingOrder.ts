@@ -2,7 +2,7 @@ import { MAX_LINEUP_SIZE, STANDARD_LINEUP_SIZE, type BattingOrder, type Game } f
 
 /** A starting order of fewer than nine is incomplete: it grows until the user marks the top of the order. */
 export function createStartingOrder(game: Game): BattingOrder {
-    const lineup = [...game.lineupHitterIds, ...game.extraHitterIds];
+    const lineup = joinLineup(game);
     return { lineup, lineupIndex: 0, isLineupComplete: lineup.length >= STANDARD_LINEUP_SIZE };
 }
 
@@ -12,6 +12,11 @@ export function splitLineup(hitterIds: readonly string[]): Pick<Game, 'lineupHit
         lineupHitterIds: hitterIds.slice(0, STANDARD_LINEUP_SIZE),
         extraHitterIds: hitterIds.slice(STANDARD_LINEUP_SIZE, MAX_LINEUP_SIZE),
     };
+}
+
+/** The inverse of `splitLineup`. */
+export function joinLineup({ lineupHitterIds, extraHitterIds }: Game): string[] {
+    return [...lineupHitterIds, ...extraHitterIds];
 }
 
 /** Returns null when the slot at bat has no hitter record yet. */

@@ -1,7 +1,7 @@
 import { formatDay } from '../calendar';
 import { formatCount } from '../count';
 import { findRecord, type Database } from '../database';
-import { describePitch, formatOrdinal, formatPitchQuantity, formatQuantity, HAND_LABELS, OUTCOME_LABELS } from '../labels';
+import { describePitch, formatBattingSide, formatOrdinal, formatPitchQuantity, formatQuantity, OUTCOME_LABELS } from '../labels';
 import type { GameEvent, PlateAppearance, RunnerCause } from '../model';
 import { formatPlayerName, formatSlotName } from '../players';
 import { getCurrentHitterId } from './battingOrder';
@@ -49,7 +49,7 @@ function describeEvent(players: Players, event: GameEvent, { before, after, appe
         case 'hitterChange':
             return `Order changed, ${getCurrentHitterName(players, after)} up`;
         case 'batterSideChange':
-            return `Batting ${HAND_LABELS[event.batterSide].toLowerCase()}`;
+            return formatBattingSide(event.batterSide);
         case 'automaticCall':
             return event.call === 'ball' ? 'Automatic ball' : 'Automatic strike';
         case 'appearanceEnd':

@@ -8,6 +8,13 @@ export function isGameEvent(entry: GameEntry): entry is GameEvent {
     return 'kind' in entry;
 }
 
+export function isEventOfKind<Kind extends GameEvent['kind']>(
+    entry: GameEntry | undefined,
+    ...kinds: Kind[]
+): entry is Extract<GameEvent, { kind: Kind }> {
+    return entry !== undefined && isGameEvent(entry) && kinds.some((kind) => kind === entry.kind);
+}
+
 /** Returns the plate appearance that `entry` is part of, or null for an entry that only occurs during or between them. */
 export function getEntryPaId(entry: GameEntry): string | null {
     return 'paId' in entry ? entry.paId : null;

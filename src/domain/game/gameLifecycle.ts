@@ -13,7 +13,13 @@ export interface NewGameInput extends Pick<Game, 'date' | 'opponent' | 'level'> 
     readonly newHitters?: readonly Hitter[];
 }
 
-/** Creates an active game. A game that is still active is finished at its current score in the same change. */
+/** Returns the records that make `game` the only active game: another one is finished at its current score. */
+export function replaceActiveGame(database: Database, game: Game): Game[] {
+    const activeGame = findActiveGame(database.games);
+    return activeGame ? [{ ...activeGame, ...getGameScore(database, activeGame), status: 'final' }, game] : [game];
+}
+
+/** Creates an active game. A game that is still active is finished in the same change. */
 export function createGame(database: Database, input: NewGameInput, context: RecordContext): ChangeSet & { gameId: string } {
     const { date, opponent, level, startingPitcherId, hitterIds, newHitters } = input;
     const gameId = context.createId();
@@ -28,12 +34,10 @@ export function createGame(database: Database, input: NewGameInput, context: Rec
         theirRuns: 0,
         ...splitLineup(hitterIds),
     };
-    const activeGame = findActiveGame(database.games);
-    const finishedGames: Game[] = activeGame ? [{ ...activeGame, ...getGameScore(database, activeGame), status: 'final' }] : [];
     const starterEvent = createGameEvent(gameId, { kind: 'pitcherChange', pitcherId: startingPitcherId }, context);
     return {
         gameId,
-        upsert: { games: [...finishedGames, game], hitters: newHitters },
+        upsert: { games: replaceActiveGame(database, game), hitters: newHitters },
         outings: { [gameId]: buildOutingLog([starterEvent], []) },
     };
 }
@@ -42,6 +46,10 @@ export function createGame(database: Database, input: NewGameInput, context: Rec
 export function finalizeGame(database: Database, { gameId, score }: { gameId: string; score: GameScore }): ChangeSet {
     const game = getRecord(database.games, gameId);
     return { upsert: { games: [{ ...game, status: 'final', ourRuns: score.ourRuns, theirRuns: score.theirRuns }] } };
+}
+
+export function updateGameNotes(database: Database, { gameId, notes }: { gameId: string; notes: string }): ChangeSet {
+    return { upsert: { games: [{ ...getRecord(database.games, gameId), notes }] } };
 }
 
 /** Removes the game with its pitches, plate appearances, events and official-count corrections. */

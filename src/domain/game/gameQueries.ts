@@ -4,7 +4,7 @@ import { memoizeByIdentity } from '../memoize';
 import type { Game, Pitch, PlateAppearance, Side } from '../model';
 import { resolveBatterSide } from '../players';
 import { getCurrentHitterId } from './battingOrder';
-import { isGameEvent, type GameEntry } from './entries';
+import { isEventOfKind, isGameEvent, type GameEntry } from './entries';
 import type { GameState } from './gameState';
 import { replayGame, type GameReplay, type GameStep } from './replayGame';
 
@@ -55,7 +55,7 @@ export function countGamePitches(steps: readonly GameStep[], pitcherId: string):
 
 /** Returns the step that closed the last appearance, while nothing but corrections of that play has followed it. */
 export function findCorrectablePlay(steps: readonly GameStep[]): (GameStep & { appearance: PlateAppearance }) | null {
-    const step = steps.findLast(({ entry }) => !isGameEvent(entry) || entry.kind !== 'playCorrection');
+    const step = steps.findLast(({ entry }) => !isEventOfKind(entry, 'playCorrection'));
     return step?.closesAppearance && step.appearance ? { ...step, appearance: step.appearance } : null;
 }
 

@@ -1,4 +1,4 @@
-import type { Count } from '../count';
+import { FIRST_PITCH_COUNT, type Count } from '../count';
 import { MAX_INNING, type BattingOrder, type CalendarDay, type Game, type PlateAppearance, type Side } from '../model';
 import { advanceOrder, createStartingOrder } from './battingOrder';
 import type { BaseOutState, PlayEffect } from './plays';
@@ -39,7 +39,7 @@ export function createInitialState(game: Game): GameState {
         openAppearance: null,
         selectedBatterSide: null,
         walkPitcherId: null,
-        startingCount: { balls: 0, strikes: 0 },
+        startingCount: FIRST_PITCH_COUNT,
     };
 }
 

@@ -8,7 +8,7 @@ export * from './gameDraft';
 export * from './gameLifecycle';
 export * from './gameQueries';
 export type { GameState } from './gameState';
-export * from './hitterReferences';
+export * from './playerReferences';
 export * from './plays';
 export * from './replayGame';
 export * from './runnerPlays';

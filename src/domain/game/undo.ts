@@ -4,7 +4,7 @@ import { OPEN_APPEARANCE_FIELDS } from './appearances';
 import { getCurrentHitterId } from './battingOrder';
 import { isGameEvent } from './entries';
 import { buildGameChanges, createGameDraft, type GameDraft, type RelatedRecords } from './gameDraft';
-import { isHitterReferenced } from './hitterReferences';
+import { isHitterReferenced } from './playerReferences';
 import type { GameStep } from './replayGame';
 
 /** Returns the step that undo removes. The starter's entry and the entries left by a deleted player are permanent. */

@@ -6,6 +6,7 @@ import {
     createSlotHitter,
     getCurrentHitterId,
     getEntryPaId,
+    isEventOfKind,
     listEntries,
     OPEN_APPEARANCE_FIELDS,
     resolvePlay,
@@ -19,7 +20,7 @@ import {
 import { plateAppearanceSchema, type Hitter, type Outcome, type PlateAppearance, type Side } from '../model';
 import { resolveBatterSide } from '../players';
 import { findNextSpan, getAppearanceSpan, getStepPosition, type AppearanceSpan } from './appearanceSpans';
-import { isAnonymousEntry, isEventOfKind } from './entryFilters';
+import { isAnonymousEntry } from './entryFilters';
 import type { EditOf, LogRevision } from './gameEdit';
 import { getCountedResult, getForcedEnding, getOwnStartCount, isOutcomeOfEnding } from './recountAppearance';
 

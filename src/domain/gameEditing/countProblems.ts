@@ -1,11 +1,11 @@
 import times from 'lodash/times';
 import { advanceCount, clampCount } from '../count';
-import { isGameEvent, type GameReplay, type GameStep } from '../game';
+import { isEventOfKind, isGameEvent, type GameReplay, type GameStep } from '../game';
 import { formatQuantity, OUTCOME_LABELS, type EntryResult } from '../labels';
 import type { Outcome } from '../model';
 import { findJoinableSpan } from './appearanceEdits';
 import { findNextSpan, type AppearanceSpan } from './appearanceSpans';
-import { isAnonymousEntry, isEventOfKind } from './entryFilters';
+import { isAnonymousEntry } from './entryFilters';
 import type { GameEdit } from './gameEdit';
 import { createEventFix, KEEP_LABEL, type LogProblem, type ProblemFix } from './logProblem';
 import { inferPlayKind } from './propagateSituations';

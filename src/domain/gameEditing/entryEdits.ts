@@ -1,7 +1,7 @@
 import type { RecordContext } from '../database';
-import { createGameEvent, listEntries, OPEN_APPEARANCE_FIELDS, type GameDraft } from '../game';
+import { createGameEvent, isEventOfKind, listEntries, OPEN_APPEARANCE_FIELDS, type GameDraft } from '../game';
 import { getAppearanceSpan, getAppearanceSpans, getStepPosition } from './appearanceSpans';
-import { isEntryDeletable, isEventOfKind } from './entryFilters';
+import { isEntryDeletable } from './entryFilters';
 import type { EditOf, LogRevision } from './gameEdit';
 import { reviseCount } from './pitchEdits';
 import { revertPitcherChange } from './pitcherEdits';

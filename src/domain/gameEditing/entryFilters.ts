@@ -1,12 +1,4 @@
-import { isGameEvent, type GameEntry, type GameStep } from '../game';
-import type { GameEvent } from '../model';
-
-export function isEventOfKind<Kind extends GameEvent['kind']>(
-    entry: GameEntry | undefined,
-    ...kinds: Kind[]
-): entry is Extract<GameEvent, { kind: Kind }> {
-    return entry !== undefined && isGameEvent(entry) && kinds.some((kind) => kind === entry.kind);
-}
+import { isEventOfKind, type GameEntry, type GameStep } from '../game';
 
 /** Whether `entry` stands for records that were deleted with a player. */
 export function isAnonymousEntry(entry: GameEntry | undefined): boolean {

@@ -1,7 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import type { GameReplay, GameStep } from '../game';
+import { isEventOfKind, type GameReplay, type GameStep } from '../game';
 import { getAppearanceSpans, type AppearanceSpan } from './appearanceSpans';
-import { isEventOfKind } from './entryFilters';
 import { listLogProblems } from './listLogProblems';
 import type { LogProblem } from './logProblem';
 

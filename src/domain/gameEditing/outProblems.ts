@@ -1,7 +1,7 @@
-import type { GameReplay, GameState, GameStep } from '../game';
+import { isEventOfKind, type GameReplay, type GameState, type GameStep } from '../game';
 import { formatOrdinal, formatQuantity } from '../labels';
 import { getAppearanceSpans, type AppearanceSpan } from './appearanceSpans';
-import { isAnonymousEntry, isEventOfKind } from './entryFilters';
+import { isAnonymousEntry } from './entryFilters';
 import { createEventFix, KEEP_LABEL, type LogProblem, type ProblemFix } from './logProblem';
 
 interface StoredSituation extends Pick<GameState, 'inning' | 'outs' | 'runners'> {

@@ -10,7 +10,7 @@ import {
     type PlayKind,
 } from '../game';
 import { pitchSchema, type Pitch, type PlateAppearance } from '../model';
-import { listAllowedPitchTypes } from '../pitches';
+import { assertPitchTypeAllowed, toStoredResult } from '../pitches';
 import { getDefaultBatterSide } from './appearanceEdits';
 import { findNextSpan, getAppearanceSpan, getStepPosition, type AppearanceSpan } from './appearanceSpans';
 import type { EditOf, GameEdit, LogRevision, PitchDetails } from './gameEdit';
@@ -19,10 +19,8 @@ import { getCountedResult, getOwnStartCount } from './recountAppearance';
 function applyPitchDetails({ database }: GameDraft, pitch: Pitch, details: Partial<PitchDetails>): Pitch {
     const { type = pitch.type, result = pitch.result } = details;
     const { arsenal } = getRecord(database.pitchers, pitch.pitcherId);
-    if (type !== pitch.type && !listAllowedPitchTypes(arsenal).includes(type)) {
-        throw new RangeError(`Pitch type "${type}" is not in arsenal [${arsenal.join(', ')}].`);
-    }
-    return pitchSchema.parse({ ...pitch, ...details, result: result === 'hitByPitch' ? 'ball' : result });
+    if (type !== pitch.type) assertPitchTypeAllowed(type, arsenal);
+    return pitchSchema.parse({ ...pitch, ...details, result: toStoredResult(result) });
 }
 
 /** An inserted pitch takes the time of its neighbour, so that a correction on a later day does not read as a suspension. */

@@ -1,11 +1,18 @@
 import takeWhile from 'lodash/takeWhile';
 import { getRecord, type RecordContext } from '../database';
-import { alignPitchesWithSide, createGameEvent, isGameEvent, type GameDraft, type GameEntry, type GameReplay } from '../game';
+import {
+    alignPitchesWithSide,
+    createGameEvent,
+    isEventOfKind,
+    isGameEvent,
+    type GameDraft,
+    type GameEntry,
+    type GameReplay,
+} from '../game';
 import type { Pitch, PlateAppearance } from '../model';
 import { resolveBatterSide } from '../players';
 import { getDefaultBatterSide } from './appearanceEdits';
 import { getAppearanceSpans, getStepPosition, type AppearanceSpan } from './appearanceSpans';
-import { isEventOfKind } from './entryFilters';
 import type { EditOf, LogRevision } from './gameEdit';
 
 /** A range of entry indexes; `endIndex` is exclusive. */

@@ -1,8 +1,7 @@
-import { advanceCount, clampCount, getCountOutcome, type Count } from '../count';
-import { isGameEvent, type GameEntry, type GameStep } from '../game';
+import { advanceCount, clampCount, getCountOutcome, isSameCount, type Count } from '../count';
+import { isEventOfKind, isGameEvent, type GameEntry, type GameStep } from '../game';
 import type { Outcome, Pitch, PitchResult } from '../model';
 import type { AppearanceSpan } from './appearanceSpans';
-import { isEventOfKind } from './entryFilters';
 
 /** How a pitch or an automatic call ends its plate appearance by rule. */
 export type ForcedEnding = 'BB' | 'K' | 'inPlay';
@@ -26,10 +25,6 @@ export function getCountedResult(entry: GameEntry): PitchResult | null {
 export function getForcedEnding({ entry, before }: GameStep): ForcedEnding | null {
     const result = getCountedResult(entry);
     return result === 'inPlay' ? result : result && getCountOutcome(advanceCount(before, result));
-}
-
-function isSameCount(first: Count, second: Count): boolean {
-    return first.balls === second.balls && first.strikes === second.strikes;
 }
 
 /** Returns the count at which `span` starts, or null when that is the folded count. */

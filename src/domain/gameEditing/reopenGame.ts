@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 import { getOutingLog, getRecord, type ChangeSet, type Database, type RecordContext } from '../database';
-import { buildOutingLog, createGameEvent, finalizeGame, findActiveGame, getGameScore, listEntries, replayGame } from '../game';
+import { buildOutingLog, createGameEvent, listEntries, replaceActiveGame, replayGame } from '../game';
 import type { CalendarDay, Game, GameEventPayload } from '../model';
 
 interface ReopenInput {
@@ -30,11 +30,8 @@ export function reactivateGame(database: Database, { gameId, resumeDate }: Reope
     if (resumeDate) payloads.push({ kind: 'gameResumed', date: resumeDate });
     const entries = [...listEntries(log), ...payloads.map((payload) => createGameEvent(gameId, payload, context))];
 
-    const activeGame = findActiveGame(database.games);
-    const finishChanges =
-        activeGame && finalizeGame(database, { gameId: activeGame.id, score: getGameScore(database, activeGame) });
     return {
-        upsert: { games: [...(finishChanges?.upsert?.games ?? []), game] },
+        upsert: { games: replaceActiveGame(database, game) },
         ...(payloads.length > 0 && { outings: { [gameId]: buildOutingLog(entries, log.plateAppearances) } }),
     };
 }

@@ -5,9 +5,9 @@ import {
     alignPitchesWithSide,
     createGameDraft,
     getEntryPaId,
+    hasAllPlayers,
     isHitterReferenced,
     listEntries,
-    listEventHitterIds,
     replayGame,
     type GameDraft,
     type GameEntry,
@@ -20,12 +20,6 @@ import { applyRevision } from './applyRevision';
 import type { LogRevision } from './gameEdit';
 import { propagateSituations } from './propagateSituations';
 import { getOwnStartCount } from './recountAppearance';
-
-function hasValidReferences({ hitters, pitchers }: Database, { pitches, plateAppearances, events }: OutingLog): boolean {
-    const pitcherIds = [...pitches, ...plateAppearances, ...events].map((item) => ('pitcherId' in item ? item.pitcherId : null));
-    const hitterIds = [...plateAppearances.map(({ hitterId }) => hitterId), ...events.flatMap(listEventHitterIds)];
-    return pitcherIds.every((id) => !id || findRecord(pitchers, id)) && hitterIds.every((id) => !id || findRecord(hitters, id));
-}
 
 /**
  * Returns the revision that appends `newEntries`, recorded since the edit, to the log from before it. Returns null when they
@@ -62,7 +56,8 @@ function rebaseEntries(
 }
 
 function buildRevertedLog(database: Database, record: EditRecord): OutingLog | null {
-    if (!findRecord(database.games, record.gameId) || !hasValidReferences(database, record.previousLog)) return null;
+    const game = findRecord(database.games, record.gameId);
+    if (!game || !hasAllPlayers(database, game, record.previousLog)) return null;
     const draft = createGameDraft(database, record.gameId);
     if (draft.log === record.editedLog) return record.previousLog;
     const entries = listEntries(draft.log);

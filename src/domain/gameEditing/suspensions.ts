@@ -1,9 +1,8 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { formatDay, toCalendarDay } from '../calendar';
-import { isGameEvent, type GameReplay, type GameStep } from '../game';
+import { isEventOfKind, isGameEvent, type GameReplay, type GameStep } from '../game';
 import { memoizeByIdentity } from '../memoize';
 import type { CalendarDay } from '../model';
-import { isEventOfKind } from './entryFilters';
 import { createEventFix, type LogProblem, type ProblemFix } from './logProblem';
 
 /** A pitch that was recorded on a later day than the one to which it is charged, after a gap that no `gameResumed` event explains. */

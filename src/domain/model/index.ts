@@ -2,6 +2,7 @@ export * from './bullpen';
 export * from './game';
 export * from './gameEvent';
 export * from './importMapping';
+export * from './outing';
 export * from './pitch';
 export * from './players';
 export * from './practice';

@@ -7,13 +7,14 @@ import {
     getCurrentHitterId,
     getEntryPaId,
     getPlayEffect,
+    isEventOfKind,
     isGameEvent,
     OPEN_APPEARANCE_FIELDS,
     replayGame,
     type GameEntry,
     type GameStep,
 } from '../game';
-import { getAppearanceSpans, isEventOfKind, type AppearanceSpan } from '../gameEditing';
+import { getAppearanceSpans, type AppearanceSpan } from '../gameEditing';
 import type { Game, GameEventPayload, Pitch, PlateAppearance } from '../model';
 
 /** Exactly one of the two ids is set. */

@@ -1,16 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { getAllOutingLogs, type Database } from '../database';
 import { listChartedAppearances } from '../game';
-import { formatQuantity } from '../labels';
-
-type Quantity = Parameters<typeof formatQuantity>;
-
-/** Formats "41 pitches, 9 at-bats and 1 note", without the zero quantities. Returns null when all are zero. */
-function formatQuantities(quantities: readonly Quantity[]): string | null {
-    const texts = quantities.filter(([quantity]) => quantity > 0).map((quantity) => formatQuantity(...quantity));
-    const lastText = texts.pop() ?? null;
-    return texts.length === 0 ? lastText : `${texts.join(', ')} and ${lastText}`;
-}
+import { formatQuantities } from '../labels';
 
 /** Names the records that are deleted with the pitcher. */
 export function describePitcherRecords(database: Database, pitcherId: string): string | null {

@@ -4,6 +4,7 @@ import {
     createGameEvent,
     createStartingOrder,
     getCurrentHitterId,
+    isEventOfKind,
     isGameEvent,
     isHitterInLog,
     replayGame,
@@ -68,7 +69,7 @@ export function replaceHitterInGames(
         if (isStarter && hitterIds.length < order.lineup.length) {
             // `Game` cannot hold an unknown or repeated slot, so an event after the starter's entry restores it.
             const orderEvent = createGameEvent(game.id, { kind: 'hitterChange', order, previousBatter: null }, context);
-            entries.splice(Number(isGameEvent(firstEntry) && firstEntry.kind === 'pitcherChange'), 0, orderEvent);
+            entries.splice(Number(isEventOfKind(firstEntry, 'pitcherChange')), 0, orderEvent);
         }
         const appearances = log.plateAppearances.map((appearance) =>
             replacementId && appearance.hitterId === hitterId ? { ...appearance, hitterId: replacementId } : appearance

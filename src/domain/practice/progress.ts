@@ -5,6 +5,7 @@ import { COUNT_BUCKETS, getCountBucket, type CountBucket } from '../count';
 import { findRecord, type Database } from '../database';
 import { memoizeByIdentity } from '../memoize';
 import type { Pitcher, PracticeAttempt, PracticeScenario } from '../model';
+import { findOnlyActivePitcher } from '../players';
 import { findScenario, listScenarioTopics } from './scenarioQueries';
 
 type PracticeSource = Pick<Database, 'practiceScenarios' | 'practiceAttempts'>;
@@ -71,7 +72,6 @@ export function selectNextScenario(
 /** Returns the pitcher of the latest attempt or, before any attempt, of a roster of one. Null selects the default arsenal. */
 export function findPracticePitcher({ pitchers, practiceAttempts }: Database): Pitcher | null {
     const latestAttempt = sortAttempts(practiceAttempts).at(-1);
-    const activePitchers = pitchers.filter(({ active }) => active);
-    if (latestAttempt) return findRecord(activePitchers, latestAttempt.pitcherId) ?? null;
-    return activePitchers.length === 1 ? (activePitchers[0] ?? null) : null;
+    const pitcher = latestAttempt ? findRecord(pitchers, latestAttempt.pitcherId) : findOnlyActivePitcher(pitchers);
+    return pitcher?.active ? pitcher : null;
 }

@@ -4,6 +4,7 @@ import { sortNewestFirst } from '../calendar';
 import { findRecord, type Database, type RecordContext } from '../database';
 import type { NewGameInput } from '../game';
 import { gameSchema, MAX_LINEUP_SIZE, type CalendarDay } from '../model';
+import { findOnlyActivePitcher } from '../players';
 import { createHitter } from './hitterChanges';
 import { filterLineupByOpponent, resolveLineupEntry, type LineupEntry } from './lineups';
 import { listDistinctNames, listOpponentNames, resolveKnownName } from './teams';
@@ -30,8 +31,7 @@ export function createDefaultGameSetup(
     today: CalendarDay,
     presets: GameSetupPresets = {}
 ): GameSetup {
-    const [firstPitcher, secondPitcher] = pitchers.filter(({ active }) => active);
-    const starter = findRecord(pitchers, presets.startingPitcherId) ?? (secondPitcher ? undefined : firstPitcher);
+    const starter = findRecord(pitchers, presets.startingPitcherId) ?? findOnlyActivePitcher(pitchers);
     return {
         date: today,
         opponent: presets.opponent ?? '',

@@ -1,3 +1,4 @@
+export * from './defaultPitcher';
 export * from './gameLists';
 export * from './gameSetup';
 export * from './hitterChanges';

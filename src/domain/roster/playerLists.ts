@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { HAND_LABELS } from '../labels';
-import type { Bats, Hitter } from '../model';
+import type { Hitter } from '../model';
 import { compareNames, formatPlayerName, normalizeName, sortByName } from '../players';
 
 export type RosterPlayer = Pick<Hitter, 'id' | 'name' | 'jerseyNumber' | 'teamName'>;
@@ -33,10 +32,6 @@ export function groupPlayersByTeam<Player extends RosterPlayer>(players: readonl
         .sort(
             (first, second) => Number(!first.teamName) - Number(!second.teamName) || compareNames(first.teamName, second.teamName)
         );
-}
-
-export function describeBats(bats: Bats): string {
-    return bats === 'S' ? 'Switch hitter' : `Bats ${HAND_LABELS[bats].toLowerCase()}`;
 }
 
 /** Returns the jersey number, or up to two initials when it is unknown. "Batter 10" gives "B10". */

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { PITCH_TYPES, ZONES, type PitchCall, type PitchType, type Zone } from '../model';
-import { getRateValue, type Rate } from '../rate';
+import { getRateValue, smoothRate, type Rate } from '../rate';
 import { MIN_TENDENCY_PITCH_COUNT } from './criteria';
 import type { PitchTally } from './pitchTallies';
 
@@ -30,8 +30,8 @@ export function listZoneWeaknesses(tallies: readonly PitchTally[]): ZoneWeakness
 
 /** Sorts `items` by descending `rate`, smoothed toward `overallRate` so that a lucky small sample does not lead. */
 export function sortBySmoothedRate<Item extends { readonly rate: Rate }>(items: readonly Item[], overallRate: Rate): Item[] {
-    const priorCount = MIN_TENDENCY_PITCH_COUNT * (getRateValue(overallRate) ?? 0);
-    return sortBy(items, ({ rate }) => -(rate.count + priorCount) / (rate.total + MIN_TENDENCY_PITCH_COUNT));
+    const prior = getRateValue(overallRate) ?? 0;
+    return sortBy(items, ({ rate }) => -smoothRate(rate, prior, MIN_TENDENCY_PITCH_COUNT));
 }
 
 function selectTopSpots<Spot extends ZoneWeakness>(spots: readonly Spot[], tallies: readonly PitchTally[]): Spot[] {

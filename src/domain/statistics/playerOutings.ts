@@ -4,7 +4,7 @@ import { isDayInRange, UNBOUNDED_RANGE, type DateRange } from '../calendar';
 import { findRecord, getOutingLog, type Database, type OutingLog, type OutingLogs, type OutingTable } from '../database';
 import { listChartedAppearances, type ChartedAppearance } from '../game';
 import { memoizeByIdentity } from '../memoize';
-import type { BullpenSession, CalendarDay, Game, Pitch } from '../model';
+import { isGame, type BullpenSession, type CalendarDay, type Game, type OutingRecord, type Pitch } from '../model';
 
 interface OutingBase {
     /** The id of the game or bullpen session. */
@@ -66,18 +66,14 @@ const listPitcherOutingIds = createOutingLookup(collectPitcherIds);
 const listHitterGameIds = createOutingLookup((log) => new Set(log.plateAppearances.map(({ hitterId }) => hitterId)));
 
 /** Keeps the records in `range` and sorts them by date, then by the time of their first pitch. */
-function sortWithinRange<Item extends Game | BullpenSession>(
-    database: Database,
-    records: readonly Item[],
-    range: DateRange
-): Item[] {
+function sortWithinRange<Item extends OutingRecord>(database: Database, records: readonly Item[], range: DateRange): Item[] {
     return sortBy(
         records.filter(({ date }) => isDayInRange(date, range)),
         ({ id, date }) => `${date} ${getOutingLog(database.outings, id).pitches[0]?.createdAt}`
     );
 }
 
-function createOutingBase(database: Database, { id, date }: Game | BullpenSession, pitcherId: string): OutingBase {
+function createOutingBase(database: Database, { id, date }: OutingRecord, pitcherId: string): OutingBase {
     const log = getOutingLog(database.outings, id);
     return { outingId: id, pitcherId, date, log, pitches: log.pitches.filter((pitch) => pitch.pitcherId === pitcherId) };
 }
@@ -92,7 +88,7 @@ export function listPitcherOutings(database: Database, pitcherId: string, range:
         (outingId) => findRecord(database.games, outingId) ?? findRecord(database.bullpenSessions, outingId) ?? []
     );
     return sortWithinRange(database, records, range).map((record) =>
-        'opponent' in record
+        isGame(record)
             ? createGameOuting(database, record, pitcherId)
             : { ...createOutingBase(database, record, pitcherId), kind: 'bullpen', session: record }
     );

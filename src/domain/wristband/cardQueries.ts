@@ -4,7 +4,7 @@ import { getGameReplay } from '../game';
 import { PITCH_TYPE_LABELS } from '../labels';
 import { memoizeByIdentity } from '../memoize';
 import type { Game, PitchCall, PitchType, WristbandCard } from '../model';
-import { listCallableTypes } from './generateCard';
+import { listRecommendableTypes } from '../pitches';
 
 const getCardsByPitcherId = memoizeByIdentity(
     (cards: readonly WristbandCard[]) => new Map<string | null, WristbandCard>(cards.map((card) => [card.pitcherId, card]))
@@ -44,8 +44,8 @@ export function getWristbandCode(database: Database, game: Game, call: PitchCall
 /** Says how `card` differs from `arsenal`, or returns null while it is up to date. */
 export function describeOutdatedCard(card: WristbandCard, arsenal: readonly PitchType[]): string | null {
     const formatTypes = (types: PitchType[]): string => types.map((type) => PITCH_TYPE_LABELS[type].toLowerCase()).join(' or ');
-    const addedText = formatTypes(difference(listCallableTypes(arsenal), listCardTypes(card)));
-    const removedText = formatTypes(difference(listCardTypes(card), listCallableTypes(arsenal)));
+    const addedText = formatTypes(difference(listRecommendableTypes(arsenal), listCardTypes(card)));
+    const removedText = formatTypes(difference(listCardTypes(card), listRecommendableTypes(arsenal)));
     const reasons = [addedText && `it has no codes for his ${addedText}`, removedText && `he no longer throws the ${removedText}`];
     return addedText || removedText ? `This card is out of date: ${reasons.filter(Boolean).join(', and ')}.` : null;
 }

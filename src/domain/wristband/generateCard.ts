@@ -1,15 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 import { getRecord, type ChangeSet, type Database, type RecordContext } from '../database';
-import {
-    PITCH_TYPES,
-    wristbandCardSchema,
-    ZONES,
-    type PitchCall,
-    type PitchType,
-    type WindowSize,
-    type WristbandCard,
-} from '../model';
+import { wristbandCardSchema, ZONES, type PitchCall, type PitchType, type WindowSize, type WristbandCard } from '../model';
+import { listRecommendableTypes } from '../pitches';
 import { createSeededRandom } from '../random';
 import { countWindows, WRISTBAND_WINDOWS } from './windows';
 
@@ -22,14 +15,8 @@ export interface CardOptions extends Pick<WristbandCard, 'cardNumber' | 'windowS
 
 const FIRST_ROW_NUMBER = 11;
 
-/** The types that can be recommended for `arsenal`: OTHER only when it is the whole arsenal. */
-export function listCallableTypes(arsenal: readonly PitchType[]): PitchType[] {
-    const namedTypes = PITCH_TYPES.filter((type) => type !== 'OTHER' && arsenal.includes(type));
-    return namedTypes.length > 0 ? namedTypes : ['OTHER'];
-}
-
 function listCalls(arsenal: readonly PitchType[]): PitchCall[] {
-    return listCallableTypes(arsenal).flatMap((type) => ZONES.map((zone) => ({ type, zone })));
+    return listRecommendableTypes(arsenal).flatMap((type) => ZONES.map((zone) => ({ type, zone })));
 }
 
 export function countCardWindows(

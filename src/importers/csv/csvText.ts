@@ -1,8 +1,8 @@
 import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
+import type { Task } from '../../domain/task';
 import { ImportError } from '../ImportError';
 import type { RowIssueLog } from '../RowIssueLog';
-import type { Task } from '../task';
 import { toKey } from './cells';
 
 const DELIMITERS = [',', ';', '\t', '|'];

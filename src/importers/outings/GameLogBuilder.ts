@@ -1,4 +1,4 @@
-import { advanceCount, clampCount, getCountOutcome, type Count } from '../../domain/count';
+import { advanceCount, clampCount, FIRST_PITCH_COUNT, getCountOutcome, isSameCount, type Count } from '../../domain/count';
 import type { OutingLog, RecordContext } from '../../domain/database';
 import {
     buildOutingLog,
@@ -23,7 +23,7 @@ import type { PitchRow } from '../rows/PitchRow';
 import { fitPlay, fitRunnerCount, observeChange, type GameFacts, type ObservedChange } from './baseOutChanges';
 import { createPitch } from './createPitch';
 import { toPitchResult } from './rowOrder';
-import { FIRST_PITCH_COUNT, isInningChanged, type CountedRow, type SourceAppearance } from './splitAppearances';
+import { isInningChanged, type CountedRow, type SourceAppearance } from './splitAppearances';
 
 interface GameLogOptions {
     readonly gameId: string;
@@ -107,8 +107,7 @@ export class GameLogBuilder {
     private addCountedRow({ row, result: rowResult, balls, strikes }: CountedRow, paId: string, batterSide: Side): void {
         const { getPitcher, context } = this.options;
         const result = toPitchResult(rowResult);
-        const foldedCount = clampCount(this.count);
-        if (balls !== foldedCount.balls || strikes !== foldedCount.strikes || getCountOutcome(this.count)) {
+        if (!isSameCount({ balls, strikes }, clampCount(this.count)) || getCountOutcome(this.count)) {
             this.addEvent({ kind: 'stateCorrection', correction: { balls, strikes } });
         }
         if (rowResult === 'automaticBall' || rowResult === 'automaticStrike') {

@@ -1,6 +1,6 @@
 import { EMPTY_OUTING_LOG, type OutingLog, type RecordContext } from '../../domain/database';
 import { bullpenSessionSchema, type BullpenSession } from '../../domain/model';
-import { isChaseZone } from '../../domain/zones';
+import { getBullpenResult } from '../../domain/pitches';
 import { createPitch } from './createPitch';
 import type { RowGroup } from './groupRows';
 
@@ -11,7 +11,7 @@ export function buildBullpen(
 ): { record: BullpenSession; log: OutingLog } {
     const batterSide = rows[0].batterSide === 'L' ? 'L' : 'R';
     const pitches = rows.map((row, index) => {
-        const result = row.zone && !isChaseZone(row.zone[batterSide]) ? 'calledStrike' : 'ball';
+        const result = getBullpenResult(row.zone && row.zone[batterSide]);
         const placement = { paId: null, bullpenSessionId: id, pitcherId, seq: index + 1, result, balls: 0, strikes: 0 } as const;
         return createPitch(row, batterSide, placement, context);
     });

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
+import { ROW_BATCH_SIZE, scaleProgress, visitInBatches, type Task } from '../../domain/task';
 import { RowIssueLog, type RowIssue } from '../RowIssueLog';
 import type { PitchRow } from '../rows/PitchRow';
-import { ROW_BATCH_SIZE, scaleProgress, visitInBatches, type Task } from '../task';
 import { listCandidateOrders, orderGameRows, removeRepeatedRows } from './rowOrder';
 
 const MAX_BULLPEN_PAUSE_SECONDS = 2 * 3600;

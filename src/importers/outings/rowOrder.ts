@@ -2,14 +2,15 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import { advanceCount } from '../../domain/count';
 import type { PitchResult } from '../../domain/model';
+import { toStoredResult } from '../../domain/pitches';
 import type { RowResult } from '../formats/vocabulary';
 import type { RowIssueLog } from '../RowIssueLog';
 import type { PitchRow } from '../rows/PitchRow';
 
 /** Returns the stored result that changes the count as `result` does. */
 export function toPitchResult(result: RowResult): PitchResult {
-    if (result === 'hitByPitch' || result === 'automaticBall') return 'ball';
-    return result === 'automaticStrike' ? 'calledStrike' : result;
+    if (result === 'automaticBall') return 'ball';
+    return result === 'automaticStrike' ? 'calledStrike' : toStoredResult(result);
 }
 
 /** Whether the count of `next` is the one that the pitch in `row` leaves. False when either row has no count. */

@@ -1,4 +1,4 @@
-import { advanceCount, clampCount, getCountOutcome, type Count } from '../../domain/count';
+import { advanceCount, clampCount, FIRST_PITCH_COUNT, getCountOutcome, type Count } from '../../domain/count';
 import type { PlayKind } from '../../domain/game';
 import { MAX_INNING, STANDARD_LINEUP_SIZE } from '../../domain/model';
 import { formatSlotName } from '../../domain/players';
@@ -7,8 +7,6 @@ import type { RowIssueLog } from '../RowIssueLog';
 import type { PitchRow } from '../rows/PitchRow';
 import type { RowGroup } from './groupRows';
 import { isCountContinued, toPitchResult } from './rowOrder';
-
-export const FIRST_PITCH_COUNT: Count = { balls: 0, strikes: 0 };
 
 /** A row with its result and count known. */
 export interface CountedRow extends Count {

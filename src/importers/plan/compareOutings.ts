@@ -1,8 +1,8 @@
 import type { OutingLog } from '../../domain/database';
-import type { Pitch } from '../../domain/model';
+import { isGame, type Pitch } from '../../domain/model';
 import { normalizeName } from '../../domain/players';
 import { mirrorZone } from '../../domain/zones';
-import { isGame, type Outing } from '../sources/ImportSource';
+import type { Outing } from '../sources/ImportSource';
 
 /** Unrelated games share about one in a hundred of their result sequences of this length. */
 const SEQUENCE_LENGTH = 7;

@@ -1,8 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import { findRecord, getOutingLog, type Database, type RecordContext } from '../../domain/database';
-import { isGame, type Outing, type ResolvedNames, type SourceOuting } from '../sources/ImportSource';
-import { visitInBatches, type Task } from '../task';
+import { isGame, type OutingRecord } from '../../domain/model';
+import { visitInBatches, type Task } from '../../domain/task';
+import type { Outing, ResolvedNames, SourceOuting } from '../sources/ImportSource';
 import { compareOutings, type OutingRelation } from './compareOutings';
 
 export type OutingAction = 'add' | 'replace' | 'skip';
@@ -27,7 +28,7 @@ function listAllowedActions(relation: OutingRelation | null, stored: Outing | un
 }
 
 /** Keeps what the user entered on `stored` and the file does not have. */
-function mergeRecords(stored: Outing['record'], incoming: Outing['record']): Outing['record'] {
+function mergeRecords(stored: OutingRecord, incoming: OutingRecord): OutingRecord {
     if (!isGame(incoming))
         return isGame(stored) ? incoming : { ...stored, pitcherId: incoming.pitcherId, batterSide: incoming.batterSide };
     if (!isGame(stored)) return incoming;

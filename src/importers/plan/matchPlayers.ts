@@ -1,9 +1,9 @@
 import { findRecord, type Database, type RecordContext } from '../../domain/database';
 import { PITCH_TYPES, type Bats } from '../../domain/model';
 import { createHitter, hasGeneratedName } from '../../domain/roster';
+import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../../domain/task';
 import { shortenName } from '../names';
 import type { SourcePlayer } from '../sources/ImportSource';
-import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../task';
 import { createPlayerIndex, type StoredPlayer } from './playerIndex';
 
 export interface PlayerChoice {

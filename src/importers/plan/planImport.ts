@@ -1,12 +1,12 @@
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 import type { ChangeSet, Database, RecordContext } from '../../domain/database';
-import type { BullpenSession, Hitter, Pitcher } from '../../domain/model';
+import { isGame, type BullpenSession, type Hitter, type Pitcher } from '../../domain/model';
 import { normalizeName } from '../../domain/players';
 import { listOpponentNames } from '../../domain/roster';
+import { scaleProgress, type Task } from '../../domain/task';
 import { shortenName } from '../names';
-import { isGame, type ImportSource, type ResolvedNames, type SourceOuting } from '../sources/ImportSource';
-import { scaleProgress, type Task } from '../task';
+import type { ImportSource, ResolvedNames, SourceOuting } from '../sources/ImportSource';
 import { matchOutings, type OutingAction, type OutingMatch } from './matchOutings';
 import { matchPlayers, setHand, type PlayerChoice, type PlayerMatch } from './matchPlayers';
 import { mergeScouting } from './mergeScouting';

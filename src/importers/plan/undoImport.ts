@@ -10,8 +10,8 @@ import {
     type Identified,
     type OutingLog,
 } from '../../domain/database';
-import { listOutingPlayerIds } from '../playerReferences';
-import type { Outing } from '../sources/ImportSource';
+import { hasAllPlayers, listOutingPlayerIds } from '../../domain/game';
+import type { OutingRecord } from '../../domain/model';
 
 const OUTING_COLLECTIONS = ['games', 'bullpenSessions'] as const;
 const PLAYER_COLLECTIONS = ['pitchers', 'hitters'] as const;
@@ -32,7 +32,7 @@ export interface ImportUndo extends ChangeSet {
 
 function collectReferencedPlayerIds(database: Database): Set<string | null> {
     const ids = new Set<string | null>();
-    for (const record of OUTING_COLLECTIONS.flatMap<Outing['record']>((name) => database[name])) {
+    for (const record of OUTING_COLLECTIONS.flatMap<OutingRecord>((name) => database[name])) {
         const { pitcherIds, hitterIds } = listOutingPlayerIds(record, getOutingLog(database.outings, record.id));
         for (const id of [...pitcherIds, ...hitterIds]) ids.add(id);
     }
@@ -43,13 +43,6 @@ function collectReferencedPlayerIds(database: Database): Set<string | null> {
         }
     }
     return ids;
-}
-
-function hasAllPlayers(database: Database, record: Outing['record'], log: OutingLog): boolean {
-    const { pitcherIds, hitterIds } = listOutingPlayerIds(record, log);
-    const containsAll = (players: readonly Identified[], ids: Set<string | null>): boolean =>
-        [...ids].every((id) => !id || findRecord(players, id));
-    return containsAll(database.pitchers, pitcherIds) && containsAll(database.hitters, hitterIds);
 }
 
 /** Whether any record that the import wrote is still stored. */
@@ -87,8 +80,7 @@ export function revertImport(database: Database, { previousDatabase, changes }: 
     );
     let keptOutingCount = 0;
     for (const name of OUTING_COLLECTIONS) {
-        const findPreviousRecord = (id: string): Outing['record'] | undefined =>
-            findRecord<Outing['record']>(previousDatabase[name], id);
+        const findPreviousRecord = (id: string): OutingRecord | undefined => findRecord<OutingRecord>(previousDatabase[name], id);
         const canRevert = (id: string): boolean => {
             const previousRecord = findPreviousRecord(id);
             if (!isEqual(getOutingLog(database.outings, id), changes.outings?.[id])) return false;

@@ -1,10 +1,10 @@
 import type { Bats, PitchType } from '../../domain/model';
+import type { Task } from '../../domain/task';
 import { cleanCell, parseNumber, toKey } from '../csv/cells';
 import { visitCsvRows, type CsvText } from '../csv/csvText';
 import { parseHand } from '../formats/vocabulary';
 import { cleanName } from '../names';
 import { RowIssueLog, type RowIssue } from '../RowIssueLog';
-import type { Task } from '../task';
 
 const ROSTER_COLUMNS = {
     number: ['Number', '#', 'No', 'Num', 'Jersey', 'Jersey #', 'Jersey Number', 'Uniform'],

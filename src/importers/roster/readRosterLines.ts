@@ -1,7 +1,7 @@
+import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../../domain/task';
 import { parseHand } from '../formats/vocabulary';
 import { cleanName } from '../names';
 import { RowIssueLog } from '../RowIssueLog';
-import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../task';
 import { hasNameColumn, type Roster, type RosterEntry } from './readRoster';
 
 /** A comma is kept only between two words, as in "Lee, Sam". */

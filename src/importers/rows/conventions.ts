@@ -7,12 +7,12 @@ import {
     type LocationScheme,
     type SpeedUnit,
 } from '../../domain/model';
+import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../../domain/task';
 import { parseNumber, toKey } from '../csv/cells';
 import { parseDayReadings, parseIdDay, removeTimeOfDay, type DayReadings } from '../csv/dates';
 import { UNKNOWN_CHART_FORMAT } from '../formats/chartFormats';
 import { getHeaderUnit } from '../formats/detectFormat';
 import type { PitchField } from '../formats/PitchFormat';
-import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../task';
 import type { SourceTable } from './sourceTable';
 
 export const DATE_ORDERS: readonly DateOrder[] = ['monthFirst', 'dayFirst'];

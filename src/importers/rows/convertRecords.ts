@@ -1,10 +1,10 @@
 import memoize from 'lodash/memoize';
 import type { CalendarDay, FileMapping } from '../../domain/model';
+import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../../domain/task';
 import { parseInteger, parseNumber, quoteCell, toKey } from '../csv/cells';
 import type { PitchField } from '../formats/PitchFormat';
 import { parseBattedBallType, parseHand, parseRunnerOut } from '../formats/vocabulary';
 import { RowIssueLog, type RowIssue } from '../RowIssueLog';
-import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../task';
 import { resolveConvention, type TableConventions } from './conventions';
 import type { PitchRow } from './PitchRow';
 import { createCallReaders, inferResultFromPlay, type CallReaders } from './readCalls';

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 import { ZONES, type FieldLocation, type LocationScheme, type Zone } from '../../domain/model';
-import { getZoneAtPoint, GRID_UNIT_COUNT } from '../../domain/zoneGeometry';
+import { getZoneAtPoint, GRID_UNIT_COUNT, REFERENCE_ORIENTATION } from '../../domain/zoneGeometry';
 import { formatZone, mirrorZone } from '../../domain/zones';
 import { parseInteger, toKey } from '../csv/cells';
 
@@ -28,7 +28,7 @@ const RELATIVE_ZONES: readonly SidedZone[] = ZONES.map((zone) => ({ R: zone, L: 
 /** Locates a pitch `side` feet toward third base from the middle of the plate and `height` feet above the ground. */
 export function locatePlateCrossing(side: number, height: number): SidedZone | null {
     const point = { x: GRID_UNIT_COUNT / 2 - (3 * side) / ZONE_WIDTH, y: 1 + (3 * (ZONE_TOP - height)) / ZONE_HEIGHT };
-    return PHYSICAL_ZONES[getZoneAtPoint(point, { batterSide: 'R', viewpoint: 'catcher' }) - 1] ?? null;
+    return PHYSICAL_ZONES[getZoneAtPoint(point, REFERENCE_ORIENTATION) - 1] ?? null;
 }
 
 /** The units digit of `code` is a cell of a 3 by 3 grid in the catcher's view, and the tens digit is the ring. */

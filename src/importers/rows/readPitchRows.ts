@@ -1,7 +1,7 @@
 import { EMPTY_FILE_MAPPING } from '../../domain/model';
+import { runTask } from '../../domain/task';
 import { findCsvHeader } from '../csv/csvText';
 import { countPitchHeaders } from '../formats/detectFormat';
-import { runTask } from '../task';
 import { inferConventions } from './conventions';
 import { convertRecords, type PitchRows } from './convertRecords';
 import { readSourceTable } from './sourceTable';

@@ -1,4 +1,5 @@
 import type { FileMapping } from '../../domain/model';
+import type { Task } from '../../domain/task';
 import { cleanCell, toKey } from '../csv/cells';
 import { visitCsvRows, type CsvText } from '../csv/csvText';
 import { UNKNOWN_CHART_FORMAT } from '../formats/chartFormats';
@@ -6,7 +7,6 @@ import { assignColumns, detectFormat, type FieldColumns } from '../formats/detec
 import { guessColumnsByValue } from '../formats/guessColumns';
 import type { PitchField, PitchFormat } from '../formats/PitchFormat';
 import { RowIssueLog, type RowIssue } from '../RowIssueLog';
-import type { Task } from '../task';
 
 export interface SourceRecord {
     readonly rowNumber: number;

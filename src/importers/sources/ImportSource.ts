@@ -1,10 +1,9 @@
 import type { OutingLog, RecordContext } from '../../domain/database';
 import type {
     Bats,
-    BullpenSession,
     ExternalOuting,
-    Game,
     Hitter,
+    OutingRecord,
     Pitcher,
     PitchSequence,
     PitchType,
@@ -40,7 +39,7 @@ export interface ResolvedNames {
 }
 
 export interface Outing {
-    readonly record: Game | BullpenSession;
+    readonly record: OutingRecord;
     readonly log: OutingLog;
     readonly officialCounts?: readonly ExternalOuting[];
 }
@@ -74,7 +73,3 @@ export const EMPTY_SOURCE: ImportSource = {
 };
 
 export const UNNAMED_OPPONENT = 'Unknown opponent';
-
-export function isGame(record: Outing['record']): record is Game {
-    return 'opponent' in record;
-}

@@ -1,11 +1,11 @@
 import partition from 'lodash/partition';
+import { visitInBatches, type Task } from '../../domain/task';
 import { findMostFrequent } from '../findMostFrequent';
 import { buildBullpen } from '../outings/buildBullpen';
 import { buildGame, hasRunData, type SourceGame } from '../outings/buildGame';
 import type { GroupedRows, RowGroup } from '../outings/groupRows';
 import { splitAppearances } from '../outings/splitAppearances';
 import { RowIssueLog } from '../RowIssueLog';
-import { visitInBatches, type Task } from '../task';
 import { EMPTY_SOURCE, UNNAMED_OPPONENT, type ImportSource, type SourceOuting } from './ImportSource';
 import { getHitterKey, getPitcherKey, PlayerTally } from './PlayerTally';
 

@@ -1,7 +1,7 @@
+import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../../domain/task';
 import { toNameKey } from '../names';
 import type { Roster } from '../roster/readRoster';
 import { RowIssueLog } from '../RowIssueLog';
-import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../task';
 import { EMPTY_SOURCE, UNNAMED_OPPONENT, type ImportSource, type PlayerRole, type SourcePlayer } from './ImportSource';
 
 export interface RosterChoices {

@@ -1,8 +1,8 @@
 import orderBy from 'lodash/orderBy';
 import type { Pitcher } from '../../domain/model';
+import { visitInBatches, type Task } from '../../domain/task';
 import { toNameKey } from '../names';
 import type { RowGroup } from '../outings/groupRows';
-import { visitInBatches, type Task } from '../task';
 
 /** A team that pitches in a file's games. */
 export interface PitchingTeam {

@@ -2,9 +2,8 @@ import countBy from 'lodash/countBy';
 import memoize from 'lodash/memoize';
 import { z } from 'zod';
 import { getOutingLog, type Database, type RecordContext } from '../../domain/database';
-import { listChartedAppearances, splitLineup } from '../../domain/game';
+import { joinLineup, listChartedAppearances, listOutingPlayerIds, splitLineup } from '../../domain/game';
 import type { Game, GameEvent } from '../../domain/model';
-import { listOutingPlayerIds } from '../playerReferences';
 import {
     EMPTY_SOURCE,
     type ImportSource,
@@ -55,7 +54,7 @@ function copyGame(transfer: Database, game: Game, gameId: string, names: Resolve
         mapPaId: memoize<(id: string) => string>(createId),
     };
     const { mapPitcherId, mapHitterId, mapPaId } = maps;
-    const lineup = new Set([...game.lineupHitterIds, ...game.extraHitterIds].map(mapHitterId));
+    const lineup = new Set(joinLineup(game).map(mapHitterId));
     return {
         record: { ...game, id: gameId, status: 'final', opponent: names.getTeamName(game.opponent), ...splitLineup([...lineup]) },
         log: {

@@ -1,8 +1,7 @@
 import { createOutingTable, EMPTY_DATABASE, getOutingLog, getRecord, type Database } from '../../domain/database';
-import { getGameScore } from '../../domain/game';
+import { getGameScore, listOutingPlayerIds } from '../../domain/game';
 import type { Game } from '../../domain/model';
 import { normalizeName } from '../../domain/players';
-import { listOutingPlayerIds } from '../playerReferences';
 
 /** Returns `games`, as final, with the players that they refer to and the hitters in `extraHitterIds`. */
 function selectGames(database: Database, games: readonly Game[], extraHitterIds: Iterable<string>): Database {

@@ -1,5 +1,5 @@
 import { findRecord, getRecord, type Database } from '../../domain/database';
-import { PITCH_TYPE_LABELS } from '../../domain/labels';
+import { formatShortPitchCall } from '../../domain/labels';
 import { MAX_LINEUP_SIZE, type CalendarDay, type Hitter, type Pitcher } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
 import {
@@ -14,7 +14,6 @@ import {
 } from '../../domain/scouting';
 import { listHitterAppearances } from '../../domain/statistics';
 import { VIEWPOINT_LABELS } from '../../domain/zoneGeometry';
-import { formatShortZone } from '../../domain/zones';
 import { FIRST_PITCH_SITUATION, getMatchup, recommendPitches, type Matchup, type Situation } from '../../engine';
 import { buildWeaknessHeatCells, formatBattingLine } from '../hitter';
 import { buildPdfDocument, html, renderHeatGrid, type Html, type HtmlDocument } from '../html';
@@ -40,8 +39,8 @@ interface CardContext {
 const PUT_AWAY_SITUATION: Situation = { ...FIRST_PITCH_SITUATION, balls: 1, strikes: 2 };
 
 function renderCall(label: string, matchup: Matchup, situation: Situation): Html {
-    const [{ type, zone }] = recommendPitches(matchup, situation).calls;
-    return html`<p class="single-line"><span class="muted">${label}</span> <b>${PITCH_TYPE_LABELS[type]} ${formatShortZone(zone)}</b></p>`;
+    const [call] = recommendPitches(matchup, situation).calls;
+    return html`<p class="single-line"><span class="muted">${label}</span> <b>${formatShortPitchCall(call)}</b></p>`;
 }
 
 function renderTendency(tallies: readonly PitchTally[]): Html {

@@ -1,5 +1,5 @@
 import type { Pitch, Zone } from '../../domain/model';
-import { formatRate, type Rate } from '../../domain/rate';
+import { formatRate, formatShortSample, type Rate } from '../../domain/rate';
 import { computeSwingRate, computeWhiffRate, groupPitchesByZone } from '../../domain/statistics';
 import type { HeatCell, HeatCells } from '../reportParts';
 
@@ -25,7 +25,7 @@ export const WEAKNESS_DEFINITION = 'Whiffs and weak contact over pitches';
 const WEAKNESS_FULL_SCALE = 0.65;
 
 function formatRateLabels(rate: Rate): Omit<HeatCell, 'intensity'> {
-    return { value: formatRate(rate), detail: `${rate.count}/${rate.total}` };
+    return { value: formatRate(rate), detail: formatShortSample(rate) };
 }
 
 /** The highest intensity for 0, 1 and 2 occurrences, so that 1 of 1 is fainter than 9 of 10. */

@@ -1,8 +1,8 @@
 import { formatDay } from '../../domain/calendar';
 import { findRecord } from '../../domain/database';
 import type { ChartedAppearance } from '../../domain/game';
-import { capitalizeText, formatOrdinal, HAND_LABELS } from '../../domain/labels';
-import type { BattedBallType, Game, Hitter, Pitcher, PlateAppearance, Side } from '../../domain/model';
+import { capitalizeText, describeBats, formatOrdinal } from '../../domain/labels';
+import type { BattedBallType, Game, Hitter, Pitcher, PlateAppearance } from '../../domain/model';
 import { computeBattingAverage, describeFieldLocation, formatHitsForAtBats } from '../../domain/scouting';
 import { countOutcomes } from '../../domain/statistics';
 
@@ -19,12 +19,7 @@ export const NO_TENDENCY_TEXT =
 
 /** Formats "Owls · Bats left". */
 export function describeHitterProfile({ teamName, bats, archived }: Hitter): string {
-    const batsText = bats === 'S' ? 'Switch hitter' : `Bats ${HAND_LABELS[bats].toLowerCase()}`;
-    return [teamName, batsText, archived && 'Archived'].filter(Boolean).join(' · ');
-}
-
-export function formatBattingSide(side: Side): string {
-    return `Batting ${HAND_LABELS[side].toLowerCase()}`;
+    return [teamName, describeBats(bats), archived && 'Archived'].filter(Boolean).join(' · ');
 }
 
 /** Formats "2 for 6, 3 K, 1 BB", or returns null when none of `appearances` is complete. */

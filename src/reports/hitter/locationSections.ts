@@ -1,12 +1,11 @@
 import isEmpty from 'lodash/isEmpty';
 import type { ChartedAppearance } from '../../domain/game';
-import { PITCH_TYPE_LABELS } from '../../domain/labels';
+import { formatBattingSide, PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { Viewpoint } from '../../domain/model';
 import { listAppearancePitches, listFieldMarkers, type SideGroup } from '../../domain/scouting';
 import { groupPitchesByType } from '../../domain/statistics';
 import { html, renderHeatGrid, renderHeatGridRow, renderSection, type Html, type HtmlContent } from '../html';
 import { buildMetricHeatCells, HEAT_METRICS } from './heatCells';
-import { formatBattingSide } from './hitterText';
 import { renderSprayChart } from './sprayChartHtml';
 
 const OVERVIEW_GRID_WIDTH = 205;

@@ -4,7 +4,7 @@ import { COUNT_BUCKET_LABELS, formatCount } from '../../domain/count';
 import type { ChartedAppearance } from '../../domain/game';
 import { formatPitchQuantity, PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { Pitch, PlateAppearance } from '../../domain/model';
-import { EMPTY_VALUE_TEXT } from '../../domain/rate';
+import { EMPTY_VALUE_TEXT, formatShortSample } from '../../domain/rate';
 import { computeBattingAverage, formatBattingAverage, listAppearancePitches } from '../../domain/scouting';
 import {
     computeChaseRate,
@@ -30,7 +30,7 @@ const CELL_BUILDERS = {
     CSW: (pitches) => createRateCell(computeCswRate(pitches)),
     AVG: (_pitches, endings) => {
         const rate = computeBattingAverage(endings);
-        return { value: formatBattingAverage(rate), detail: rate.total > 0 ? `${rate.count}/${rate.total}` : undefined };
+        return { value: formatBattingAverage(rate), detail: rate.total > 0 ? formatShortSample(rate) : undefined };
     },
     'K / BB': (_pitches, endings) => {
         const { strikeoutCount, walkCount } = countOutcomes(endings);

@@ -1,3 +1,2 @@
-export * from './defaultPitcher';
 export * from './matchupReport';
 export * from './planSteps';

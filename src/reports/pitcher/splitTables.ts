@@ -1,4 +1,4 @@
-import { COUNT_BUCKET_LABELS, formatCount, getCountBucket } from '../../domain/count';
+import { COUNT_BUCKET_LABELS, COUNTS, formatCount, getCountBucket } from '../../domain/count';
 import { PITCH_TYPE_LABELS } from '../../domain/labels';
 import { PITCH_TYPES, type Pitch } from '../../domain/model';
 import type { Rate } from '../../domain/rate';
@@ -20,8 +20,6 @@ import { buildPitchMix, type PitchMix } from '../pitching/pitchMix';
 import { createRateCell, createRateFigure, type Figure, type Table, type TableCell } from '../reportParts';
 
 type PitchColumns = readonly (readonly Pitch[])[];
-
-const COUNTS = [0, 1, 2, 3].flatMap((balls) => [0, 1, 2].map((strikes) => ({ balls, strikes })));
 
 function createRateRow(label: string, columns: PitchColumns, computeRate: (pitches: readonly Pitch[]) => Rate): TableCell[] {
     return [label, ...columns.map((pitches) => createRateCell(computeRate(pitches)))];

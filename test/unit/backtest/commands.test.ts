@@ -1,11 +1,11 @@
+import omit from 'lodash/omit';
 import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import omit from 'lodash/omit';
 import { runBacktest } from '../../../scripts/backtest/runBacktest';
 import { runHoldout } from '../../../scripts/backtest/runHoldout';
-import { COUNTS } from '../../../scripts/league/tables';
+import { COUNTS } from '../../../src/domain/count';
 import { PITCH_TYPES, ZONES } from '../../../src/domain/model';
 import { PLATOONS } from '../../../src/engine/league';
 import { formatCsv, simulateStatcastRows } from './statcastRows';

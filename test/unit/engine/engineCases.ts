@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { COUNTS } from '../../../scripts/league/tables';
+import { COUNTS } from '../../../src/domain/count';
 import { PITCH_RESULTS, PITCH_TYPES, ZONES, type PitchType } from '../../../src/domain/model';
 import type { RecommendationSet } from '../../../src/engine';
 import { MatchupBuilder } from '../../builders/MatchupBuilder';

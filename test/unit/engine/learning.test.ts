@@ -1,5 +1,4 @@
-import { COUNTS } from '../../../scripts/league/tables';
-import { formatCount, type Count } from '../../../src/domain/count';
+import { COUNTS, formatCount, type Count } from '../../../src/domain/count';
 import { ZONES, type PitchType, type Zone } from '../../../src/domain/model';
 import { formatCallKey, listCallKeys, MatchupBuilder, parseCount, TEST_ARSENALS } from '../../builders/MatchupBuilder';
 

@@ -1,4 +1,4 @@
-import { COUNTS } from '../../../scripts/league/tables';
+import { COUNTS } from '../../../src/domain/count';
 import { PITCH_TYPES } from '../../../src/domain/model';
 import { isChaseZone } from '../../../src/domain/zones';
 import { listCallKeys, MatchupBuilder, parseCount, TEST_ARSENALS } from '../../builders/MatchupBuilder';

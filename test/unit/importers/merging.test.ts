@@ -1,8 +1,8 @@
 import { applyChangeSet, EMPTY_DATABASE } from '../../../src/domain/database';
 import { removeHitter } from '../../../src/domain/playerRemoval';
+import { runTask } from '../../../src/domain/task';
 import { createDefaultChoices } from '../../../src/importers/ImportSession';
 import { canUndoImport, revertImport } from '../../../src/importers/plan/undoImport';
-import { runTask } from '../../../src/importers/task';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { buildChart, buildChartInning, RAPSODO_PLAYER, TRACKMAN_BULLPEN, TRACKMAN_GAME } from '../../builders/importFiles';
 import { buildDatabase, buildHitter, buildPitcher, createTestContext, normalizeDatabase, TEST_TODAY } from '../../builders/records';

@@ -1,7 +1,7 @@
+import { runTask } from '../../../src/domain/task';
 import { openPastedText } from '../../../src/importers/openText';
 import { readRosterLines } from '../../../src/importers/roster/readRosterLines';
 import { UNNAMED_OPPONENT } from '../../../src/importers/sources/ImportSource';
-import { runTask } from '../../../src/importers/task';
 import { buildDatabase, buildHitter } from '../../builders/records';
 import { runImport } from './runImport';
 

@@ -1,8 +1,8 @@
 import { applyChangeSet, EMPTY_DATABASE, getAllOutingLogs, getOutingLog, type Database } from '../../../src/domain/database';
 import { listChartedAppearances, replayGame } from '../../../src/domain/game';
+import { runTask } from '../../../src/domain/task';
 import { createDefaultChoices, ImportSession, type ImportChoices } from '../../../src/importers/ImportSession';
 import { openFileText, type ImportDocument } from '../../../src/importers/openText';
-import { runTask } from '../../../src/importers/task';
 import { parseBackup, serializeBackup } from '../../../src/storage/backup';
 import { createTestContext, TEST_NOW, TEST_TODAY } from '../../builders/records';
 

@@ -1,12 +1,7 @@
 import { formatCount } from '../../../src/domain/count';
+import { findPitcherOrDefault } from '../../../src/domain/roster';
 import { createSequenceDraftSchema } from '../../../src/domain/sequences';
-import {
-    buildMatchupReport,
-    createDraftFromPlan,
-    findPitcherOrDefault,
-    listPlanSteps,
-    type PlanBranch,
-} from '../../../src/reports/matchup';
+import { buildMatchupReport, createDraftFromPlan, listPlanSteps, type PlanBranch } from '../../../src/reports/matchup';
 import { buildDatabase, buildHitter, buildPitcher } from '../../builders/records';
 import { chartSliderHitter, startOneHitterGame } from '../../builders/scouting';
 

@@ -1,5 +1,5 @@
-import type { GameDraft, GameStep } from '../../../domain/game';
-import { isEntryDeletable, isEventOfKind, type AppearanceSpan, type GameEdit } from '../../../domain/gameEditing';
+import { isEventOfKind, type GameDraft, type GameStep } from '../../../domain/game';
+import { isEntryDeletable, type AppearanceSpan, type GameEdit } from '../../../domain/gameEditing';
 import type { Pitch } from '../../../domain/model';
 
 /** The sheet that is open over the log, with the records that it edits. */

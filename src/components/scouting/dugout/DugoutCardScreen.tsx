@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { normalizeName } from '../../../domain/players';
-import { listOpponentNames } from '../../../domain/roster';
+import { findPitcherOrDefault, listOpponentNames } from '../../../domain/roster';
 import { useDatabase } from '../../../hooks/useStore';
-import { findPitcherOrDefault } from '../../../reports/matchup';
 import { EmptyState, Screen } from '../../common';
 import { DugoutCardForm, type DugoutCardParams } from './DugoutCardForm';
 
