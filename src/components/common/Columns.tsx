@@ -11,11 +11,14 @@ interface ColumnsProps {
 /** Two columns on a tablet; `first` above `second` on a phone. */
 export function Columns({ first, second }: ColumnsProps): ReactNode {
     const isTablet = useIsTablet();
-    const columnStyle = [styles.stack, isTablet && styles.tabletColumn];
+    // The inner view takes its content's height. Directly in a row, Yoga stretches a card with `flexGrow` to the page's height.
     return (
         <View style={isTablet ? styles.tabletRow : styles.stack}>
-            <View style={columnStyle}>{first}</View>
-            <View style={columnStyle}>{second}</View>
+            {[first, second].map((content, index) => (
+                <View key={index} style={isTablet && styles.tabletColumn}>
+                    <View style={styles.stack}>{content}</View>
+                </View>
+            ))}
         </View>
     );
 }

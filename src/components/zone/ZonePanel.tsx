@@ -84,9 +84,10 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.card,
         borderWidth: 1,
     },
-    sideColumn: { flex: 1 },
+    // Yoga adds a flexible child's `minWidth` to its share and browsers do not, so the minimums are flex bases.
+    sideColumn: { flexBasis: 52, flexGrow: 1, flexShrink: 1 },
     corner: { height: MIN_TARGET_SIZE, justifyContent: 'center' },
-    gridColumn: { flex: 4.5, minWidth: MIN_GRID_SIZE, zIndex: 1 },
+    gridColumn: { flexBasis: MIN_GRID_SIZE, flexGrow: 5, zIndex: 1 },
     grid: { flex: 1, minHeight: MIN_GRID_SIZE, zIndex: 1 },
     plate: { width: '60%', height: 12, marginTop: 1, alignSelf: 'center' },
 });

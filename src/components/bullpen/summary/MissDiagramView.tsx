@@ -19,30 +19,32 @@ export function MissDiagramView({ diagram }: MissDiagramViewProps): ReactNode {
     const missLabels = sectors.filter(({ missCount }) => missCount > 0).map(({ missCount, label }) => `${missCount} ${label}`);
     return (
         <>
-            <View
-                accessible
-                role="img"
-                aria-label={[`${hitCount} on target`, ...missLabels].join(', ')}
-                style={styles.frame}
-                testID="miss-diagram"
-            >
-                <Svg width="100%" height="100%" viewBox={MISS_DIAGRAM_FRAME.viewBox}>
-                    {sectors.map(({ label, trackPath, valuePath }) => (
-                        <Fragment key={label}>
-                            <Path d={trackPath} fill={colors.surfaceVariant} />
-                            <Path d={valuePath} fill={colors.primary} />
-                        </Fragment>
-                    ))}
-                    <Circle r={MISS_DIAGRAM_FRAME.targetRadius} fill={TARGET_COLORS.fill} />
-                    <Text {...FONT_PROPS} y={5} textAnchor="middle" fill={TARGET_COLORS.text}>
-                        {String(hitCount)}
-                    </Text>
-                    {texts.map(({ text, x, y, anchor }, index) => (
-                        <Text key={index} {...FONT_PROPS} x={x} y={y} textAnchor={anchor} fill={colors.onSurface}>
-                            {text}
+            <View style={styles.widthLimit}>
+                <View
+                    accessible
+                    role="img"
+                    aria-label={[`${hitCount} on target`, ...missLabels].join(', ')}
+                    style={styles.frame}
+                    testID="miss-diagram"
+                >
+                    <Svg width="100%" height="100%" viewBox={MISS_DIAGRAM_FRAME.viewBox}>
+                        {sectors.map(({ label, trackPath, valuePath }) => (
+                            <Fragment key={label}>
+                                <Path d={trackPath} fill={colors.surfaceVariant} />
+                                <Path d={valuePath} fill={colors.primary} />
+                            </Fragment>
+                        ))}
+                        <Circle r={MISS_DIAGRAM_FRAME.targetRadius} fill={TARGET_COLORS.fill} />
+                        <Text {...FONT_PROPS} y={5} textAnchor="middle" fill={TARGET_COLORS.text}>
+                            {String(hitCount)}
                         </Text>
-                    ))}
-                </Svg>
+                        {texts.map(({ text, x, y, anchor }, index) => (
+                            <Text key={index} {...FONT_PROPS} x={x} y={y} textAnchor={anchor} fill={colors.onSurface}>
+                                {text}
+                            </Text>
+                        ))}
+                    </Svg>
+                </View>
             </View>
             <AppText variant="caption" tone="muted" align="center">
                 {caption}
@@ -52,5 +54,7 @@ export function MissDiagramView({ diagram }: MissDiagramViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    frame: { width: '100%', maxWidth: 380, aspectRatio: MISS_DIAGRAM_FRAME.aspectRatio, alignSelf: 'center' },
+    // Yoga applies `aspectRatio` before `maxWidth`, so they are on separate views.
+    widthLimit: { width: '100%', maxWidth: 380, alignSelf: 'center' },
+    frame: { width: '100%', aspectRatio: MISS_DIAGRAM_FRAME.aspectRatio },
 });
