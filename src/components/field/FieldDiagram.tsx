@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Path, Text } from 'react-native-svg';
@@ -41,6 +42,8 @@ export function FieldDiagram(props: FieldDiagramProps): ReactNode {
     const { markers = [], selectedLocation, onSelectLocation } = props;
     const { colors, field, zone } = useAppTheme();
     const [width, setWidth] = useState(FIELD_VIEW.width);
+    // A diagram drawn below its full size keeps 12-point labels.
+    const labelSize = 12 * clamp(FIELD_VIEW.width / width, 1, 1.5);
     const selectedPoint = selectedLocation && projectFieldLocation(selectedLocation);
 
     function selectTouchedLocation({ nativeEvent }: GestureResponderEvent): void {
@@ -80,9 +83,9 @@ export function FieldDiagram(props: FieldDiagramProps): ReactNode {
                                 <Text
                                     key={code}
                                     x={x}
-                                    y={y + 4}
+                                    y={y + labelSize / 3}
                                     textAnchor="middle"
-                                    fontSize={12}
+                                    fontSize={labelSize}
                                     fontFamily={FONT_FAMILIES.medium}
                                     fill={colors.onSurfaceVariant}
                                 >

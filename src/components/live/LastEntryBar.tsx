@@ -1,17 +1,16 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { findUndoableStep } from '../../domain/game';
 import { isResumePending } from '../../domain/gameEditing';
-import { formatQuantity } from '../../domain/labels';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { undoGameEntry } from '../../state/games/gameThunks';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { AppText, Row, Touchable } from '../common';
+import { AppText, Row, TextFitView, Touchable } from '../common';
 import { LiveButton } from '../pitch';
-import { findDroppedThirdStrike, getLiveStatus, type LiveStatus } from './liveStatus';
+import { describeCount, findDroppedThirdStrike, getLiveStatus, type LiveStatus } from './liveStatus';
 import type { OpenSheet } from './sheets/liveSheet';
 import type { LiveGame } from './useLiveGame';
 import type { PitchEntry } from './usePitchEntry';
@@ -23,6 +22,7 @@ interface LastEntryBarProps {
     openSheet: OpenSheet;
 }
 
+const STATUS_SIZE = { width: 235, height: 36 };
 const ZONE_REQUEST: LiveStatus = { headline: 'Where did it go?', detail: 'Tap a zone first, or Not seen' };
 
 /** Returns the action that the last entry makes likely. It is offered without blocking the next pitch. */
@@ -40,10 +40,7 @@ export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): Rea
     const followUp = findFollowUp(live, useServices().clock.getNow(), openSheet);
     const { headline, detail } = entry.isZoneRequested ? ZONE_REQUEST : getLiveStatus(live);
     const { velocity } = findVelocityStep(live, entry)?.entry ?? entry;
-    const { balls, strikes } = live.state;
-    const announcement = [headline, detail, `${formatQuantity(balls, 'ball')}, ${formatQuantity(strikes, 'strike')}`]
-        .filter(Boolean)
-        .join('. ');
+    const announcement = [headline, detail, describeCount(live.state)].filter(Boolean).join('. ');
     useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement, live.steps.length]);
 
     function undoEntry(): void {
@@ -63,7 +60,7 @@ export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): Rea
                 onPress={undoEntry}
                 testID="undo-button"
             />
-            <View style={styles.status} testID="live-status">
+            <TextFitView accessible contentSize={STATUS_SIZE} style={styles.status} testID="live-status">
                 {headline ? (
                     <AppText variant="label" weight="bold" tone={entry.isZoneRequested ? 'error' : 'default'} numberOfLines={1}>
                         {headline}
@@ -72,7 +69,7 @@ export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): Rea
                 <AppText variant={headline ? 'caption' : 'small'} tone="muted" numberOfLines={headline ? 1 : 2}>
                     {detail}
                 </AppText>
-            </View>
+            </TextFitView>
             {followUp && (
                 <Touchable
                     label={followUp.label}
@@ -105,6 +102,6 @@ export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): Rea
 
 const styles = StyleSheet.create({
     bar: { height: MIN_TARGET_SIZE },
-    status: { flex: 1, gap: 1, paddingLeft: 2 },
+    status: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 1, paddingLeft: 2 },
     followUpButton: { width: 68, paddingHorizontal: 4, borderRadius: RADIUS.control },
 });

@@ -2,13 +2,14 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Database } from '../../domain/database';
-import { getGameReplay, type GameCommand } from '../../domain/game';
+import { countGamePitches, getGameReplay, type GameCommand } from '../../domain/game';
 import { countLogProblems } from '../../domain/gameEditing';
+import { formatPitchQuantity } from '../../domain/labels';
 import type { Game, Pitcher } from '../../domain/model';
 import type { RecommendationSet } from '../../engine';
 import { useKeepScreenAwake } from '../../hooks/useKeepScreenAwake';
 import { SPACING } from '../../styles/metrics';
-import { FontScaleLimitContext, Screen, type IconActionProps } from '../common';
+import { FontScaleLimitContext, MinHeightView, Screen, type IconActionProps } from '../common';
 import { InPlaySheet, PitchTypeRow, ResultRow } from '../pitch';
 import { WhyThisCallSheet } from '../recommendation/WhyThisCallSheet';
 import { LastEntryBar } from './LastEntryBar';
@@ -31,9 +32,13 @@ interface LiveTrackingProps {
     recommendations: RecommendationSet;
 }
 
+/** The compact rows without the scoreboard, with their gaps and padding. */
+const MIN_PAGE_HEIGHT = 462;
+const MIN_SCOREBOARD_HEIGHT = 44;
+
 export function LiveTracking({ database, game, pitcher, recommendations }: LiveTrackingProps): ReactNode {
     const router = useRouter();
-    const layout = useLiveLayout();
+    const { density, hasSidebar, showsAppearanceCard, isScoreboardCollapsed } = useLiveLayout();
     const live = useLiveGame(database, game, pitcher);
     const entry = usePitchEntry(live);
     const [sheetName, setSheetName] = useState<LiveSheetName | null>(null);
@@ -62,16 +67,19 @@ export function LiveTracking({ database, game, pitcher, recommendations }: LiveT
         { icon: 'flag-checkered', label: 'End game', onPress: () => setSheetName('endGame'), testID: 'end-game-button' },
         { icon: 'dots-vertical', label: 'Game menu', onPress: () => setSheetName('menu'), testID: 'game-menu-button' },
     ];
-    const hasSidebar = layout === 'tablet' || layout === 'tallTablet';
-    const rowStyles = ROW_STYLES[hasSidebar ? 'tablet' : layout];
+    const subtitle = isScoreboardCollapsed ? formatPitchQuantity(countGamePitches(live.steps, pitcher.id)) : undefined;
+    const rowStyles = ROW_STYLES[density];
     const ActiveSheet = sheetName && LIVE_SHEETS[sheetName];
     return (
         <FontScaleLimitContext value={1}>
-            <Screen title={`vs ${game.opponent}`} isLive scrolls={false} actions={actions}>
-                <View style={[styles.page, rowStyles.page]}>
+            <Screen title={`vs ${game.opponent}`} subtitle={subtitle} isLive scrolls={false} actions={actions}>
+                <MinHeightView
+                    minHeight={MIN_PAGE_HEIGHT + (hasSidebar ? 0 : MIN_SCOREBOARD_HEIGHT)}
+                    style={[styles.page, rowStyles.page]}
+                >
                     {hasSidebar && <TabletSidebar live={live} openSheet={setSheetName} />}
                     <View style={[styles.column, rowStyles.column]}>
-                        {layout === 'tallTablet' && <LatestAppearanceCard live={live} />}
+                        {showsAppearanceCard && <LatestAppearanceCard live={live} />}
                         {!hasSidebar && (
                             <Scoreboard live={live} openSheet={setSheetName} showsStatusLines style={styles.scoreboard} />
                         )}
@@ -79,7 +87,7 @@ export function LiveTracking({ database, game, pitcher, recommendations }: LiveT
                             live={live}
                             entry={entry}
                             recommendations={recommendations}
-                            isCompact={layout === 'compact'}
+                            isCompact={density === 'compact'}
                             onExplain={explainCall}
                             style={rowStyles.calls}
                         />
@@ -93,7 +101,7 @@ export function LiveTracking({ database, game, pitcher, recommendations }: LiveT
                         <ResultRow onSelect={(result) => entry.submitResult(result)} style={styles.results} />
                         <LastEntryBar live={live} entry={entry} openSheet={setSheetName} />
                     </View>
-                </View>
+                </MinHeightView>
                 {entry.isOutcomeRequested && (
                     <InPlaySheet state={live.state} onSelect={entry.submitPlay} onClose={entry.cancelPlay} />
                 )}
@@ -122,9 +130,9 @@ export function LiveTracking({ database, game, pitcher, recommendations }: LiveT
 
 // Each row has a fixed basis and a share of the spare height, so no row's size depends on its content.
 const styles = StyleSheet.create({
-    page: { flex: 1, flexDirection: 'row', gap: SPACING.list },
+    page: { flexDirection: 'row', gap: SPACING.list },
     column: { flex: 1 },
-    scoreboard: { flexBasis: 139, flexGrow: 6, maxHeight: 170 },
+    scoreboard: { flexBasis: 139, flexGrow: 6, flexShrink: 1, minHeight: MIN_SCOREBOARD_HEIGHT, maxHeight: 170 },
     types: { flexBasis: 44, flexGrow: 0.5, maxHeight: 60 },
     zones: { flexBasis: 242, flexGrow: 4, zIndex: 1 },
     results: { flexBasis: 44, flexGrow: 1.5, minHeight: 44, maxHeight: 72 },

@@ -4,7 +4,7 @@ import { getWristbandCode } from '../../domain/wristband';
 import type { Recommendation, RecommendationSet } from '../../engine';
 import { TARGET_COLORS } from '../../styles/palette';
 import { useAppTheme } from '../../styles/theme';
-import { AppText, IconAction, Touchable, useCardStyle } from '../common';
+import { AppText, IconAction, TextFitView, Touchable, useCardStyle } from '../common';
 import { CallRow } from '../pitch';
 import { RecommendationTile } from './RecommendationTile';
 import type { LiveGame } from './useLiveGame';
@@ -19,6 +19,8 @@ interface RecommendationCardProps {
     onExplain: (callIndex: number) => void;
     style: StyleProp<ViewStyle>;
 }
+
+const CONTENT_SIZES = { compact: { width: 359, height: 61 }, standard: { width: 365, height: 112 } };
 
 export function RecommendationCard({
     live,
@@ -47,7 +49,7 @@ export function RecommendationCard({
                     testID={`recommendation-${position}`}
                 >
                     {isCompact ? (
-                        <RecommendationTile badgeText={code ?? String(position)} call={call} />
+                        <RecommendationTile position={position} code={code} call={call} />
                     ) : (
                         <CallRow position={position} call={call} reason={call.reason} code={code} isSingleLine />
                     )}
@@ -67,11 +69,12 @@ export function RecommendationCard({
 
     return (
         <View style={style} testID="recommendation-card">
-            <View
+            <TextFitView
+                contentSize={CONTENT_SIZES[isCompact ? 'compact' : 'standard']}
                 style={[useCardStyle(), styles.card, isCompact && styles.compactCard, { backgroundColor: colors.outlineVariant }]}
             >
                 {recommendations.calls.map(renderCall)}
-            </View>
+            </TextFitView>
             {recommendations.isGeneric && (
                 <View style={[styles.legend, isCompact && styles.compactLegend, { backgroundColor: colors.primaryContainer }]}>
                     <AppText variant="caption" weight="medium" color={colors.onPrimaryContainer}>

@@ -1,10 +1,15 @@
 import { describeOutcome, describeStep, findUndoableStep, isPlayPossible, resolvePlay, type GameCommand } from '../../domain/game';
-import { formatOrdinal } from '../../domain/labels';
+import { formatOrdinal, formatQuantity } from '../../domain/labels';
 import type { LiveGame } from './useLiveGame';
 
 export interface LiveStatus {
     readonly headline?: string;
     readonly detail: string;
+}
+
+/** Formats "1 ball, 2 strikes" for screen readers, which read "1-2" as a range or a date. */
+export function describeCount({ balls, strikes }: LiveGame['state']): string {
+    return `${formatQuantity(balls, 'ball')}, ${formatQuantity(strikes, 'strike')}`;
 }
 
 /** Describes the last entry, and announces the next hitter when it ended an appearance or an inning. */

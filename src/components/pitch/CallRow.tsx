@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { PitchCall } from '../../domain/model';
@@ -6,7 +6,7 @@ import { formatZone } from '../../domain/zones';
 import { MIN_TARGET_SIZE, SPACING } from '../../styles/metrics';
 import { PITCH_TYPE_COLORS } from '../../styles/palette';
 import { useAppTheme } from '../../styles/theme';
-import { AppText, Row } from '../common';
+import { AppText, FontScaleLimitContext, Row } from '../common';
 
 interface CallRowProps {
     /** The number on the disc, from 1. */
@@ -20,6 +20,9 @@ interface CallRowProps {
     trailing?: ReactNode;
 }
 
+/** The pitch name has room to grow this far even in a fixed row whose reason has none. */
+const MIN_NAME_SCALE_LIMIT = 1.2;
+
 /** A numbered pitch call: coloured edge, disc, pitch name, zone tag and reason. Wrap it in `Touchable` to make it pressable. */
 export function CallRow({ position, call, reason, code, isSingleLine, trailing }: CallRowProps): ReactNode {
     const { colors } = useAppTheme();
@@ -27,18 +30,24 @@ export function CallRow({ position, call, reason, code, isSingleLine, trailing }
     return (
         <Row style={[styles.row, { borderColor: fill }]}>
             <View style={[styles.disc, { backgroundColor: fill }]}>
-                <AppText variant="label" weight="bold" color={text} maxFontSizeMultiplier={1}>
+                <AppText variant="label" weight="bold" color={text} maxFontSizeMultiplier={1} aria-label={`Call ${position}:`}>
                     {position}
                 </AppText>
             </View>
             <View style={styles.text}>
                 <Row gap={6} wraps={!isSingleLine} style={styles.heading}>
-                    <AppText weight="bold">{PITCH_TYPE_LABELS[call.type]}</AppText>
+                    <AppText
+                        weight="bold"
+                        maxFontSizeMultiplier={Math.max(useContext(FontScaleLimitContext), MIN_NAME_SCALE_LIMIT)}
+                    >
+                        {PITCH_TYPE_LABELS[call.type]}
+                    </AppText>
                     <AppText
                         variant="small"
                         weight="medium"
                         color={colors.onPrimaryContainer}
-                        numberOfLines={1}
+                        numberOfLines={isSingleLine ? 1 : undefined}
+                        aria-label={`${formatZone(call.zone)}.`}
                         style={[styles.zoneTag, { backgroundColor: colors.primaryContainer }]}
                     >
                         {formatZone(call.zone)}
@@ -48,6 +57,7 @@ export function CallRow({ position, call, reason, code, isSingleLine, trailing }
                             weight="bold"
                             color={colors.onPrimary}
                             style={[styles.code, { backgroundColor: colors.primary }]}
+                            aria-label={`Code ${code}.`}
                             testID="wristband-code"
                         >
                             {code}

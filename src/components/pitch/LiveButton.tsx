@@ -28,8 +28,14 @@ export function LiveButton({
             onPress={() => onPress()}
             style={[styles.button, { borderColor: colors.outline, backgroundColor: colors.surface }]}
         >
-            {value === null ? <AppIcon name={icon} size={20} tone={tone} /> : <AppText weight="bold">{value}</AppText>}
-            <AppText variant="caption" weight="bold" tone={tone}>
+            {value === null ? (
+                <AppIcon name={icon} size={20} tone={tone} />
+            ) : (
+                <AppText weight="bold" maxFontSizeMultiplier={1.1}>
+                    {value}
+                </AppText>
+            )}
+            <AppText variant="caption" weight="bold" maxFontSizeMultiplier={1.2} tone={tone}>
                 {caption}
             </AppText>
         </Touchable>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatPitchQuantity } from '../../domain/labels';
 import { RADIUS } from '../../styles/metrics';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppText } from '../common';
@@ -15,7 +16,12 @@ export function PitchCountChip({ pitchCount, limit, level }: PitchCountChipProps
     const { fill, text } = SCOREBOARD_COLORS[`${level}Chip`];
     return (
         <View style={[styles.chip, { backgroundColor: fill }]} testID="pitch-count-chip">
-            <AppText variant="title" weight="bold" color={text} maxFontSizeMultiplier={1}>
+            <AppText
+                variant="title"
+                weight="bold"
+                color={text}
+                aria-label={limit === null ? formatPitchQuantity(pitchCount) : `${pitchCount} of ${formatPitchQuantity(limit)}`}
+            >
                 {limit === null ? pitchCount : `${pitchCount}/${limit}`}
             </AppText>
         </View>

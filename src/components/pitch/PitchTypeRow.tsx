@@ -6,7 +6,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { RADIUS } from '../../styles/metrics';
 import { PITCH_TYPE_COLORS } from '../../styles/palette';
 import { useAppTheme } from '../../styles/theme';
-import { AppText, Touchable } from '../common';
+import { AppText, TextFitView, Touchable } from '../common';
 
 interface PitchTypeRowProps {
     types: readonly PitchType[];
@@ -15,13 +15,24 @@ interface PitchTypeRowProps {
     style?: StyleProp<ViewStyle>;
 }
 
+/** The width that a button's longest text needs at font scale 1, with its border and gap. "Knuckleball" needs 8 more. */
+const NAMED_BUTTON_WIDTHS = { caption: 69, label: 79 };
+const CODE_BUTTON_WIDTH = 46;
+
 /** One button per pitch type, on one line. Buttons show the full name where it fits and the code otherwise. */
 export function PitchTypeRow({ types, selectedType, onSelect, style }: PitchTypeRowProps): ReactNode {
     const { colors } = useAppTheme();
     const maxNamedCount = (useIsTablet() ? 6 : 5) - Number(types.includes('KN'));
     const showsNames = types.length <= maxNamedCount;
+    const variant = types.length === maxNamedCount ? 'caption' : 'label';
+    const buttonWidth = showsNames ? NAMED_BUTTON_WIDTHS[variant] + (types.includes('KN') ? 8 : 0) : CODE_BUTTON_WIDTH;
     return (
-        <View role="radiogroup" aria-label="Pitch type" style={[styles.row, types.length > 7 && styles.denseRow, style]}>
+        <TextFitView
+            contentSize={{ width: types.length * buttonWidth, height: 30 }}
+            role="radiogroup"
+            aria-label="Pitch type"
+            style={[styles.row, types.length > 7 && styles.denseRow, style]}
+        >
             {types.map((type) => {
                 const isSelected = type === selectedType;
                 return (
@@ -40,19 +51,14 @@ export function PitchTypeRow({ types, selectedType, onSelect, style }: PitchType
                             },
                         ]}
                     >
-                        <AppText
-                            variant={types.length === maxNamedCount ? 'caption' : 'label'}
-                            weight="bold"
-                            color={isSelected ? colors.onPrimary : colors.onSurface}
-                            maxFontSizeMultiplier={1}
-                        >
+                        <AppText variant={variant} weight="bold" color={isSelected ? colors.onPrimary : colors.onSurface}>
                             {showsNames || type === 'OTHER' ? PITCH_TYPE_LABELS[type] : type}
                         </AppText>
                         <View style={[styles.swatch, { backgroundColor: PITCH_TYPE_COLORS[type].fill }]} />
                     </Touchable>
                 );
             })}
-        </View>
+        </TextFitView>
     );
 }
 

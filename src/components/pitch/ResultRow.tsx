@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ENTRY_RESULTS, RESULT_LABELS, SHORT_RESULT_LABELS, type EntryResult } from '../../domain/labels';
 import { RADIUS } from '../../styles/metrics';
 import { RESULT_COLORS } from '../../styles/palette';
-import { AppIcon, AppText, Touchable } from '../common';
+import { AppIcon, AppText, TextFitView, Touchable } from '../common';
 
 interface ResultRowProps {
     /** Turns the buttons into a choice with this result checked, for editing a stored pitch. */
@@ -15,9 +15,16 @@ interface ResultRowProps {
 /** Each contains its button's visible text, which is what a voice-control user says. */
 const ACCESSIBILITY_LABELS = { ...RESULT_LABELS, swingingStrike: 'Swing and miss', hitByPitch: 'HBP, hit by pitch' };
 
+const CONTENT_SIZE = { width: 305, height: 30 };
+
 export function ResultRow({ selectedResult, onSelect, style }: ResultRowProps): ReactNode {
     return (
-        <View role={selectedResult ? 'radiogroup' : 'group'} aria-label="Result" style={[styles.row, style]}>
+        <TextFitView
+            contentSize={CONTENT_SIZE}
+            role={selectedResult ? 'radiogroup' : 'group'}
+            aria-label="Result"
+            style={[styles.row, style]}
+        >
             {ENTRY_RESULTS.map((result) => (
                 <Touchable
                     key={result}
@@ -29,12 +36,12 @@ export function ResultRow({ selectedResult, onSelect, style }: ResultRowProps): 
                     style={[styles.button, { backgroundColor: RESULT_COLORS[result].fill }]}
                 >
                     {result === selectedResult && <AppIcon name="check-circle" size={18} color={RESULT_COLORS[result].text} />}
-                    <AppText variant="label" weight="bold" color={RESULT_COLORS[result].text} maxFontSizeMultiplier={1.15}>
+                    <AppText variant="label" weight="bold" color={RESULT_COLORS[result].text}>
                         {SHORT_RESULT_LABELS[result]}
                     </AppText>
                 </Touchable>
             ))}
-        </View>
+        </TextFitView>
     );
 }
 

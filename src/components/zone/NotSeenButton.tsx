@@ -21,7 +21,13 @@ export function NotSeenButton({ isSelected, disabled, onPress }: NotSeenButtonPr
             style={[styles.button, { borderColor: colors.outline, backgroundColor: isSelected ? colors.primary : colors.surface }]}
             testID="not-seen-button"
         >
-            <AppText variant="caption" weight="medium" align="center" color={isSelected ? colors.onPrimary : colors.onSurface}>
+            <AppText
+                variant="caption"
+                weight="medium"
+                align="center"
+                maxFontSizeMultiplier={1.3}
+                color={isSelected ? colors.onPrimary : colors.onSurface}
+            >
                 {'Not\nseen'}
             </AppText>
         </Touchable>

@@ -6,7 +6,7 @@ import { listZoneCells, type GridOrientation, type ZoneCell } from '../../domain
 import { formatZone, isChaseZone, ZONE_DIRECTIONS } from '../../domain/zones';
 import { TARGET_COLORS, type ColorPair } from '../../styles/palette';
 import { useAppTheme } from '../../styles/theme';
-import { AppIcon, AppText, Touchable } from '../common';
+import { AppIcon, AppText, TextFitView, Touchable } from '../common';
 import { ZoneMarkers, type ZoneMarker } from './ZoneMarkers';
 import { getGridAreaStyle, ZoneShapes } from './ZoneShapes';
 
@@ -19,6 +19,8 @@ export interface ZoneGridProps {
     /** Without it the grid is a picture. */
     onSelectZone?: (zone: Zone) => void;
 }
+
+const CONTENT_SIZE = { width: 200, height: 160 };
 
 /** The two arms that extend a chase zone's corner cell into its L shape. */
 function listArmStyles({ column, row }: ZoneCell): ViewStyle[] {
@@ -40,7 +42,7 @@ export function ZoneGrid({ orientation, selectedZones = [], targetZone, markers 
         const color = getHighlight(zone)?.text;
         if (zone === targetZone) return <AppIcon name="crosshairs" size={28} color={color} />;
         return (
-            <AppText variant="caption" tone="muted" color={color} align="center" maxFontSizeMultiplier={1.15}>
+            <AppText variant="caption" tone="muted" color={color} align="center">
                 {ZONE_DIRECTIONS[zone].replace('-', '\n')}
             </AppText>
         );
@@ -73,10 +75,10 @@ export function ZoneGrid({ orientation, selectedZones = [], targetZone, markers 
     }
 
     return (
-        <View style={styles.grid}>
+        <TextFitView contentSize={CONTENT_SIZE} style={styles.grid}>
             <ZoneShapes cells={cells} getFill={(zone) => getHighlight(zone)?.fill} />
             {cells.map(renderCell)}
-        </View>
+        </TextFitView>
     );
 }
 

@@ -4,12 +4,14 @@ import type { LiveBullpen } from '../../../domain/bullpen';
 import { listCommandFigures } from '../../../reports/bullpen';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { SCOREBOARD_COLORS } from '../../../styles/palette';
-import { AppText, Row } from '../../common';
+import { AppText, Row, TextFitView } from '../../common';
 import { PitchCountChip } from '../../pitch';
 
 interface BullpenScoreboardProps {
     bullpen: LiveBullpen;
 }
+
+const MESSAGES_SIZE = { width: 250, height: 32 };
 
 /** The header card: pitch count, command, the next rest tier and one warning, each in a fixed place. */
 export function BullpenScoreboard({ bullpen }: BullpenScoreboardProps): ReactNode {
@@ -29,7 +31,7 @@ export function BullpenScoreboard({ bullpen }: BullpenScoreboardProps): ReactNod
                 ))}
             </Row>
             <Row style={styles.workload}>
-                <View style={styles.messages}>
+                <TextFitView contentSize={MESSAGES_SIZE} style={styles.messages}>
                     <AppText variant="caption" color={SCOREBOARD_COLORS.mutedText} numberOfLines={1} testID="bullpen-rest-text">
                         {restText}
                     </AppText>
@@ -45,7 +47,7 @@ export function BullpenScoreboard({ bullpen }: BullpenScoreboardProps): ReactNod
                             {warningText}
                         </AppText>
                     )}
-                </View>
+                </TextFitView>
                 <PitchCountChip pitchCount={pitches.length} limit={pitchLimit} level={limitLevel} />
             </Row>
         </View>
@@ -61,5 +63,5 @@ const styles = StyleSheet.create({
     },
     figure: { flex: 1, alignItems: 'center' },
     workload: { height: 42, marginHorizontal: SPACING.livePage, borderTopWidth: 1, borderColor: SCOREBOARD_COLORS.divider },
-    messages: { flex: 1, gap: 2 },
+    messages: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 2 },
 });

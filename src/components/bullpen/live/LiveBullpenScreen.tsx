@@ -10,8 +10,8 @@ import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
 import { useAppDispatch, useDatabase } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { editBullpen } from '../../../state/bullpens/bullpenThunks';
-import { SPACING } from '../../../styles/metrics';
-import { FontScaleLimitContext, Screen, Sheet } from '../../common';
+import { MIN_TARGET_SIZE, SPACING } from '../../../styles/metrics';
+import { FontScaleLimitContext, MinHeightView, Screen, Sheet } from '../../common';
 import { BullpenNotesCard } from '../BullpenNotesCard';
 import { useDeleteBullpen } from '../useDeleteBullpen';
 import { BullpenEntryPanel } from './BullpenEntryPanel';
@@ -25,6 +25,10 @@ interface LiveBullpenScreenProps {
 }
 
 const MAX_FONT_SCALE = 1.1;
+/** The switcher and the scoreboard. On a low screen they scroll in the height that the entry controls leave. */
+const SUMMARY_HEIGHT = 142;
+const MIN_ENTRY_HEIGHT = 414;
+const MIN_PAGE_HEIGHT = MIN_TARGET_SIZE + SPACING.liveGap + MIN_ENTRY_HEIGHT + 2 * SPACING.livePage;
 
 export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNode {
     useKeepScreenAwake();
@@ -68,16 +72,18 @@ export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNod
             ]}
         >
             <FontScaleLimitContext value={MAX_FONT_SCALE}>
-                <View style={[styles.page, hasSidePane && styles.tabletPage]}>
-                    <View style={[styles.column, hasSidePane && styles.sideColumn]}>
-                        <BullpenSwitcher session={session} />
-                        <BullpenScoreboard bullpen={bullpen} />
-                        {hasSidePane && <BullpenSidePanel bullpen={bullpen} />}
+                <MinHeightView minHeight={MIN_PAGE_HEIGHT} style={[styles.page, hasSidePane && styles.tabletPage]}>
+                    <View style={hasSidePane ? styles.sideColumn : styles.summary}>
+                        <MinHeightView minHeight={SUMMARY_HEIGHT} style={styles.column}>
+                            <BullpenSwitcher session={session} />
+                            <BullpenScoreboard bullpen={bullpen} />
+                            {hasSidePane && <BullpenSidePanel bullpen={bullpen} />}
+                        </MinHeightView>
                     </View>
-                    <View style={[styles.column, styles.entryColumn]}>
+                    <View style={[styles.column, hasSidePane ? styles.entryColumn : styles.entry]}>
                         <BullpenEntryPanel bullpen={bullpen} />
                     </View>
-                </View>
+                </MinHeightView>
             </FontScaleLimitContext>
             {openSheet === 'notes' && (
                 <Sheet title={bullpen.pitcher.name} onClose={closeSheet}>
@@ -97,9 +103,11 @@ export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-    page: { flex: 1, padding: SPACING.livePage, gap: SPACING.liveGap },
+    page: { padding: SPACING.livePage, gap: SPACING.liveGap },
     tabletPage: { flexDirection: 'row', gap: SPACING.livePage },
     column: { gap: SPACING.liveGap },
+    summary: { flexBasis: SUMMARY_HEIGHT, flexShrink: 1 },
+    entry: { flexBasis: MIN_ENTRY_HEIGHT, flexGrow: 1 },
     sideColumn: { width: 340 },
     entryColumn: { flex: 1 },
 });

@@ -11,11 +11,17 @@ export interface StatusLine {
     readonly testID: string;
 }
 
+export interface PlayerDetail {
+    readonly text: string;
+    /** `text` without abbreviations, for screen readers. */
+    readonly spokenText: string;
+}
+
 interface PlayerRowProps {
     /** Tells a screen reader what a press opens. */
     hint: string;
     name: string;
-    detail: string;
+    detail: PlayerDetail;
     /** At most two; a line without text is left out. */
     lines: readonly StatusLine[];
     trailing?: ReactNode;
@@ -33,8 +39,14 @@ export function PlayerRow({ hint, name, detail, lines, trailing, onPress, testID
                     <AppText weight="bold" color={SCOREBOARD_COLORS.text} numberOfLines={1} style={styles.name} testID={testID}>
                         {name}
                     </AppText>
-                    <AppText variant="caption" color={SCOREBOARD_COLORS.mutedText} numberOfLines={1} style={styles.detail}>
-                        {detail}
+                    <AppText
+                        variant="caption"
+                        color={SCOREBOARD_COLORS.mutedText}
+                        numberOfLines={1}
+                        aria-label={`${detail.spokenText}.`}
+                        style={styles.detail}
+                    >
+                        {detail.text}
                     </AppText>
                 </Row>
                 {visibleLines.map(({ text, icon, isWarning, testID: lineTestID }) => {

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../domain/count';
 import { describeRunners, type GameState } from '../../../domain/game';
-import { formatOrdinal } from '../../../domain/labels';
+import { formatOrdinal, formatQuantity } from '../../../domain/labels';
 import { SCOREBOARD_COLORS } from '../../../styles/palette';
-import { AppText, Row, Touchable } from '../../common';
+import { AppText, Row, TextFitView, Touchable } from '../../common';
 import { BaseDiamond } from '../../pitch';
+import { describeCount } from '../liveStatus';
 import { CountDots } from './CountDots';
 
 interface SituationRowProps {
@@ -17,12 +18,16 @@ interface SituationRowProps {
 interface ScoreCellProps {
     caption: string;
     value: string | number;
+    /** What a screen reader announces in place of `value` and `caption`. */
+    label: string;
     testID: string;
 }
 
-function ScoreCell({ caption, value, testID }: ScoreCellProps): ReactNode {
+const CONTENT_SIZE = { width: 285, height: 36 };
+
+function ScoreCell({ caption, value, label, testID }: ScoreCellProps): ReactNode {
     return (
-        <View style={styles.cell}>
+        <View collapsable={false} aria-label={label} style={styles.cell}>
             <AppText variant="title" weight="bold" color={SCOREBOARD_COLORS.text} testID={testID}>
                 {value}
             </AppText>
@@ -33,11 +38,11 @@ function ScoreCell({ caption, value, testID }: ScoreCellProps): ReactNode {
     );
 }
 
-/** Score, inning, count, outs and runners. */
+/** Score, inning, count, outs and runners. The labelled views name the button, so they must not be flattened away. */
 export function SituationRow({ state, onEditState, onEditRunners }: SituationRowProps): ReactNode {
     const { ourRuns, theirRuns, inning, balls, strikes, outs, runners } = state;
     return (
-        <View style={styles.row}>
+        <TextFitView contentSize={CONTENT_SIZE} style={styles.row}>
             <Touchable
                 label={null}
                 accessibilityHint="Edits the scoreboard"
@@ -46,11 +51,16 @@ export function SituationRow({ state, onEditState, onEditRunners }: SituationRow
                 testID="scoreboard-button"
             >
                 <Row gap={10}>
-                    <ScoreCell caption="Us" value={ourRuns} testID="live-our-runs" />
-                    <ScoreCell caption="Them" value={theirRuns} testID="live-their-runs" />
+                    <ScoreCell caption="Us" value={ourRuns} label={`Us ${ourRuns},`} testID="live-our-runs" />
+                    <ScoreCell caption="Them" value={theirRuns} label={`them ${theirRuns}.`} testID="live-their-runs" />
                 </Row>
-                <ScoreCell caption="Inning" value={formatOrdinal(inning)} testID="live-inning" />
-                <Row gap={6}>
+                <ScoreCell
+                    caption="Inning"
+                    value={formatOrdinal(inning)}
+                    label={`${formatOrdinal(inning)} inning.`}
+                    testID="live-inning"
+                />
+                <Row gap={6} collapsable={false} aria-label={`${describeCount(state)},`}>
                     <AppText variant="display" color={SCOREBOARD_COLORS.text} maxFontSizeMultiplier={1} testID="live-count">
                         {formatCount(state)}
                     </AppText>
@@ -59,7 +69,7 @@ export function SituationRow({ state, onEditState, onEditRunners }: SituationRow
                         <CountDots letter="S" filledCount={strikes} dotCount={2} color={SCOREBOARD_COLORS.strike} />
                     </View>
                 </Row>
-                <View style={styles.cell}>
+                <View collapsable={false} aria-label={formatQuantity(outs, 'out')} style={styles.cell}>
                     <View style={styles.outDots}>
                         <CountDots filledCount={outs} dotCount={2} color={SCOREBOARD_COLORS.out} />
                     </View>
@@ -74,14 +84,16 @@ export function SituationRow({ state, onEditState, onEditRunners }: SituationRow
                 style={styles.runnersButton}
                 testID="runners-button"
             >
-                <BaseDiamond
-                    runners={runners}
-                    width={46}
-                    outlineColor={SCOREBOARD_COLORS.text}
-                    occupiedColor={SCOREBOARD_COLORS.out}
-                />
+                <View aria-hidden>
+                    <BaseDiamond
+                        runners={runners}
+                        width={46}
+                        outlineColor={SCOREBOARD_COLORS.text}
+                        occupiedColor={SCOREBOARD_COLORS.out}
+                    />
+                </View>
             </Touchable>
-        </View>
+        </TextFitView>
     );
 }
 
