@@ -41,7 +41,7 @@ test('a failed write keeps the pitch on screen and marks it unsaved until the ne
     expect(screen.getByTestId('live-count')).toHaveTextContent('0-1');
 
     storage.shouldFail = () => false;
-    await pressLabels('Middle', 'Foul');
+    await pressLabels('Middle, pitch 1', 'Foul');
     expect(screen.queryByTestId('unsaved-marker')).toBeNull();
     expect(getOutingLog((await readStoredDatabase(storage)).outings, gameId).pitches).toHaveLength(2);
 });
