@@ -32,6 +32,7 @@ interface TextFieldProps<Values extends FieldValues, Output>
             | 'testID'
         > {
     style?: StyleProp<ViewStyle>;
+    onBlur?: () => void;
 }
 
 /** An outlined input bound to a string field. A numeric field holds its text too, and its schema converts it. */
@@ -42,11 +43,12 @@ export function TextField<Values extends FieldValues, Output>({
     hint,
     style,
     onChangeText,
+    onBlur,
     ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
     const { colors } = useAppTheme();
     const {
-        field: { ref, value, onChange, onBlur },
+        field: { ref, value, onChange, onBlur: markTouched },
         fieldState,
     } = useController({ control, name });
     const frameRef = useRef<ViewInstance>(null);
@@ -54,7 +56,8 @@ export function TextField<Values extends FieldValues, Output>({
 
     function blurField(): void {
         setFocusedField?.(null);
-        onBlur();
+        markTouched();
+        onBlur?.();
     }
 
     function changeText(text: string): void {
