@@ -1,4 +1,4 @@
-import { getAllOutingLogs, getOtherOutingLogs, type Database, type OutingLogs } from '../domain/database';
+import { getHistoryKey, type Database } from '../domain/database';
 import { listChartedAppearances, type ChartedAppearance } from '../domain/game';
 import { memoizeByIdentity } from '../domain/memoize';
 import type { BullpenSession } from '../domain/model';
@@ -37,13 +37,13 @@ export function tallyHitter(appearances: readonly ChartedAppearance[]): HitterTa
 
 /** Caches `computeTally` on the identity of the logs that it reads, and of the sessions, which hold a bullpen's batting side. */
 function cacheHistory<Tally>(computeTally: HistoryLookup<Tally>): HistoryLookup<Tally> {
-    const getCache = memoizeByIdentity((_logs: OutingLogs) =>
+    const getCache = memoizeByIdentity((_historyKey: object) =>
         memoizeByIdentity((_sessions: readonly BullpenSession[]): Record<string, Tally> => ({}))
     );
     return (database, playerId, excludedGameId) => {
         const { outings, bullpenSessions } = database;
-        const logs = excludedGameId ? getOtherOutingLogs(outings, excludedGameId) : getAllOutingLogs(outings);
-        return (getCache(logs)(bullpenSessions)[playerId] ??= computeTally(database, playerId, excludedGameId));
+        const historyKey = excludedGameId ? getHistoryKey(outings, excludedGameId) : outings;
+        return (getCache(historyKey)(bullpenSessions)[playerId] ??= computeTally(database, playerId, excludedGameId));
     };
 }
 

@@ -1,4 +1,3 @@
-import difference from 'lodash/difference';
 import max from 'lodash/max';
 import type { KeyValueStorage } from '../services/types';
 import { EMPTY_MANIFEST, type Manifest, type ValueLocation } from './manifest';
@@ -57,8 +56,8 @@ export class TransactionalStorage {
     async removeUnreferencedKeys(): Promise<boolean> {
         if (this.isManifestUncertain || !this.manifest) return false;
         try {
-            const retainedKeys = await listRetainedKeys(this.storage, this.manifest);
-            await this.removeKeys(difference(await listStoredKeys(this.storage), retainedKeys));
+            const retainedKeys = new Set(await listRetainedKeys(this.storage, this.manifest));
+            await this.removeKeys((await listStoredKeys(this.storage)).filter((key) => !retainedKeys.has(key)));
             return true;
         } catch {
             return false;

@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, getAllOutingLogs, getOtherOutingLogs, type Database, type OutingTable } from '../domain/database';
+import { COLLECTION_NAMES, findOutingLog, getAllOutingLogs, type Database, type OutingTable } from '../domain/database';
 
 const OUTING_NAME_PREFIX = 'outing/';
 const ROOT_VALUE_NAMES = [...COLLECTION_NAMES, 'settings'] as const;
@@ -14,17 +14,18 @@ export function parseOutingId(name: string): string | null {
 
 function listChangedOutingIds(previous: OutingTable, next: OutingTable): string[] {
     if (previous === next) return [];
-    if (next.head && getOtherOutingLogs(previous, next.head.outingId) === next.base) return [next.head.outingId];
-    const previousLogs = getAllOutingLogs(previous);
-    const nextLogs = getAllOutingLogs(next);
-    return Object.keys({ ...previousLogs, ...nextLogs }).filter((outingId) => previousLogs[outingId] !== nextLogs[outingId]);
+    const candidateLogs =
+        previous.base === next.base
+            ? { ...previous.recent, ...next.recent }
+            : { ...getAllOutingLogs(previous), ...getAllOutingLogs(next) };
+    return Object.keys(candidateLogs).filter((outingId) => findOutingLog(previous, outingId) !== findOutingLog(next, outingId));
 }
 
 export function listValueNames(database: Database): string[] {
     return [...ROOT_VALUE_NAMES, ...Object.keys(getAllOutingLogs(database.outings)).map(getOutingValueName)];
 }
 
-/** Compares by identity, in constant time when only the most recently written outing differs. */
+/** Compares by identity, in constant time when only recently written logs differ. */
 export function listChangedValueNames(previous: Database, next: Database): string[] {
     return [
         ...ROOT_VALUE_NAMES.filter((name) => previous[name] !== next[name]),
@@ -36,6 +37,5 @@ export function listChangedValueNames(previous: Database, next: Database): strin
 export function findValue(database: Database, name: string): object | undefined {
     const outingId = parseOutingId(name);
     if (outingId === null) return database[name as keyof Database];
-    const { base, head } = database.outings;
-    return head?.outingId === outingId ? head.log : base[outingId];
+    return findOutingLog(database.outings, outingId);
 }

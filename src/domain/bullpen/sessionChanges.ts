@@ -1,4 +1,4 @@
-import { getOutingLog, getRecord, type ChangeSet, type Database, type RecordContext } from '../database';
+import { EMPTY_OUTING_LOG, getOutingLog, getRecord, type ChangeSet, type Database, type RecordContext } from '../database';
 import { bullpenSessionSchema, type BullpenSession, type Pitch } from '../model';
 import { listAllowedPitchTypes, mirrorPitch } from '../pitches';
 import { getOppositeSide } from '../players';
@@ -31,7 +31,12 @@ export function createBullpen(
     const endedSessions = database.bullpenSessions
         .filter((other) => other.status === 'active' && other.pitcherId === pitcherId)
         .map((other): BullpenSession => ({ ...other, status: 'final' }));
-    return { sessionId: session.id, upsert: { bullpenSessions: [...endedSessions, session] } };
+    // Storing a new log is a transaction, whose cost grows with the outing count. Creating it here keeps that out of a pitch.
+    return {
+        sessionId: session.id,
+        upsert: { bullpenSessions: [...endedSessions, session] },
+        outings: { [session.id]: EMPTY_OUTING_LOG },
+    };
 }
 
 /** A bullpen pitch is a called strike in zones 1 to 9 and a ball otherwise. */
@@ -70,7 +75,7 @@ export function appendBullpenPitch(
 
 export function removeLastBullpenPitch(database: Database, sessionId: string): ChangeSet {
     const log = getOutingLog(database.outings, sessionId);
-    return { outings: { [sessionId]: log.pitches.length > 1 ? { ...log, pitches: log.pitches.slice(0, -1) } : null } };
+    return { outings: { [sessionId]: { ...log, pitches: log.pitches.slice(0, -1) } } };
 }
 
 export function updateBullpen(

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { memoizeByIdentity } from '../memoize';
 import type { GameEvent, Pitch, PlateAppearance } from '../model';
 
@@ -12,44 +13,43 @@ export interface OutingLog {
 export type OutingLogs = Readonly<Record<string, OutingLog>>;
 
 /**
- * Every outing's log. The most recently written log is held in `head`, outside `base`, so writing it again takes constant
- * time and preserves the identity of `base`. Tables with equal contents can differ in this split: compare `getAllOutingLogs`.
+ * Every outing's log. A write of one log goes to `recent`, so it takes constant time and preserves the identity of `base`, on
+ * which indexes are cached. Tables with equal contents can differ in this split: compare `getAllOutingLogs`.
  */
 export interface OutingTable {
     readonly base: OutingLogs;
-    readonly head: { readonly outingId: string; readonly log: OutingLog } | null;
+    /** Overrides `base`. Holds at most `MAX_RECENT_LOG_COUNT` logs. */
+    readonly recent: OutingLogs;
+    /** The write that produced this table, if it was a write of one log. */
+    readonly lastWrite: { readonly outingId: string; readonly historyKey: object } | null;
 }
 
 export const EMPTY_OUTING_LOG: OutingLog = { pitches: [], plateAppearances: [], events: [] };
 
+const MAX_RECENT_LOG_COUNT = 32;
+
 export function createOutingTable(logs: OutingLogs): OutingTable {
-    return { base: logs, head: null };
+    return { base: logs, recent: {}, lastWrite: null };
+}
+
+export function findOutingLog({ base, recent }: OutingTable, outingId: string): OutingLog | undefined {
+    return recent[outingId] ?? base[outingId];
 }
 
 /** Returns the empty log for an `outingId` that has none. */
 export function getOutingLog(table: OutingTable, outingId: string): OutingLog {
-    return table.head?.outingId === outingId ? table.head.log : (table.base[outingId] ?? EMPTY_OUTING_LOG);
+    return findOutingLog(table, outingId) ?? EMPTY_OUTING_LOG;
 }
 
-export const getAllOutingLogs = memoizeByIdentity(({ base, head }: OutingTable): OutingLogs =>
-    head ? { ...base, [head.outingId]: head.log } : base
+export const getAllOutingLogs = memoizeByIdentity(({ base, recent, lastWrite }: OutingTable): OutingLogs =>
+    lastWrite ? { ...base, ...recent } : base
 );
 
-const getExclusionCache = memoizeByIdentity<OutingTable, Map<string, OutingLogs>>(() => new Map());
+const getHistoryKeyLookup = memoizeByIdentity((_table: OutingTable) => memoize((_outingId: string): object => ({})));
 
-/**
- * Returns every log except that of `outingId`. The result keeps its identity while only that outing is written, which makes
- * it the cache key for aggregates over history.
- */
-export function getOtherOutingLogs(table: OutingTable, outingId: string): OutingLogs {
-    if (table.head?.outingId === outingId) return table.base;
-    const cache = getExclusionCache(table);
-    const cachedLogs = cache.get(outingId);
-    if (cachedLogs) return cachedLogs;
-    const logs = { ...getAllOutingLogs(table) };
-    delete logs[outingId];
-    cache.set(outingId, logs);
-    return logs;
+/** Returns the cache key for aggregates over every log except that of `outingId`. It changes when another log does. */
+export function getHistoryKey(table: OutingTable, outingId: string): object {
+    return table.lastWrite?.outingId === outingId ? table.lastWrite.historyKey : getHistoryKeyLookup(table)(outingId);
 }
 
 /** Writes each log in `changes`; a null value removes the outing's log. */
@@ -59,9 +59,11 @@ export function applyOutingChanges(table: OutingTable, changes: Readonly<Record<
     if (!firstChange) return table;
     const [firstOutingId, firstLog] = firstChange;
     if (changeEntries.length === 1 && firstLog) {
-        return { base: getOtherOutingLogs(table, firstOutingId), head: { outingId: firstOutingId, log: firstLog } };
+        const recent = { ...table.recent, [firstOutingId]: firstLog };
+        const lastWrite = { outingId: firstOutingId, historyKey: getHistoryKey(table, firstOutingId) };
+        if (Object.keys(recent).length <= MAX_RECENT_LOG_COUNT) return { base: table.base, recent, lastWrite };
     }
-    const logs = { ...getAllOutingLogs(table) };
+    const logs = { ...table.base, ...table.recent };
     for (const [outingId, log] of changeEntries) {
         if (log) logs[outingId] = log;
         else delete logs[outingId];

@@ -39,8 +39,8 @@ const listAllResumptions = memoizeByIdentity((logs: OutingLogs) => Object.values
 /** Lists the games that were resumed or started on `date`, in that order. */
 function listGamesOnDate({ games, outings }: Database, date: CalendarDay): Game[] {
     const resumptions = [
-        ...filterByDate(listAllResumptions(outings.base), date),
-        ...(outings.head ? filterByDate(listResumptions(outings.head.log), date) : []),
+        ...filterByDate(listAllResumptions(outings.base), date).filter(({ gameId }) => !outings.recent[gameId]),
+        ...filterByDate(listAllResumptions(outings.recent), date),
     ];
     const resumedGames = resumptions.flatMap(({ gameId }) => findRecord(games, gameId) ?? []);
     return [...new Set([...resumedGames, ...filterByDate(games, date)])];

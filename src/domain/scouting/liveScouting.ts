@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { getOtherOutingLogs, getOutingLog, getRecord, type Database, type OutingLogs } from '../database';
+import { getHistoryKey, getOutingLog, getRecord, type Database } from '../database';
 import { getBatterSide, getGameReplay, listChartedAppearances, type ChartedAppearance } from '../game';
 import { memoizeByIdentity } from '../memoize';
 import type { Game, Side } from '../model';
@@ -32,10 +32,10 @@ interface CacheEntry {
     scouting?: LiveScouting;
 }
 
-const getHistoryCache = memoizeByIdentity<OutingLogs, Map<string, CacheEntry>>(() => new Map());
+const getHistoryCache = memoizeByIdentity<object, Map<string, CacheEntry>>(() => new Map());
 
 function getCacheEntry(database: Database, hitterId: string, gameId: string): CacheEntry {
-    const cache = getHistoryCache(getOtherOutingLogs(database.outings, gameId));
+    const cache = getHistoryCache(getHistoryKey(database.outings, gameId));
     const cachedEntry = cache.get(hitterId);
     if (cachedEntry?.games === database.games) return cachedEntry;
     const pastAppearances = listHitterAppearances(database, hitterId).filter(({ game }) => game.id !== gameId);

@@ -32,7 +32,7 @@ export interface HitterAppearance extends ChartedAppearance {
     readonly game: Game;
 }
 
-/** Returns a lookup from a player id to his outing ids. Writing the table's `head` does not invalidate its index. */
+/** Returns a lookup from a player id to his outing ids. Writing one log does not invalidate the index of `base`. */
 function createOutingLookup(
     collectPlayerIds: (log: OutingLog) => ReadonlySet<string>
 ): (table: OutingTable, playerId: string) => string[] {
@@ -47,10 +47,10 @@ function createOutingLookup(
         }
         return index;
     });
-    return ({ base, head }, playerId) => {
-        const outingIds = (getIndex(base).get(playerId) ?? []).filter((outingId) => outingId !== head?.outingId);
-        return head && getPlayerIds(head.log).has(playerId) ? [...outingIds, head.outingId] : outingIds;
-    };
+    return ({ base, recent }, playerId) => [
+        ...(getIndex(base).get(playerId) ?? []).filter((outingId) => !recent[outingId]),
+        ...(getIndex(recent).get(playerId) ?? []),
+    ];
 }
 
 /** Returns every pitcher who threw a pitch in `log` or is charged with one of its appearances. */
