@@ -1,5 +1,5 @@
 import type { Database } from '../../domain/database';
-import type { CalendarDay } from '../../domain/model';
+import type { BullpenSession, CalendarDay, Pitcher } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
 import { describeDatedRest, getRuleSet } from '../../domain/rest';
 import { GRAY, NAVY, TARGET_COLORS } from '../../styles/palette';
@@ -26,6 +26,10 @@ interface BullpenPdfOptions {
 }
 
 const GRID_OPTIONS = { width: 205 };
+
+export function listBullpenFileNameParts({ name }: Pitcher, { date }: BullpenSession): string[] {
+    return ['Bullpen', name, date];
+}
 
 function renderMissDiagram({ sectors, texts, hitCount, caption }: MissDiagram): Html {
     const { viewBox, fontSize, targetRadius } = MISS_DIAGRAM_FRAME;
@@ -58,7 +62,7 @@ export function buildBullpenReportPdf(database: Database, { sessionId, includesN
         trend && renderSection('Progress', [html`<p>${trend.summary}</p>`, renderLineChart(trend.chart)]),
     ];
     return buildPdfDocument({
-        fileNameParts: ['Bullpen', pitcher.name, session.date],
+        fileNameParts: listBullpenFileNameParts(pitcher, session),
         title: formatPlayerName(pitcher),
         subtitle,
         today,

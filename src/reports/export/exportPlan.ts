@@ -2,10 +2,10 @@ import type { DateRange } from '../../domain/calendar';
 import { findRecord, getOutingLog, getRecord, type Database, type Identified } from '../../domain/database';
 import type { CalendarDay } from '../../domain/model';
 import { listHitterAppearances, listPitcherOutings } from '../../domain/statistics';
-import { buildBullpenReportPdf } from '../bullpen';
+import { buildBullpenReportPdf, listBullpenFileNameParts } from '../bullpen';
 import { formatFileNameRange } from '../dateRanges';
 import { buildGameReportPdf, listGameFileNameParts } from '../game/gamePdf';
-import { buildHitterReportPdf } from '../hitter';
+import { buildHitterReportPdf, listHitterFileNameParts } from '../hitter';
 import type { HtmlDocument } from '../html';
 import type { OutingPitches } from '../pitchCsv';
 import { buildPitcherReportPdf, listPitcherFileNameParts } from '../pitcher/pitcherPdf';
@@ -49,7 +49,7 @@ function planBullpenExport(database: Database, { subjectId, range, today }: Expo
     const session = findRecord(database.bullpenSessions, subjectId);
     const sessions = session ? [session] : listOutingsInRange(database.bullpenSessions, range);
     const fileNameParts = session
-        ? ['Bullpen', getRecord(database.pitchers, session.pitcherId).name, session.date]
+        ? listBullpenFileNameParts(getRecord(database.pitchers, session.pitcherId), session)
         : ['Bullpens', formatFileNameRange(range, today)];
     const buildPdf = (includesNotes: boolean): HtmlDocument =>
         session
@@ -72,7 +72,7 @@ function planPitcherExport(database: Database, { subjectId: pitcherId, range, to
 
 function planHitterExport(database: Database, { subjectId: hitterId, range, today }: ExportRequest): ExportPlan {
     return {
-        fileNameParts: ['Scouting', getRecord(database.hitters, hitterId).name, formatFileNameRange(range, today)],
+        fileNameParts: listHitterFileNameParts(getRecord(database.hitters, hitterId), range, today),
         outings: listHitterAppearances(database, hitterId, range).map(({ game, pitches }) => ({ outingId: game.id, pitches })),
         buildPdf: (includesNotes) => buildHitterReportPdf(database, { hitterId, range, includesNotes, today }),
     };

@@ -1,7 +1,7 @@
 import type { DateRange } from '../../domain/calendar';
 import { getRecord, type Database } from '../../domain/database';
 import { formatPitchCall, OUTCOME_LABELS } from '../../domain/labels';
-import type { CalendarDay, Pitcher } from '../../domain/model';
+import type { CalendarDay, Hitter, Pitcher } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
 import {
     describeEvidence,
@@ -18,7 +18,7 @@ import {
 import { describeSequenceOwners, listSequences } from '../../domain/sequences';
 import { listHitterAppearances, type HitterAppearance } from '../../domain/statistics';
 import { GRAY, NAVY, WHITE } from '../../styles/palette';
-import { formatDateRange } from '../dateRanges';
+import { formatDateRange, formatFileNameRange } from '../dateRanges';
 import {
     buildPdfDocument,
     html,
@@ -58,6 +58,10 @@ const STYLES = `
 .spray .figures b { display: inline; font-size: 13px; }
 .strong { background: ${NAVY[700]}; color: ${WHITE}; }
 `;
+
+export function listHitterFileNameParts({ name }: Hitter, range: DateRange, today: CalendarDay): string[] {
+    return ['Scouting', name, formatFileNameRange(range, today)];
+}
 
 function renderEntry(heading: HtmlContent, content: HtmlContent): Html {
     return html`<div class="entry"><div>${heading}</div><div>${content}</div></div>`;
@@ -132,7 +136,7 @@ function renderBody(database: Database, options: HitterReportOptions): HtmlConte
 export function buildHitterReportPdf(database: Database, options: HitterReportOptions): HtmlDocument {
     const hitter = getRecord(database.hitters, options.hitterId);
     return buildPdfDocument({
-        fileNameParts: ['Scouting', hitter.name, options.today],
+        fileNameParts: listHitterFileNameParts(hitter, options.range, options.today),
         title: formatPlayerName(hitter),
         subtitle: `Scouting report · ${describeHitterProfile(hitter)} · ${formatDateRange(options.range)}`,
         today: options.today,
