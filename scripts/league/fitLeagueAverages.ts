@@ -4,7 +4,7 @@ import round from 'lodash/round';
 import { COUNT_BUCKETS, getCountBucket, type CountBucket } from '../../src/domain/count';
 import { PITCH_TYPES, ZONES, type PitchType, type Zone } from '../../src/domain/model';
 import { isStrike } from '../../src/domain/pitches';
-import { computeRate } from '../../src/domain/rate';
+import { computeRate, smoothRate } from '../../src/domain/rate';
 import type { LeagueAverages, Platoon } from '../../src/engine/league';
 import { isWhiffOrWeakContact } from '../../src/engine/tallies';
 import { fitAimValues } from './fitAimValues';
@@ -40,10 +40,7 @@ function createEstimator(
         getKey({ bucket: getCountBucket(pitch), platoon: pitch.platoon, type: pitch.type, zone: pitch.zone })
     );
     const rates = mapValues(groups, (group) => computeRate(group, isSuccess));
-    return (cell, prior) => {
-        const { count, total } = rates[getKey(cell)] ?? { count: 0, total: 0 };
-        return (count + SHRINKAGE_PITCH_COUNT * prior) / (total + SHRINKAGE_PITCH_COUNT);
-    };
+    return (cell, prior) => smoothRate(rates[getKey(cell)] ?? { count: 0, total: 0 }, prior, SHRINKAGE_PITCH_COUNT);
 }
 
 function fitStrikeRates(pitches: readonly StatcastPitch[]): LeagueAverages['strikeRates'] {

@@ -1,6 +1,6 @@
 import type { CountBucket } from '../domain/count';
 import type { PitchType, Zone } from '../domain/model';
-import type { Rate } from '../domain/rate';
+import { smoothRate, type Rate } from '../domain/rate';
 import { meetsTendencyThreshold } from '../domain/scouting/criteria';
 import { CHASE_ZONES, INNER_ZONES } from '../domain/zones';
 import type { LeagueAverages, PairLookup } from './league';
@@ -15,10 +15,6 @@ const COMMAND_GROUPS = [
     { zones: CHASE_ZONES, leagueRate: 0.64 },
 ];
 
-function smoothRate({ count, total }: Rate, prior: number): number {
-    return (count + PRIOR_PITCH_COUNT * prior) / (total + PRIOR_PITCH_COUNT);
-}
-
 function sumRates(rates: readonly (Rate | undefined)[]): Rate {
     const sum = { count: 0, total: 0 };
     for (const rate of rates) {
@@ -31,7 +27,7 @@ function sumRates(rates: readonly (Rate | undefined)[]): Rate {
 /** Compares `sample` with the hitter's other pitches, so that a weakness is found even when it is his whole record. */
 function isWeaknessSample(sample: Rate, overall: Rate, leagueRate: number): boolean {
     const otherPitches = { count: overall.count - sample.count, total: overall.total - sample.total };
-    return meetsTendencyThreshold(sample, smoothRate(otherPitches, leagueRate));
+    return meetsTendencyThreshold(sample, smoothRate(otherPitches, leagueRate, PRIOR_PITCH_COUNT));
 }
 
 /** Returns the function that computes the hitter's whiffs plus weak contact per pitch, from the side on which he stands. */
@@ -54,7 +50,7 @@ export function createHitterTermLookup(
         }
         const prior = getLeagueRate(type, zone);
         const isWeakness = sample.count > 0 && isWeaknessSample(sample, overall, overallLeagueRate);
-        return { sample, leagueRate: prior, prior, value: smoothRate(sample, prior), isWeakness };
+        return { sample, leagueRate: prior, prior, value: smoothRate(sample, prior, PRIOR_PITCH_COUNT), isWeakness };
     };
 }
 
@@ -68,9 +64,9 @@ export function computeStrikeTerm(
     const sample = sumRates(pitcherTallies.map(({ strikes }) => strikes[type]?.[bucket]));
     const overallSample = sumRates(pitcherTallies.map(({ strikes }) => strikes[type]?.overall));
     const leagueRate = strikeRates[bucket][type];
-    const overallValue = smoothRate(overallSample, strikeRates.overall[type]);
+    const overallValue = smoothRate(overallSample, strikeRates.overall[type], PRIOR_PITCH_COUNT);
     const prior = Math.min(1, Math.max(0, leagueRate + overallValue - strikeRates.overall[type]));
-    return { sample, leagueRate, prior, value: smoothRate(sample, prior), overallSample, overallValue };
+    return { sample, leagueRate, prior, value: smoothRate(sample, prior, PRIOR_PITCH_COUNT), overallSample, overallValue };
 }
 
 /** Returns the command term of every zone, in zone order. The prior is the pitcher's smoothed rate for inner or outer targets. */
@@ -81,10 +77,17 @@ export function computeCommandTerms({ pitcherTallies, batterSide }: Matchup): { 
             sample: sumRates(pitcherTallies.map(({ command }) => command[getPhysicalZone(zone, batterSide)])),
         }));
         const overallSample = sumRates(zoneSamples.map(({ sample }) => sample));
-        const prior = smoothRate(overallSample, leagueRate);
+        const prior = smoothRate(overallSample, leagueRate, PRIOR_PITCH_COUNT);
         return zoneSamples.map(({ zone, sample }) => ({
             zone,
-            command: { sample, leagueRate, prior, value: smoothRate(sample, prior), overallSample, overallValue: prior },
+            command: {
+                sample,
+                leagueRate,
+                prior,
+                value: smoothRate(sample, prior, PRIOR_PITCH_COUNT),
+                overallSample,
+                overallValue: prior,
+            },
         }));
     });
 }

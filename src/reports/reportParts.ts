@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
-import type { Zone } from '../domain/model';
+import type { Pitch, Zone } from '../domain/model';
 import { formatRate, formatSample, formatShortSample, type Rate } from '../domain/rate';
+import { formatVelocity, summarizeVelocity } from '../domain/statistics';
 
 /** A key figure, formatted once for the screen and the PDF. */
 export interface Figure {
@@ -49,4 +50,10 @@ export function createRateFigure(label: string, rate: Rate): Figure {
 /** "64%" over "18/28", or a dash alone for an empty sample. */
 export function createRateCell(rate: Rate): TableCell {
     return { value: formatRate(rate), detail: rate.total > 0 ? formatShortSample(rate) : undefined };
+}
+
+/** The average over the maximum: "78.4" over "top 81". */
+export function createVelocityCell(pitches: readonly Pitch[]): TableCell {
+    const { average, maximum } = summarizeVelocity(pitches);
+    return { value: formatVelocity(average), detail: maximum === null ? undefined : `top ${Math.round(maximum)}` };
 }

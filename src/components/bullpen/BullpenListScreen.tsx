@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { sortNewestFirst } from '../../domain/calendar';
 import { findRecord } from '../../domain/database';
 import { formatQuantity } from '../../domain/labels';
-import { sortByName } from '../../domain/players';
+import { listActivePitchers } from '../../domain/players';
 import { useDatabase } from '../../hooks/useStore';
 import { SPACING } from '../../styles/metrics';
 import { CardList } from '../cardList';
@@ -19,7 +19,7 @@ export function BullpenListScreen(): ReactNode {
     const router = useRouter();
     const database = useDatabase();
     const [selectedId, setSelectedId] = useState<string | null>(null);
-    const pitchers = useMemo(() => sortByName(database.pitchers.filter(({ active }) => active)), [database.pitchers]);
+    const pitchers = useMemo(() => listActivePitchers(database.pitchers), [database.pitchers]);
     const pitcher = findRecord(pitchers, selectedId);
     const { groups, latestSessions } = useMemo(() => {
         const sessions = sortNewestFirst(database.bullpenSessions.filter(({ pitcherId }) => !pitcher || pitcherId === pitcher.id));

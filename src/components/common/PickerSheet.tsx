@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { normalizeName } from '../../domain/players';
+import { filterByQuery } from '../../domain/search';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { ListRow } from './ListRow';
@@ -35,10 +35,7 @@ export function PickerSheet({
     ...sheetProps
 }: PickerSheetProps): ReactNode {
     const [query, setQuery] = useState('');
-    const searchKey = normalizeName(query);
-    const matches = searchKey
-        ? options.filter(({ title, description = '' }) => normalizeName(`${title} ${description}`).includes(searchKey))
-        : options;
+    const matches = filterByQuery(options, query, ({ title, description = '' }) => `${title} ${description}`);
 
     function selectOption(id: string): void {
         sheetProps.onClose();
@@ -52,7 +49,7 @@ export function PickerSheet({
                 data={matches}
                 keyboardShouldPersistTaps="handled"
                 ItemSeparatorComponent={() => <Divider />}
-                ListEmptyComponent={<AppText tone="muted">{searchKey ? 'No match.' : emptyMessage}</AppText>}
+                ListEmptyComponent={<AppText tone="muted">{options.length > 0 ? 'No match.' : emptyMessage}</AppText>}
                 renderItem={({ item }) => (
                     <ListRow
                         title={item.title}

@@ -4,13 +4,13 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sortByName } from '../../domain/players';
+import { listActivePitchers } from '../../domain/players';
 import { formatShortRestStatus, getRestStatus, type RestStatus } from '../../domain/rest';
 import { useDatabase } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../styles/metrics';
 import { AppIcon, AppText, Row, StatusChip, Touchable, useCardStyle } from '../common';
-import { REST_APPEARANCE } from '../rest/restAppearance';
+import { REST_LEVEL_STYLES } from '../rest/restLevelStyles';
 
 const MAX_CHIP_COUNT = 6;
 const MAX_RESTING_NAME_COUNT = 3;
@@ -42,7 +42,7 @@ export function AvailabilityCard(): ReactNode {
     const database = useDatabase();
     const today = useToday();
     const [restingPitchers, availablePitchers] = useMemo(() => {
-        const pitchers = sortByName(database.pitchers.filter(({ active }) => active));
+        const pitchers = listActivePitchers(database.pitchers);
         const statuses = pitchers.map(({ id, name }): PitcherStatus => ({ id, name, status: getRestStatus(database, id, today) }));
         return partition(statuses, ({ status }) => status.level === 'resting');
     }, [database, today]);
@@ -51,7 +51,7 @@ export function AvailabilityCard(): ReactNode {
     const chips = availablePitchers.slice(0, MAX_CHIP_COUNT).map(({ id, name, status }) => ({
         id,
         label: status.level === 'available' ? name : `${name} · ${formatShortRestStatus(status)}`,
-        ...REST_APPEARANCE[status.level],
+        ...REST_LEVEL_STYLES[status.level],
     }));
     return (
         <Touchable

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { listOpenBullpens } from '../../domain/bullpen';
 import { sortNewestFirst } from '../../domain/calendar';
 import { getOutingLog, getRecord } from '../../domain/database';
 import { formatPitchQuantity } from '../../domain/labels';
@@ -14,7 +15,7 @@ export function OpenBullpens(): ReactNode {
     const router = useRouter();
     const cardStyle = useCardStyle();
     const { bullpenSessions, pitchers, outings } = useDatabase();
-    const sessions = sortNewestFirst(bullpenSessions.filter(({ status }) => status === 'active'));
+    const sessions = sortNewestFirst(listOpenBullpens(bullpenSessions));
     return (
         <>
             {sessions.slice(0, MAX_VISIBLE_SESSION_COUNT).map(({ id, pitcherId, plannedPitches }) => {

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CHART_FIELDS, type FileMapping } from '../../domain/model';
+import { assignMeaning, listCodedValues } from '../../importers/codedValues';
 import type { TableReading } from '../../importers/ImportSession';
 import { ListRow, SectionCard } from '../common';
-import { assignMeaning, listCodedValues } from './codedValues';
 import { ColumnsSheet } from './ColumnsSheet';
 import { MappedValue } from './MappedValue';
 import { ValuesSheet } from './ValuesSheet';

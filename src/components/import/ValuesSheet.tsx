@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { formatQuantity } from '../../domain/labels';
+import { MEANING_OPTIONS, type CodedValue } from '../../importers/codedValues';
 import { AppButton, ListRow, PickerSheet, Sheet } from '../common';
-import { MEANING_OPTIONS, type CodedValue } from './codedValues';
 import { FIELD_LABELS } from './importLabels';
 import { MappedValue } from './MappedValue';
 

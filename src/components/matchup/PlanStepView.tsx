@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/count';
 import { formatPitchCall, formatShortPitchCall } from '../../domain/labels';
-import type { PlanBranch, PlanStep } from '../../reports/matchup';
+import type { PlanBranch, SequencePlanStep } from '../../reports/matchup';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppIcon, AppText, Row, Touchable } from '../common';
@@ -11,7 +11,7 @@ import { CallRow } from '../pitch';
 interface PlanStepViewProps {
     /** From 1. */
     position: number;
-    step: PlanStep;
+    step: SequencePlanStep;
     onSelectBranch: (branch: PlanBranch) => void;
     onExplain: () => void;
 }

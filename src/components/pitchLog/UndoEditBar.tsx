@@ -13,14 +13,14 @@ interface UndoEditBarProps {
 /** Undo is on the left, as in Live Tracking, and so does not lie under the Save button of the sheet that just closed. */
 export function UndoEditBar({ record }: UndoEditBarProps): ReactNode {
     const dispatch = useAppDispatch();
-    const isRepeatedPress = useRepeatGuard();
+    const isRepeatPress = useRepeatGuard();
     return (
         <Row>
             <AppButton
                 label="Undo"
                 icon="undo"
                 mode="contained-tonal"
-                onPress={() => !isRepeatedPress('undo') && dispatch(undoGameEdit(record))}
+                onPress={() => !isRepeatPress('undo') && dispatch(undoGameEdit(record))}
                 testID="undo-edit-button"
             />
             <AppIcon name="check-circle" size={20} tone="success" />

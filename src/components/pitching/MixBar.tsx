@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPitchQuantity } from '../../domain/labels';
-import { formatShare, MIN_LABELLED_SHARE, type PitchMix } from '../../reports/pitching/pitchMix';
+import { formatShare, MIN_LABELED_SHARE, type PitchMix } from '../../reports/pitching/pitchMix';
 import { SPACING } from '../../styles/metrics';
 import { PITCH_TYPE_COLORS } from '../../styles/palette';
 import { AppText, Row } from '../common';
@@ -29,7 +29,7 @@ export function MixBar({ mix }: MixBarProps): ReactNode {
             <View aria-hidden style={styles.bar}>
                 {mix.shares.map(({ type, rate }) => (
                     <View key={type} style={[styles.segment, { flex: rate.count, backgroundColor: PITCH_TYPE_COLORS[type].fill }]}>
-                        {rate.count / rate.total >= MIN_LABELLED_SHARE && (
+                        {rate.count / rate.total >= MIN_LABELED_SHARE && (
                             <AppText variant="caption" weight="bold" color={PITCH_TYPE_COLORS[type].text} maxFontSizeMultiplier={1}>
                                 {type}
                             </AppText>

@@ -4,10 +4,13 @@ import { Divider } from 'react-native-paper';
 import { findRecord } from '../../domain/database';
 import type { Hitter } from '../../domain/model';
 import { listMergeCandidates } from '../../domain/playerRemoval';
-import { formatPlayerName, normalizeName } from '../../domain/players';
+import { formatPlayerName } from '../../domain/players';
+import { getPlayerSearchText } from '../../domain/roster';
+import { filterByQuery } from '../../domain/search';
 import { useDatabase } from '../../hooks/useStore';
+import { describeHitterProfile } from '../../reports/hitter';
 import { AppText, ListRow, SearchField, Sheet, StatusChip } from '../common';
-import { describeHitter, MergeReviewSheet } from './MergeReviewSheet';
+import { MergeReviewSheet } from './MergeReviewSheet';
 
 interface MergeHitterSheetProps {
     hitterId: string;
@@ -26,10 +29,7 @@ export function MergeHitterSheet({ hitterId, onMerged, onClose }: MergeHitterShe
     if (!hitter) return null;
     if (otherHitter) return <MergeReviewSheet hitters={[hitter, otherHitter]} onMerged={onMerged} onClose={onClose} />;
 
-    const searchKey = normalizeName(query);
-    const matches = searchKey
-        ? candidates.filter((item) => normalizeName(`${formatPlayerName(item.hitter)} ${item.hitter.teamName}`).includes(searchKey))
-        : candidates;
+    const matches = filterByQuery(candidates, query, (item) => getPlayerSearchText(item.hitter));
     return (
         <Sheet
             title="Merge hitters"
@@ -45,12 +45,14 @@ export function MergeHitterSheet({ hitterId, onMerged, onClose }: MergeHitterShe
                 keyboardShouldPersistTaps="handled"
                 ItemSeparatorComponent={() => <Divider />}
                 ListEmptyComponent={
-                    <AppText tone="muted">{searchKey ? 'No match.' : 'There is no other hitter to merge with yet.'}</AppText>
+                    <AppText tone="muted">
+                        {candidates.length > 0 ? 'No match.' : 'There is no other hitter to merge with yet.'}
+                    </AppText>
                 }
                 renderItem={({ item }) => (
                     <ListRow
                         title={formatPlayerName(item.hitter)}
-                        description={describeHitter(item.hitter)}
+                        description={describeHitterProfile(item.hitter)}
                         trailing={item.isLikelyMatch ? <StatusChip label="Likely match" tone="info" /> : undefined}
                         onPress={() => setOtherHitter(item.hitter)}
                     />

@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HAND_LABELS } from '../../domain/labels';
 import type { Hitter } from '../../domain/model';
 import { describeHitterRecords } from '../../domain/playerRemoval';
 import { formatPlayerName } from '../../domain/players';
 import { hasGeneratedName } from '../../domain/roster';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
+import { describeHitterProfile } from '../../reports/hitter';
 import { mergeHitters } from '../../state/playerRemoval/playerRemovalThunks';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
@@ -24,10 +24,6 @@ interface RecordChoiceProps {
     onPress: () => void;
 }
 
-export function describeHitter({ teamName, bats, archived }: Hitter): string {
-    return [teamName, `Bats ${HAND_LABELS[bats].toLowerCase()}`, archived && 'Archived'].filter(Boolean).join(' · ');
-}
-
 function RecordChoice({ hitter, isSelected, onPress }: RecordChoiceProps): ReactNode {
     const { colors } = useAppTheme();
     const database = useDatabase();
@@ -36,7 +32,7 @@ function RecordChoice({ hitter, isSelected, onPress }: RecordChoiceProps): React
         <Touchable
             role="radio"
             aria-checked={isSelected}
-            label={`${formatPlayerName(hitter)}, ${describeHitter(hitter)}, ${recordsText}`}
+            label={`${formatPlayerName(hitter)}, ${describeHitterProfile(hitter)}, ${recordsText}`}
             onPress={onPress}
             style={[useCardStyle(), styles.choice, isSelected && { borderColor: colors.primary }]}
         >
@@ -44,7 +40,7 @@ function RecordChoice({ hitter, isSelected, onPress }: RecordChoiceProps): React
             <View style={styles.choiceText}>
                 <AppText weight="medium">{formatPlayerName(hitter)}</AppText>
                 <AppText variant="small" tone="muted">
-                    {`${describeHitter(hitter)}\n${recordsText}`}
+                    {`${describeHitterProfile(hitter)}\n${recordsText}`}
                 </AppText>
             </View>
         </Touchable>

@@ -8,7 +8,7 @@ import { describeZoneRule } from '../../engine';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, Notice, Row, SectionCard } from '../common';
-import { getScoreTone } from './scoreAppearance';
+import { getScoreTone } from './scoreTone';
 import type { ScoredAnswer } from './useScenarioAnswer';
 
 interface AnswerScoreCardProps {

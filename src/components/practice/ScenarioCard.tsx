@@ -9,7 +9,7 @@ import { deleteScenario } from '../../state/practice/practiceThunks';
 import { SPACING } from '../../styles/metrics';
 import { ActionCard, CardBadge } from '../cardList';
 import { AppIcon, AppText, StatusChip, Touchable, useCardStyle } from '../common';
-import { getScoreTone } from './scoreAppearance';
+import { getScoreTone } from './scoreTone';
 
 interface ScenarioCardProps {
     scenario: PracticeScenario;

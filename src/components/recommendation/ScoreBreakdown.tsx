@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { PRIOR_PITCH_COUNT, type RecommendationSet, type ScoredPair } from '../../engine';
+import { formatPoints, listScoreLines } from '../../reports/recommendation/scoreLines';
 import { PITCH_TYPE_COLORS } from '../../styles/palette';
 import { AppText, SectionCard } from '../common';
 import { PointsRow } from './PointsRow';
-import { formatPoints, listScoreLines } from './scoreLines';
 import { TermRow } from './TermRow';
 
 interface ScoreBreakdownProps {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPercent } from '../../domain/rate';
+import { formatPoints, type ScoreLine } from '../../reports/recommendation/scoreLines';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, Row } from '../common';
 import { PointsRow } from './PointsRow';
-import { formatPoints, type ScoreLine } from './scoreLines';
 
 interface TermRowProps {
     line: ScoreLine;

@@ -3,10 +3,10 @@ import { formatCount } from '../../domain/count';
 import { HAND_LABELS } from '../../domain/labels';
 import type { Side } from '../../domain/model';
 import { describeFirstCallRule, type RecommendationSet } from '../../engine';
+import { formatPoints } from '../../reports/recommendation/scoreLines';
 import { AppText, Notice, SegmentedChoice, Sheet } from '../common';
 import { CallRow } from '../pitch';
 import { ScoreBreakdown } from './ScoreBreakdown';
-import { formatPoints } from './scoreLines';
 import { ZoneScoreSection } from './ZoneScoreSection';
 
 interface WhyThisCallSheetProps {

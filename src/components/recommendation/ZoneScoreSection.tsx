@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { PitchType, Side } from '../../domain/model';
 import type { RecommendationSet } from '../../engine';
+import { buildScoreCells, listLegendEntries } from '../../reports/recommendation/zoneScores';
 import { AppText, ChoiceChips, Row, SectionHeading } from '../common';
 import { HeatGrid } from '../zone';
-import { buildScoreCells, listLegendEntries } from './zoneScores';
 
 interface ZoneScoreSectionProps {
     recommendations: RecommendationSet;

@@ -4,11 +4,11 @@ import { describeStep, getEntryResult, isGameEvent } from '../../domain/game';
 import { describePitchLocation, formatPitchName } from '../../domain/gameEditing';
 import { capitalizeText } from '../../domain/labels';
 import { useDatabase } from '../../hooks/useStore';
+import type { ReplayFrame } from '../../reports/game/replayFrames';
 import { describeContact } from '../../reports/hitter';
 import { SPACING } from '../../styles/metrics';
 import { AppText, Row, useCardStyle } from '../common';
 import { OutcomeChip, ResultTag } from '../pitch';
-import type { ReplayFrame } from './replayFrames';
 
 interface ReplayCaptionProps {
     frame: ReplayFrame;

@@ -5,11 +5,11 @@ import { isGameEvent } from '../../domain/game';
 import { getHitterName, getPitcherName } from '../../domain/gameEditing';
 import { formatOrdinal } from '../../domain/labels';
 import { useDatabase } from '../../hooks/useStore';
+import type { ReplayFrame } from '../../reports/game/replayFrames';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppText, Row } from '../common';
 import { BaseDiamond } from '../pitch';
-import type { ReplayFrame } from './replayFrames';
 
 interface ReplayScoreboardProps {
     frame: ReplayFrame;

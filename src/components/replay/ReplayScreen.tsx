@@ -5,6 +5,7 @@ import type { AppearanceSpan } from '../../domain/gameEditing';
 import type { Game } from '../../domain/model';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useDatabase } from '../../hooks/useStore';
+import { getFrameAppearance, getFramePitchSeq, listReplayFrames } from '../../reports/game/replayFrames';
 import { MAX_WIDTH, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppButton, IconAction, Row, Screen, useCardStyle } from '../common';
@@ -12,7 +13,6 @@ import { FieldDiagram } from '../field/FieldDiagram';
 import { NoPitchesState, PitchTiles } from '../pitch';
 import { AppearanceStrip } from './AppearanceStrip';
 import { ReplayCaption } from './ReplayCaption';
-import { getFrameAppearance, getFramePitchSeq, listReplayFrames } from './replayFrames';
 import { ReplayScoreboard } from './ReplayScoreboard';
 import { ReplayZone } from './ReplayZone';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { isGameEvent } from '../../domain/game';
+import { getFrameAppearance, type ReplayFrame } from '../../reports/game/replayFrames';
 import { listPitchMarkers, ZonePanel } from '../zone';
-import { getFrameAppearance, type ReplayFrame } from './replayFrames';
 
 interface ReplayZoneProps {
     frame: ReplayFrame;

@@ -5,7 +5,7 @@ import { describeRestStatus, formatShortRestStatus, getRestStatus } from '../../
 import { useAppSelector, useDatabase } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { PickerSheet, StatusChip, type PickerOption } from '../common';
-import { REST_APPEARANCE } from './restAppearance';
+import { REST_LEVEL_STYLES } from './restLevelStyles';
 
 interface PitcherPickerSheetProps {
     selectedId: string | null;
@@ -40,7 +40,7 @@ export function PitcherPickerSheet({
                 id: pitcher.id,
                 title: formatPlayerName(pitcher),
                 description: status.level === 'available' ? profile : `${profile}\n${describeRestStatus(status)}`,
-                trailing: <StatusChip label={formatShortRestStatus(status)} {...REST_APPEARANCE[status.level]} />,
+                trailing: <StatusChip label={formatShortRestStatus(status)} {...REST_LEVEL_STYLES[status.level]} />,
             };
         });
     }, [database, day, today, includesArchived, selectedId]);

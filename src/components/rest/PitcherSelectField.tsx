@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import { Row, StatusChip } from '../common';
 import { SelectField } from '../form';
 import { PitcherPickerSheet } from './PitcherPickerSheet';
-import { REST_APPEARANCE } from './restAppearance';
+import { REST_LEVEL_STYLES } from './restLevelStyles';
 
 interface PitcherSelectFieldProps {
     label: string;
@@ -49,7 +49,7 @@ export function PitcherSelectField({
             />
             {status && (
                 <Row>
-                    <StatusChip label={describeRestStatus(status)} {...REST_APPEARANCE[status.level]} testID="rest-status-chip" />
+                    <StatusChip label={describeRestStatus(status)} {...REST_LEVEL_STYLES[status.level]} testID="rest-status-chip" />
                 </Row>
             )}
             {isOpen && (

@@ -5,7 +5,7 @@ import { formatRestHeadline, formatShortRestStatus, getRestStatus } from '../../
 import { useDatabase } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { StatusChip } from '../common';
-import { REST_APPEARANCE } from './restAppearance';
+import { REST_LEVEL_STYLES } from './restLevelStyles';
 
 interface RestStatusChipProps {
     pitcherId: string;
@@ -24,5 +24,5 @@ export function RestStatusChip({ pitcherId, day, isCompact }: RestStatusChipProp
     );
     if (!status) return null;
     const label = isCompact ? formatShortRestStatus(status) : formatRestHeadline(status);
-    return <StatusChip label={label} {...REST_APPEARANCE[status.level]} testID="rest-status-chip" />;
+    return <StatusChip label={label} {...REST_LEVEL_STYLES[status.level]} testID="rest-status-chip" />;
 }

@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { gameSchema } from '../../domain/model';
-import { normalizeName } from '../../domain/players';
-import { listOpponentNames } from '../../domain/roster';
+import { isOpponentMerge } from '../../domain/roster';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { saveOpponentName } from '../../state/roster/rosterThunks';
@@ -25,14 +24,12 @@ export function RenameOpponentSheet({ teamName, onClose }: RenameOpponentSheetPr
         defaultValues: { opponent: teamName },
     });
     const submitForm = handleSubmit(async ({ opponent: newName }) => {
-        const newKey = normalizeName(newName);
-        const joinsTeams = newKey !== normalizeName(teamName) && listOpponentNames(database).map(normalizeName).includes(newKey);
         const question = {
             title: `Combine ${teamName} with ${newName}?`,
             message: 'Their hitters and games will be listed as one team. This can’t be undone.',
             confirmLabel: 'Combine teams',
         };
-        if (joinsTeams && !(await confirm(question))) return;
+        if (isOpponentMerge(database, { teamName, newName }) && !(await confirm(question))) return;
         dispatch(saveOpponentName({ teamName, newName }));
         onClose();
     });

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatQuantity } from '../../domain/labels';
 import type { WristbandCard } from '../../domain/model';
-import { formatInsertZone, formatWindowDimensions, INSERT_LEGEND, INSERT_TYPE_LABELS, layOutInsert } from '../../domain/wristband';
+import { formatInsertZone, formatWindowDimensions, INSERT_LEGEND, INSERT_TYPE_LABELS, layoutInsert } from '../../domain/wristband';
 import { RADIUS } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, FontScaleLimitContext, SectionCard } from '../common';
@@ -14,7 +14,7 @@ interface InsertPreviewCardProps {
 /** The player's direction of the card, from a code to its call, larger than in print. */
 export const InsertPreviewCard = memo(function InsertPreviewCard({ card }: InsertPreviewCardProps): ReactNode {
     const { colors, header } = useAppTheme();
-    const { columnDigits, panels } = layOutInsert(card);
+    const { columnDigits, panels } = layoutInsert(card);
     const headerProps = { variant: 'caption', weight: 'bold', align: 'center', color: header.text } as const;
     return (
         <SectionCard

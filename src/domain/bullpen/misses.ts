@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import type { Pitch, Side, Zone } from '../model';
 import type { Rate } from '../rate';
 import { computeCommandRate } from '../statistics';
-import { getZoneAtPoint, GRID_UNIT_COUNT } from '../zoneGeometry';
+import { getZoneAtPoint, GRID_UNIT_COUNT, REFERENCE_ORIENTATION } from '../zoneGeometry';
 import { isChaseZone } from '../zones';
 
 /** A diagonal miss has both components. */
@@ -30,7 +30,7 @@ const SAMPLE_COORDINATES = range(SAMPLE_SPACING / 2, GRID_UNIT_COUNT, SAMPLE_SPA
 /** Points that cover each zone, with the inside of the plate at low `x`. */
 const ZONE_POINTS = groupBy(
     SAMPLE_COORDINATES.flatMap((x) => SAMPLE_COORDINATES.map((y) => ({ x, y }))),
-    (point) => getZoneAtPoint(point, { batterSide: 'R', viewpoint: 'catcher' })
+    (point) => getZoneAtPoint(point, REFERENCE_ORIENTATION)
 );
 
 /** tan(22.5°): a smaller ratio of the minor axis to the major axis falls outside the diagonal sectors. */

@@ -1,9 +1,11 @@
+import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { findRecord, getRecord, type Database } from '../database';
 import type { BullpenPlan, BullpenSession, Pitch, PitchSequence, Side } from '../model';
 import { mirrorPitch } from '../pitches';
 import { sortByName } from '../players';
+import { smoothRate } from '../rate';
 import { computeCommandRate, listPitcherOutings, type PitcherOuting } from '../statistics';
 import { BUILT_IN_PLANS } from './builtInPlans';
 
@@ -30,7 +32,7 @@ const PITCHES_PER_WEAK_TARGET = 5;
 
 /** Repeats the calls of `sequence` in order, for as many whole rounds as fit in 20 pitches. */
 export function createSequencePlan({ name, calls }: PitchSequence): PlanDraft {
-    const roundCount = Math.min(MAX_SEQUENCE_ROUND_COUNT, Math.max(1, Math.floor(SEQUENCE_PLAN_PITCH_COUNT / calls.length)));
+    const roundCount = clamp(Math.floor(SEQUENCE_PLAN_PITCH_COUNT / calls.length), 1, MAX_SEQUENCE_ROUND_COUNT);
     const round = calls.map(({ type, zone }) => ({ type, zone, pitchCount: 1 }));
     return { id: null, name, steps: Array.from({ length: roundCount }, () => round).flat() };
 }
@@ -59,7 +61,7 @@ export function createWeakTargetPlan(database: Database, pitcherId: string, batt
         const [pitch] = attempts;
         const { count, total } = computeCommandRate(attempts);
         if (!pitch?.intendedZone || total < MIN_ATTEMPT_COUNT || count === total) return [];
-        const smoothedRate = (count + (PRIOR_PITCH_COUNT * overall.count) / overall.total) / (total + PRIOR_PITCH_COUNT);
+        const smoothedRate = smoothRate({ count, total }, overall.count / overall.total, PRIOR_PITCH_COUNT);
         return { step: { type: pitch.type, zone: pitch.intendedZone, pitchCount: PITCHES_PER_WEAK_TARGET }, smoothedRate };
     });
     const steps = sortBy(targets, 'smoothedRate')

@@ -1,3 +1,4 @@
+export { getDefaultBatterSide } from './appearanceEdits';
 export * from './appearanceSpans';
 export * from './applyGameEdits';
 export * from './entryFilters';
@@ -7,7 +8,7 @@ export * from './logGroups';
 export type { LogProblem, ProblemFix } from './logProblem';
 export * from './logText';
 export { getEndingPlay, getInsertionPoint } from './pitchEdits';
-export { listStintPitches } from './pitcherEdits';
+export { findFirstStintPitch, listStintPitches } from './pitcherEdits';
 export { inferPlayKind } from './propagateSituations';
 export { isOutcomeOfEnding } from './recountAppearance';
 export * from './reopenGame';

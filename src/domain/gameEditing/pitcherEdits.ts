@@ -8,6 +8,7 @@ import {
     type GameDraft,
     type GameEntry,
     type GameReplay,
+    type GameStep,
 } from '../game';
 import type { Pitch, PlateAppearance } from '../model';
 import { resolveBatterSide } from '../players';
@@ -91,4 +92,11 @@ function getStintEndIndex({ steps }: GameReplay, entryIndex: number): number {
 /** Removes the pitching change at `entryIndex`: `pitcherId`, who was on the mound before it, threw the whole stint. */
 export function revertPitcherChange(draft: GameDraft, entryIndex: number, pitcherId: string, context: RecordContext): LogRevision {
     return assignPitcher(draft, { firstIndex: entryIndex, endIndex: getStintEndIndex(draft, entryIndex) }, pitcherId, context);
+}
+
+/** Returns the first pitch of the pitcher whom the pitching change of `step` brings in. */
+export function findFirstStintPitch({ log }: GameDraft, { entry }: GameStep): Pitch | undefined {
+    if (!isEventOfKind(entry, 'pitcherChange')) return undefined;
+    const pitch = log.pitches.find(({ seq }) => seq > entry.afterPitchSeq);
+    return pitch?.pitcherId === entry.pitcherId ? pitch : undefined;
 }

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { idSchema, nameSchema, pitchTypeSchema, sideSchema, timestampSchema } from './primitives';
+import { createIntegerRangeSchema, idSchema, nameSchema, pitchTypeSchema, sideSchema, timestampSchema } from './primitives';
 
 export const DEFAULT_PITCH_LIMIT = 85;
-const PITCH_LIMIT_MESSAGE = 'Enter a whole number from 20 to 150';
 
-export const pitchLimitSchema = z.int(PITCH_LIMIT_MESSAGE).min(20, PITCH_LIMIT_MESSAGE).max(150, PITCH_LIMIT_MESSAGE);
+export const pitchLimitSchema = createIntegerRangeSchema(20, 150);
 
 /** A string, because "0" and "00" are different jerseys. Empty when unknown. */
 export const jerseyNumberSchema = z

@@ -21,6 +21,12 @@ export const nameSchema = z
     .min(1, 'Enter a name')
     .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
 
+/** An integer from `min` to `max`, with one message for every failure. */
+export function createIntegerRangeSchema(min: number, max: number): z.ZodInt {
+    const message = `Enter a whole number from ${min} to ${max}`;
+    return z.int(message).min(min, message).max(max, message);
+}
+
 export const ballsSchema = z.int().min(0).max(3);
 export const strikesSchema = z.int().min(0).max(2);
 export const outsSchema = z.int().min(0).max(2);

@@ -1,15 +1,9 @@
 import { z } from 'zod';
 import { pitchLimitSchema } from './players';
-import { calendarDaySchema, idSchema, MAX_NAME_LENGTH, nameSchema, timestampSchema } from './primitives';
+import { calendarDaySchema, createIntegerRangeSchema, idSchema, MAX_NAME_LENGTH, nameSchema, timestampSchema } from './primitives';
 
 export const MAX_OUTING_PITCH_COUNT = 250;
 export const MAX_OUTING_OUT_COUNT = 45;
-
-/** An integer from `min` to `max`, with one message for every failure. */
-export function createIntegerRangeSchema(min: number, max: number): z.ZodInt {
-    const message = `Enter a whole number from ${min} to ${max}`;
-    return z.int(message).min(min, message).max(max, message);
-}
 
 export const restRuleSchema = z.object({ minPitches: z.int().min(0), restDays: createIntegerRangeSchema(0, 30) });
 export type RestRule = z.infer<typeof restRuleSchema>;

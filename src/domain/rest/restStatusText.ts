@@ -1,9 +1,12 @@
 import { formatDay } from '../calendar';
 import { formatPitchQuantity, formatQuantity } from '../labels';
+import type { CalendarDay } from '../model';
 import { formatInnings, formatNearbyDay } from './restLabels';
 import type { RestStatus } from './restStatus';
 
-export const GAME_PITCHES_NOTE = 'By game pitches alone: available';
+function appendGamePitchesNote(text: string, { isAvailableByGamePitches }: RestStatus): string {
+    return isAvailableByGamePitches ? `${text}. By game pitches alone: available` : text;
+}
 
 /** Formats "Available" or "Unavailable for 2 days, back Thursday". */
 export function formatRestHeadline({ level, day, availableOn, restDayCount, totals, cautions }: RestStatus): string {
@@ -23,7 +26,7 @@ export function formatShortRestStatus({ level, day, availableOn, totals }: RestS
 
 /** The headline, plus the status by game pitches alone where that differs. */
 export function describeRestStatus(status: RestStatus): string {
-    return `${formatRestHeadline(status)}${status.isAvailableByGamePitches ? `. ${GAME_PITCHES_NOTE}` : ''}`;
+    return appendGamePitchesNote(formatRestHeadline(status), status);
 }
 
 /** Says why he is resting, or how much he may throw. */
@@ -43,6 +46,15 @@ export function describeRestCost({ restDayCount, availableOn }: RestStatus): str
 
 /** Describes the status of an outing's day for a reader on another day. */
 export function describeDatedRest(status: RestStatus): string {
-    const note = status.isAvailableByGamePitches ? ` ${GAME_PITCHES_NOTE}.` : '';
-    return `${formatPitchQuantity(status.totals.pitchCount)} that day, then ${describeRestCost(status)}.${note}`;
+    const text = `${formatPitchQuantity(status.totals.pitchCount)} that day, then ${describeRestCost(status)}`;
+    return `${appendGamePitchesNote(text, status)}.`;
+}
+
+/** Explains a day that is not plainly available. Consecutive days of one rest period share their note. */
+export function describeBoardDay(status: RestStatus, today: CalendarDay): string | null {
+    const { level, reason, availableOn, day, totals, cautions } = status;
+    if (level === 'available') return null;
+    if (level === 'resting') return appendGamePitchesNote(`${reason}, back ${formatNearbyDay(availableOn, today)}`, status);
+    const facts = [...(totals.pitchCount > 0 ? [`${totals.pitchCount} thrown`] : []), ...cautions];
+    return `${day === today ? 'Today' : formatNearbyDay(day, today)}: ${facts.join(', ').toLowerCase()}`;
 }

@@ -1,9 +1,9 @@
+import { format } from 'date-fns/format';
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
-import { format } from 'date-fns/format';
 import { parseCalendarDay, sortNewestFirst } from '../calendar';
 import type { Game } from '../model';
-import { filterByQuery } from './playerLists';
+import { filterByQuery } from '../search';
 
 export type GameResult = 'active' | 'win' | 'loss' | 'tie' | 'unscored';
 

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import type { Hitter } from '../model';
 import { compareNames, formatPlayerName, normalizeName, sortByName } from '../players';
+import { filterByQuery } from '../search';
 
 export type RosterPlayer = Pick<Hitter, 'id' | 'name' | 'jerseyNumber' | 'teamName'>;
 
@@ -10,19 +11,13 @@ export interface TeamGroup<Player> {
     readonly players: readonly Player[];
 }
 
-/** Keeps the `items` whose `getSearchText` contains every word of `query`, ignoring case and accents. */
-export function filterByQuery<Item>(items: readonly Item[], query: string, getSearchText: (item: Item) => string): readonly Item[] {
-    const words = normalizeName(query).split(' ').filter(Boolean);
-    if (words.length === 0) return items;
-    return items.filter((item) => {
-        const searchText = normalizeName(getSearchText(item));
-        return words.every((word) => searchText.includes(word));
-    });
+/** A player is found by name, jersey number and team. */
+export function getPlayerSearchText(player: RosterPlayer): string {
+    return `${formatPlayerName(player)} ${player.teamName}`;
 }
 
-/** Searches by name, jersey number and team. */
 export function searchPlayers<Player extends RosterPlayer>(players: readonly Player[], query: string): readonly Player[] {
-    return filterByQuery(players, query, (player) => `${formatPlayerName(player)} ${player.teamName}`);
+    return filterByQuery(players, query, getPlayerSearchText);
 }
 
 /** Sorts teams and their players by name. Players without a team come last. */

@@ -31,8 +31,19 @@ export function listTeamHitters({ hitters }: Pick<Database, 'hitters'>, teamName
     return sortByName(hitters.filter((hitter) => !hitter.archived && normalizeName(hitter.teamName) === teamKey));
 }
 
+interface OpponentRename {
+    readonly teamName: string;
+    readonly newName: string;
+}
+
+/** Whether `newName` belongs to another opponent than `teamName`. */
+export function isOpponentMerge(database: Database, { teamName, newName }: OpponentRename): boolean {
+    const newKey = normalizeName(newName);
+    return newKey !== normalizeName(teamName) && listOpponentNames(database).map(normalizeName).includes(newKey);
+}
+
 /** Renames an opponent on its hitters and games. A `newName` that matches another opponent joins the two. */
-export function renameOpponent(database: Database, { teamName, newName }: { teamName: string; newName: string }): ChangeSet {
+export function renameOpponent(database: Database, { teamName, newName }: OpponentRename): ChangeSet {
     const teamKey = normalizeName(teamName);
     const isRenamed = (name: string): boolean => normalizeName(name) === teamKey;
     const otherNames = listOpponentNames(database).filter((name) => !isRenamed(name));

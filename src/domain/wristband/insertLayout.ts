@@ -37,7 +37,7 @@ export function formatInsertZone(zone: Zone): string {
     return `${initials.join('')}${isChaseZone(zone) ? '+' : ''}`;
 }
 
-export function layOutInsert(card: WristbandCard): InsertLayout {
+export function layoutInsert(card: WristbandCard): InsertLayout {
     const callsByCode = new Map(card.calls.flatMap(({ codes, ...call }) => codes.map((code) => [code, call])));
     const listCodeParts = (start: number, end: number): string[] =>
         [...new Set([...callsByCode.keys()].map((code) => code.slice(start, end)))].sort();

@@ -52,7 +52,7 @@ export function orderGameRows(rows: readonly PitchRow[]): readonly PitchRow[] {
     return 2 * countDiscontinuities(reversedRows) < countDiscontinuities(bestOrder) ? reversedRows : bestOrder;
 }
 
-/** Removes second copies of a pitch, which occur when exports are pasted together. Only a numbered pitch can be told from its twin. */
+/** Removes duplicate rows, which occur when exports are concatenated. A row without `pitchNumber` is never a duplicate. */
 export function removeRepeatedRows(rows: readonly PitchRow[], issueLog: RowIssueLog): PitchRow[] {
     const seenKeys = new Set<string>();
     return rows.filter((row) => {

@@ -91,7 +91,7 @@ export function* matchPlayers(
     }
 
     yield* runMatchingPass(false, ({ role, id }) => findRecord<StoredPlayer>(collections[role], id));
-    yield* runMatchingPass(false, (source) => indexes[source.role].listNamesakes(source).find(isUnmatched));
+    yield* runMatchingPass(false, (source) => indexes[source.role].listSameNamePlayers(source).find(isUnmatched));
     yield* runMatchingPass(true, (source) => {
         const candidates = indexes[source.role].listSimilarPlayers(source).filter(isUnmatched);
         return candidates.length === 1 ? candidates[0] : undefined;

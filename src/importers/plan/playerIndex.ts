@@ -9,7 +9,7 @@ type NamedPlayer = Pick<StoredPlayer, 'name' | 'jerseyNumber' | 'teamName'>;
 
 export interface PlayerIndex {
     /** The players with the same name in any word order, the likeliest first. */
-    listNamesakes(player: NamedPlayer): StoredPlayer[];
+    listSameNamePlayers(player: NamedPlayer): StoredPlayer[];
     /** The players whose name is a shorter or longer form of this one, or who share a number where one has no name. */
     listSimilarPlayers(player: NamedPlayer): StoredPlayer[];
 }
@@ -41,7 +41,7 @@ export function createPlayerIndex(players: readonly StoredPlayer[], isScopedByTe
     const listBySurname = createLookup(getSurname);
     const listByNumber = createLookup(({ jerseyNumber }) => jerseyNumber);
     return {
-        listNamesakes(player) {
+        listSameNamePlayers(player) {
             const rankPlayer = (other: StoredPlayer): number =>
                 2 * Number(areNumbersCompatible(player, other)) +
                 Number(normalizeName(other.teamName) === normalizeName(player.teamName));

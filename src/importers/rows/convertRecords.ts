@@ -9,7 +9,7 @@ import { resolveConvention, type TableConventions } from './conventions';
 import type { PitchRow } from './PitchRow';
 import { createCallReaders, inferResultFromPlay, type CallReaders } from './readCalls';
 import { createMeasurementReaders } from './readMeasurements';
-import { createMomentReader } from './readMoment';
+import { createDateTimeReader } from './readDateTime';
 import { createParticipantReader, isBottomHalf } from './readParticipants';
 import type { SourceRecord, SourceTable } from './sourceTable';
 
@@ -46,7 +46,7 @@ export function* convertRecords(
         locationScheme: resolveConvention(conventions.locationScheme, mapping.locationScheme) ?? 'catcherView',
     });
     const dateOrder = resolveConvention(conventions.dateOrder, mapping.dateOrder) ?? 'monthFirst';
-    const readMoment = createMomentReader(table, dateOrder, defaultDay);
+    const readDateTime = createDateTimeReader(table, dateOrder, defaultDay);
     const readParticipants = createParticipantReader(table, conventions);
     const readKey = memoize((text: string) => toKey(text.normalize('NFC')));
     const readHand = memoize(parseHand);
@@ -82,12 +82,12 @@ export function* convertRecords(
         if (resultText === '' && !isPitchRecord(record)) return issueLog.addRow('skipped', 'Not a pitch', rowNumber);
         const adjustments: string[] = [];
         const previousRow = rows.at(-1);
-        const moment = readMoment(record, previousRow, adjustments);
-        if (!moment) {
+        const dateTime = readDateTime(record, previousRow, adjustments);
+        if (!dateTime) {
             const dateText = getCell(record, 'date');
             return issueLog.addRow('skipped', dateText ? `${quoteCell(dateText)} is not a full date` : 'No date', rowNumber);
         }
-        const sameDayRow = previousRow?.day === moment.day ? previousRow : undefined;
+        const sameDayRow = previousRow?.day === dateTime.day ? previousRow : undefined;
         const participants = readParticipants(record, sameDayRow, adjustments);
         const typeText = getCell(record, 'type');
         const type = calls.type(typeText);
@@ -105,8 +105,8 @@ export function* convertRecords(
         const isBullpen = !hasGames || getCell(record, 'bullpenKey') !== '';
         rows.push({
             rowNumber,
-            day: moment.day,
-            timeOfDay: moment.timeOfDay,
+            day: dateTime.day,
+            timeOfDay: dateTime.timeOfDay,
             isBullpen,
             outingKey:
                 readKey(getCell(record, 'bullpenKey') || getCell(record, 'gameKey')) ||

@@ -4,17 +4,11 @@ import { formatDay } from '../../domain/calendar';
 import { getOutingLog, getRecord, type Database } from '../../domain/database';
 import { PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { BullpenSession, Pitch, Pitcher } from '../../domain/model';
-import { formatRate } from '../../domain/rate';
+import { formatRate, formatShortSample } from '../../domain/rate';
 import { getRestStatus, type RestStatus } from '../../domain/rest';
-import {
-    computeCommandRate,
-    computeZoneRate,
-    formatVelocity,
-    groupPitchesByType,
-    summarizeVelocity,
-} from '../../domain/statistics';
+import { computeCommandRate, computeZoneRate, groupPitchesByType } from '../../domain/statistics';
 import { buildLocationCells } from '../pitching/locationGrid';
-import { createRateCell, createRateFigure, type Figure, type HeatCells, type Table } from '../reportParts';
+import { createRateCell, createRateFigure, createVelocityCell, type Figure, type HeatCells, type Table } from '../reportParts';
 import { buildCommandTrend, listAimedBullpens, type CommandTrend } from './commandTrend';
 import { buildMissDiagram, describeMissPattern, type MissDiagram } from './missDiagram';
 
@@ -48,15 +42,12 @@ export function listCommandFigures(pitches: readonly Pitch[]): Figure[] {
 function buildTypeTable(pitches: readonly Pitch[]): Table {
     return {
         columns: ['Pitch', 'On target', 'Near miss', 'Avg mph'],
-        rows: groupPitchesByType(pitches).map(([type, typePitches]) => {
-            const { average, maximum } = summarizeVelocity(typePitches);
-            return [
-                { value: PITCH_TYPE_LABELS[type], detail: `${typePitches.length} thrown` },
-                createRateCell(computeCommandRate(typePitches)),
-                createRateCell(computeNearMissRate(typePitches)),
-                { value: formatVelocity(average), detail: maximum === null ? undefined : `top ${Math.round(maximum)}` },
-            ];
-        }),
+        rows: groupPitchesByType(pitches).map(([type, typePitches]) => [
+            { value: PITCH_TYPE_LABELS[type], detail: `${typePitches.length} thrown` },
+            createRateCell(computeCommandRate(typePitches)),
+            createRateCell(computeNearMissRate(typePitches)),
+            createVelocityCell(typePitches),
+        ]),
     };
 }
 
@@ -64,7 +55,7 @@ function buildTargetCells(pitches: readonly Pitch[]): HeatCells {
     const entries = Object.entries(groupBy(pitches, 'intendedZone')).flatMap(([zone, attempts]) => {
         const rate = computeCommandRate(attempts);
         if (rate.total === 0) return [];
-        return [[zone, { intensity: rate.count / rate.total, value: formatRate(rate), detail: `${rate.count}/${rate.total}` }]];
+        return [[zone, { intensity: rate.count / rate.total, value: formatRate(rate), detail: formatShortSample(rate) }]];
     });
     return Object.fromEntries(entries);
 }

@@ -20,7 +20,7 @@ export interface HitterSequences {
     readonly appearances: readonly AppearanceSequence[];
 }
 
-function describeOutcome({ outcome, outsOnPlay, runsOnPlay }: PlateAppearance): string {
+function describeOutcomeWithDetails({ outcome, outsOnPlay, runsOnPlay }: PlateAppearance): string {
     const details = [
         outsOnPlay === 2 && 'double play',
         outsOnPlay === 3 && 'triple play',
@@ -43,7 +43,7 @@ export function listHitterSequences(database: Database, game: Game): HitterSeque
             summaryText: [formatBattingLine(hitterCharted), `Batted ${sides.join(' and ')}`].filter(Boolean).join(' · '),
             appearances: hitterCharted.map((charted) => ({
                 charted,
-                outcomeText: charted.appearance === openAppearance ? 'At bat' : describeOutcome(charted.appearance),
+                outcomeText: charted.appearance === openAppearance ? 'At bat' : describeOutcomeWithDetails(charted.appearance),
             })),
         };
     });

@@ -4,15 +4,15 @@ import type { SequencePlan } from '../../engine';
 
 export type PlanBranch = 'afterStrike' | 'afterBall';
 
-export interface PlanStep {
+export interface SequencePlanStep {
     readonly plan: SequencePlan;
     /** The result that this path assumes for the pitch. */
     readonly branch: PlanBranch;
 }
 
 /** Follows `branches` through `rootPlan`, then strikes, until the plate appearance ends. */
-export function listPlanSteps(rootPlan: SequencePlan, branches: readonly PlanBranch[]): PlanStep[] {
-    const steps: PlanStep[] = [];
+export function listPlanSteps(rootPlan: SequencePlan, branches: readonly PlanBranch[]): SequencePlanStep[] {
+    const steps: SequencePlanStep[] = [];
     let plan: SequencePlan | null = rootPlan;
     while (plan) {
         const branch = branches[steps.length] ?? 'afterStrike';
@@ -22,7 +22,7 @@ export function listPlanSteps(rootPlan: SequencePlan, branches: readonly PlanBra
     return steps;
 }
 
-export function createDraftFromPlan(steps: readonly PlanStep[], pitcher: Pitcher, hitter: Hitter): SequenceDraft {
+export function createDraftFromPlan(steps: readonly SequencePlanStep[], pitcher: Pitcher, hitter: Hitter): SequenceDraft {
     const name = `Plan for ${hitter.name}`;
     return {
         name: name.length <= MAX_NAME_LENGTH ? name : 'Game plan',

@@ -15,9 +15,8 @@ import {
     type OutcomeCounts,
     type SideSplits,
 } from '../../domain/statistics';
-import { createVelocityCell } from '../pitching/pitchBreakdown';
 import { buildPitchMix, type PitchMix } from '../pitching/pitchMix';
-import { createRateCell, createRateFigure, type Figure, type Table, type TableCell } from '../reportParts';
+import { createRateCell, createRateFigure, createVelocityCell, type Figure, type Table, type TableCell } from '../reportParts';
 
 type PitchColumns = readonly (readonly Pitch[])[];
 

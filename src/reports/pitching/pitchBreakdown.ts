@@ -5,17 +5,15 @@ import {
     computeCswRate,
     computeStrikeRate,
     computeWhiffRate,
-    formatVelocity,
     groupPitchesByType,
     isHit,
     listVelocityOutliers,
     splitByBatterSide,
-    summarizeVelocity,
     type GameOuting,
     type PitchGroups,
     type SideSplits,
 } from '../../domain/statistics';
-import { createRateCell, type Figure, type Table, type TableCell } from '../reportParts';
+import { createRateCell, createVelocityCell, type Figure, type Table } from '../reportParts';
 import { listRateFigures } from './pitchFigures';
 import { buildPitchMix, type PitchMix } from './pitchMix';
 
@@ -28,11 +26,6 @@ export interface PitchBreakdown {
     readonly velocityNote: string | null;
     readonly typeResultTable: Table;
     readonly sideSplits: SideSplits;
-}
-
-export function createVelocityCell(pitches: readonly Pitch[]): TableCell {
-    const { average, maximum } = summarizeVelocity(pitches);
-    return { value: formatVelocity(average), detail: maximum === null ? undefined : `top ${Math.round(maximum)}` };
 }
 
 function buildTypeRateTable(groups: PitchGroups<PitchType>): Table {

@@ -36,4 +36,4 @@ export function formatShare(rate: Rate): string {
 }
 
 /** A narrower part of a mix bar has no room for its type's code. */
-export const MIN_LABELLED_SHARE = 0.14;
+export const MIN_LABELED_SHARE = 0.14;

@@ -17,7 +17,7 @@ import type { Figure, Insight } from '../reportParts';
 import { buildLocationGrid, type LocationFilter } from './locationGrid';
 import type { PitchBreakdown } from './pitchBreakdown';
 import { RATE_GLOSSARY } from './pitchFigures';
-import { formatShare, MIN_LABELLED_SHARE, type PitchMix } from './pitchMix';
+import { formatShare, MIN_LABELED_SHARE, type PitchMix } from './pitchMix';
 
 export const PITCHING_STYLES = `
 @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 9px sans-serif; color: ${GRAY[600]}; } }
@@ -65,7 +65,7 @@ export function renderInsights(insights: readonly Insight[]): Html {
 export function renderMix(mix: PitchMix): Html {
     const segments = mix.shares.map(({ type, rate }) => {
         const fill = PITCH_TYPE_COLORS[type].fill + MIX_FILL_ALPHA;
-        const label = rate.count / rate.total >= MIN_LABELLED_SHARE && type;
+        const label = rate.count / rate.total >= MIN_LABELED_SHARE && type;
         return html`<span style="flex-grow: ${rate.count}; background: ${fill}">${label}</span>`;
     });
     const legendItems = mix.shares.map(

@@ -3,7 +3,7 @@ import {
     formatInsertZone,
     INSERT_LEGEND,
     INSERT_TYPE_LABELS,
-    layOutInsert,
+    layoutInsert,
     WRISTBAND_WINDOWS,
     type InsertRow,
 } from '../../domain/wristband';
@@ -44,7 +44,7 @@ function renderRow({ label, calls }: InsertRow): Html {
 /** Renders every panel of the insert twice, each at the size of the card's window. */
 export function renderInserts(card: WristbandCard, pitcher: Pitcher): Html {
     const { widthInches, heightInches } = WRISTBAND_WINDOWS[card.windowSize];
-    const { columnDigits, panels } = layOutInsert(card);
+    const { columnDigits, panels } = layoutInsert(card);
     const inserts = panels.map(
         (rows) => html`<div class="insert" style="width: ${widthInches}in; height: ${heightInches}in">
             <table>

@@ -14,7 +14,7 @@ import { createTestServices } from '../../fakes/testServices';
 
 const lineupSizeArbitrary = fc.constantFrom(0, 3, 9, 12);
 
-function createGameWithBench(lineupSize: number) {
+function createGameWithSubstitutes(lineupSize: number) {
     const database = buildDatabase({
         pitchers: [buildPitcher({ throws: 'L' })],
         hitters: [buildHitter({ bats: 'S' }), buildHitter({ bats: 'L' })],
@@ -25,7 +25,7 @@ function createGameWithBench(lineupSize: number) {
 test('any command followed by undo restores the exact database, back to the first pitch', async () => {
     const property = fc.property(fc.integer(), lineupSizeArbitrary, (seed, lineupSize) => {
         const random = createSeededRandom(seed);
-        const builder = createGameWithBench(lineupSize);
+        const builder = createGameWithSubstitutes(lineupSize);
         const snapshots = [];
         for (let commandIndex = 0; commandIndex < 40; commandIndex += 1) {
             snapshots.push(builder.database);
@@ -44,7 +44,7 @@ test('any command followed by undo restores the exact database, back to the firs
 test('any command or undo followed by a restart gives the exact state', async () => {
     const property = fc.asyncProperty(fc.integer(), lineupSizeArbitrary, async (seed, lineupSize) => {
         const random = createSeededRandom(seed);
-        const { database, gameId, game } = createGameWithBench(lineupSize);
+        const { database, gameId, game } = createGameWithSubstitutes(lineupSize);
         const services = createTestServices(await createSeededStorage(database));
         let store = await startStore(services);
         for (let commandIndex = 0; commandIndex < 25; commandIndex += 1) {

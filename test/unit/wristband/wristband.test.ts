@@ -10,7 +10,7 @@ import {
     getDefaultCodesPerCall,
     getWristbandCode,
     INSERT_TYPE_LABELS,
-    layOutInsert,
+    layoutInsert,
     type CardOptions,
 } from '../../../src/domain/wristband';
 import { getLiveRecommendations } from '../../../src/engine';
@@ -75,7 +75,7 @@ test("every code on a recommendation or on the coach's sheet decodes to its call
                 );
             }
         }
-        expect(layOutInsert(card).panels).toHaveLength(countCardWindows(arsenal, options));
+        expect(layoutInsert(card).panels).toHaveLength(countCardWindows(arsenal, options));
     });
     await fc.assert(property, { seed: 20270107, numRuns: 40, examples: [[['OTHER'], DEFAULT_OPTIONS]] });
 });

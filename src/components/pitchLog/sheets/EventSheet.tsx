@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { formatDay } from '../../../domain/calendar';
 import { formatCount } from '../../../domain/count';
 import { describeRunners, describeStep, isEventOfKind, type GameDraft, type GameState, type GameStep } from '../../../domain/game';
-import { getPitcherName } from '../../../domain/gameEditing';
+import { findFirstStintPitch, getPitcherName } from '../../../domain/gameEditing';
 import { formatOrdinal, formatQuantity } from '../../../domain/labels';
 import { AppText, ListRow, Sheet } from '../../common';
 import { FieldFrame } from '../../form';
-import { findFirstStintPitch, type LogSheetProps } from './logSheet';
+import type { LogSheetProps } from './logSheet';
 
 interface EventSheetProps extends LogSheetProps {
     step: GameStep;

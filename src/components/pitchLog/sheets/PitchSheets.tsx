@@ -6,6 +6,7 @@ import { getRecord } from '../../../domain/database';
 import { getEntryResult } from '../../../domain/game';
 import {
     getAppearanceSpan,
+    getDefaultBatterSide,
     getHitterName,
     getInsertionPoint,
     getStepPosition,
@@ -14,7 +15,6 @@ import {
 } from '../../../domain/gameEditing';
 import { formatOrdinal } from '../../../domain/labels';
 import { contactSchema, type Pitch } from '../../../domain/model';
-import { resolveBatterSide } from '../../../domain/players';
 import { useAppTheme } from '../../../styles/theme';
 import { AppButton, IconAction } from '../../common';
 import type { LogSheetProps } from './logSheet';
@@ -102,14 +102,14 @@ export function InsertAppearanceSheet({
 }: LogSheetProps & { span: AppearanceSpan; hitterId: string }): ReactNode {
     const { database } = editor;
     const { pitcherId } = span.pitches[0] ?? span.appearance;
-    const { arsenal, throws } = getRecord(database.pitchers, pitcherId);
+    const { arsenal } = getRecord(database.pitchers, pitcherId);
     return (
         <PitchFormSheet
             title="Add an at-bat"
             subtitle={`One pitch to ${getHitterName(database, hitterId)}. Add the others afterwards.`}
             initialDetails={NEW_PITCH_DETAILS}
             arsenal={arsenal}
-            batterSide={resolveBatterSide(getRecord(database.hitters, hitterId).bats, throws)}
+            batterSide={getDefaultBatterSide(database, span, getRecord(database.hitters, hitterId))}
             state={span.firstStep.before}
             laterPitchCount={0}
             submitLabel="Add at-bat"

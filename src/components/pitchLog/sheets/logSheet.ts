@@ -1,5 +1,5 @@
-import { isEventOfKind, type GameDraft, type GameStep } from '../../../domain/game';
-import { isEntryDeletable, type AppearanceSpan, type GameEdit } from '../../../domain/gameEditing';
+import type { GameDraft, GameStep } from '../../../domain/game';
+import { findFirstStintPitch, isEntryDeletable, type AppearanceSpan, type GameEdit } from '../../../domain/gameEditing';
 import type { Pitch } from '../../../domain/model';
 
 /** The sheet that is open over the log, with the records that it edits. */
@@ -17,13 +17,6 @@ export interface LogSheetProps {
     /** Replaces the open sheet. */
     onOpenSheet: (sheet: LogSheet) => void;
     onClose: () => void;
-}
-
-/** Returns the first pitch of the pitcher whom the pitching change of `step` brings in. */
-export function findFirstStintPitch({ log }: GameDraft, { entry }: GameStep): Pitch | undefined {
-    if (!isEventOfKind(entry, 'pitcherChange')) return undefined;
-    const pitch = log.pitches.find(({ seq }) => seq > entry.afterPitchSeq);
-    return pitch?.pitcherId === entry.pitcherId ? pitch : undefined;
 }
 
 /** Returns the sheet that edits the event of `step`, or undefined when nothing about it can change. */

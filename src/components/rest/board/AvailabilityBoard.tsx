@@ -4,11 +4,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import type { Database } from '../../../domain/database';
 import type { CalendarDay, Pitcher } from '../../../domain/model';
-import { formatNearbyDay, GAME_PITCHES_NOTE, getRestStatus, listBoardDays, type RestStatus } from '../../../domain/rest';
+import { describeBoardDay, getRestStatus, listBoardDays } from '../../../domain/rest';
 import { SPACING } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
 import { AppText, Row, StatusChip, Touchable } from '../../common';
-import { REST_APPEARANCE } from '../restAppearance';
+import { REST_LEVEL_STYLES } from '../restLevelStyles';
 import { DayCells, DayLabels } from './DayCells';
 
 interface AvailabilityBoardProps {
@@ -23,23 +23,13 @@ interface BoardRowProps extends Omit<AvailabilityBoardProps, 'pitchers'> {
     pitcher: Pitcher;
 }
 
-/** Explains a day that is not plainly available. Consecutive days of one rest period share their note. */
-function describeDay(status: RestStatus, today: CalendarDay): string | null {
-    const { level, reason, availableOn, day, totals, cautions } = status;
-    if (level === 'available') return null;
-    if (level === 'resting')
-        return `${reason}, back ${formatNearbyDay(availableOn, today)}${status.isAvailableByGamePitches ? `. ${GAME_PITCHES_NOTE}` : ''}`;
-    const facts = [...(totals.pitchCount > 0 ? [`${totals.pitchCount} thrown`] : []), ...cautions];
-    return `${day === today ? 'Today' : formatNearbyDay(day, today)}: ${facts.join(', ').toLowerCase()}`;
-}
-
 function BoardRow({ database, pitcher, today, selectedId, onSelect }: BoardRowProps): ReactNode {
     const { colors } = useAppTheme();
     const statuses = useMemo(
         () => listBoardDays(today).map((day) => getRestStatus(database, pitcher.id, day)),
         [database, pitcher, today]
     );
-    const notes = uniqBy(statuses, ({ reason, day }) => reason ?? day).flatMap((status) => describeDay(status, today) ?? []);
+    const notes = uniqBy(statuses, ({ reason, day }) => reason ?? day).flatMap((status) => describeBoardDay(status, today) ?? []);
     return (
         <Touchable
             label={null}
@@ -98,8 +88,8 @@ export function AvailabilityBoard({ pitchers, ...rowProps }: AvailabilityBoardPr
                         <View style={styles.legend}>
                             <Row wraps>
                                 <StatusChip label="Pitches allowed" tone="success" />
-                                <StatusChip label="With a caution" {...REST_APPEARANCE.limited} />
-                                <StatusChip label="Resting" {...REST_APPEARANCE.resting} />
+                                <StatusChip label="With a caution" {...REST_LEVEL_STYLES.limited} />
+                                <StatusChip label="Resting" {...REST_LEVEL_STYLES.resting} />
                             </Row>
                             <AppText variant="small" tone="muted">
                                 Tap a pitcher to see what another outing would cost. Games and bullpens both count here; your

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findRecord } from '../../../domain/database';
-import { formatPlayerName, normalizeName, sortByName } from '../../../domain/players';
+import { formatPlayerName, listActivePitchers, normalizeName } from '../../../domain/players';
 import { listPitcherTeamNames } from '../../../domain/roster';
 import { useHasSidePane } from '../../../hooks/useHasSidePane';
 import { useDatabase } from '../../../hooks/useStore';
@@ -31,7 +31,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
     const [selectedId, setSelectedId] = useState(initialPitcherId);
     const [outingDraft, setOutingDraft] = useState<OutingDraft | null>(null);
     const { teamNames, teamName, pitchers } = useMemo(() => {
-        const activePitchers = sortByName(database.pitchers.filter(({ active }) => active));
+        const activePitchers = listActivePitchers(database.pitchers);
         const names = listPitcherTeamNames({ pitchers: activePitchers });
         const name = names.includes(selectedTeamName) ? selectedTeamName : '';
         const teamPitchers = activePitchers.filter((pitcher) => !name || normalizeName(pitcher.teamName) === normalizeName(name));

@@ -6,7 +6,7 @@ import { explainRestStatus, type RestStatus } from '../../../domain/rest';
 import { formatInningsPitched } from '../../../domain/statistics';
 import { useAppTheme } from '../../../styles/theme';
 import { AppIcon, AppText, FontScaleLimitContext } from '../../common';
-import { REST_APPEARANCE } from '../restAppearance';
+import { REST_LEVEL_STYLES } from '../restLevelStyles';
 
 interface DayLabelsProps {
     days: readonly CalendarDay[];
@@ -69,7 +69,7 @@ export function DayCells({ statuses, outingDay }: DayCellsProps): ReactNode {
                 </View>
             );
         }
-        const { tone, icon } = REST_APPEARANCE[level];
+        const { tone, icon } = REST_LEVEL_STYLES[level];
         const { fill, text } = theme.status[tone];
         return (
             <View

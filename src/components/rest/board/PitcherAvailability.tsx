@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { describeRestStatus, explainRestStatus, getRestStatus } from '../../../domain/rest';
 import { Notice } from '../../common';
-import { REST_APPEARANCE } from '../restAppearance';
+import { REST_LEVEL_STYLES } from '../restLevelStyles';
 import { RuleSetSelectField } from '../RuleSetSelectField';
 import { useAssignRuleSet } from '../useAssignRuleSet';
 import { ProjectionCard } from './ProjectionCard';
@@ -15,7 +15,7 @@ export function PitcherAvailability(props: RecentOutingsCardProps): ReactNode {
     return (
         <>
             <Notice
-                tone={REST_APPEARANCE[status.level].tone}
+                tone={REST_LEVEL_STYLES[status.level].tone}
                 message={`${describeRestStatus(status)}.\n${explainRestStatus(status)}.`}
                 testID="pitcher-rest-status"
             />

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { findRecord } from '../../../domain/database';
-import { formatPlayerName, sortByName } from '../../../domain/players';
+import { formatPlayerName, listActivePitchers } from '../../../domain/players';
 import { getRuleSet } from '../../../domain/rest';
 import { useDatabase } from '../../../hooks/useStore';
 import { ListRow, SectionCard } from '../../common';
@@ -12,7 +12,7 @@ export function PitcherRulesCard(): ReactNode {
     const database = useDatabase();
     const assignRuleSet = useAssignRuleSet();
     const [selectedId, setSelectedId] = useState<string | null>(null);
-    const pitchers = sortByName(database.pitchers.filter(({ active }) => active));
+    const pitchers = listActivePitchers(database.pitchers);
     const selectedPitcher = findRecord(database.pitchers, selectedId);
     if (pitchers.length === 0) return null;
     return (

@@ -26,7 +26,7 @@ interface TypeRate {
 
 const MIN_SAMPLE_SIZE = 6;
 const MIN_EFFECTIVE_CSW = 0.33;
-const MAX_WILD_STRIKE_PROPORTION = 0.45;
+const LOW_STRIKE_PROPORTION = 0.45;
 /** Miles per hour. */
 const MIN_VELOCITY_CHANGE = 1;
 const MIN_VELOCITY_DROP = 3;
@@ -44,8 +44,10 @@ function listTypeRates(input: TakeawayInput, computeRate: (pitches: readonly Pit
         });
 }
 
-function findEffectivePitch(input: TakeawayInput, wildRates: readonly TypeRate[]): Takeaway | null {
-    const candidates = listTypeRates(input, computeCswRate).filter(({ type }) => wildRates.every((wild) => wild.type !== type));
+function findEffectivePitch(input: TakeawayInput, lowStrikeRates: readonly TypeRate[]): Takeaway | null {
+    const candidates = listTypeRates(input, computeCswRate).filter(({ type }) =>
+        lowStrikeRates.every((lowRate) => lowRate.type !== type)
+    );
     const best = maxBy(candidates, 'proportion');
     if (!best || best.proportion < MIN_EFFECTIVE_CSW) return null;
     return {
@@ -56,8 +58,8 @@ function findEffectivePitch(input: TakeawayInput, wildRates: readonly TypeRate[]
     };
 }
 
-function findWildPitch(wildRates: readonly TypeRate[]): Takeaway | null {
-    const worst = minBy(wildRates, 'proportion');
+function findLowStrikeRatePitch(lowStrikeRates: readonly TypeRate[]): Takeaway | null {
+    const worst = minBy(lowStrikeRates, 'proportion');
     if (!worst) return null;
     return {
         title: `Had trouble landing the ${PITCH_TYPE_LABELS[worst.type].toLowerCase()}`,
@@ -110,12 +112,12 @@ function subtractPrintedVelocities(first: number, second: number): number {
 }
 
 export function listPitchTypeTakeaways(input: TakeawayInput): (Takeaway | null)[] {
-    const wildRates = listTypeRates(input, computeStrikeRate).filter(({ proportion }) => proportion <= MAX_WILD_STRIKE_PROPORTION);
+    const lowStrikeRates = listTypeRates(input, computeStrikeRate).filter(({ proportion }) => proportion <= LOW_STRIKE_PROPORTION);
     const measuredFastballs = input.pitches.filter(({ type, velocity }) => isFastball(type) && velocity !== null);
     const fastballs = findMostUsedType(difference(measuredFastballs, listVelocityOutliers(measuredFastballs)));
     return [
-        findEffectivePitch(input, wildRates),
-        findWildPitch(wildRates),
+        findEffectivePitch(input, lowStrikeRates),
+        findLowStrikeRatePitch(lowStrikeRates),
         ...(fastballs ? [findVelocityChange(...fastballs, input), findVelocityDrop(...fastballs)] : []),
     ];
 }

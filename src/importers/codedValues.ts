@@ -1,12 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import { PLAY_LABELS } from '../../domain/game';
-import { OUTCOME_LABELS, PITCH_TYPE_LABELS, RESULT_LABELS } from '../../domain/labels';
-import { EMPTY_FILE_MAPPING, type FileMapping } from '../../domain/model';
-import { quoteCell, toKey } from '../../importers/csv/cells';
-import { CODED_FIELDS, type CodedField, type TableConventions } from '../../importers/rows/conventions';
-import { createCallReaders } from '../../importers/rows/readCalls';
+import { PLAY_LABELS } from '../domain/game';
+import { OUTCOME_LABELS, PITCH_TYPE_LABELS, RESULT_LABELS } from '../domain/labels';
+import { EMPTY_FILE_MAPPING, type FileMapping } from '../domain/model';
+import { quoteCell, toKey } from './csv/cells';
+import { CODED_FIELDS, type CodedField, type TableConventions } from './rows/conventions';
+import { createCallReaders } from './rows/readCalls';
 
 /** The meanings that the user can give to a value of each field, with their labels. */
 export const MEANING_OPTIONS: Record<CodedField, Record<string, string>> = {

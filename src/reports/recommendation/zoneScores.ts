@@ -1,6 +1,6 @@
 import type { PitchCall, PitchType } from '../../domain/model';
 import { describeZoneRule, REPEAT_PENALTY, type RecommendationSet, type ScoredPair } from '../../engine';
-import type { HeatCells } from '../../reports/reportParts';
+import type { HeatCells } from '../reportParts';
 import { formatPoints } from './scoreLines';
 
 interface LegendEntry {

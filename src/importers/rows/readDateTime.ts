@@ -5,15 +5,15 @@ import { convertFromUtc, parseDayReadings, parseTimeOfDay, removeTimeOfDay } fro
 import type { PitchRow } from './PitchRow';
 import type { SourceRecord, SourceTable } from './sourceTable';
 
-type Moment = Pick<PitchRow, 'day' | 'timeOfDay'>;
-type MomentReader = (record: SourceRecord, previousRow: PitchRow | undefined, adjustments: string[]) => Moment | null;
+type RowDateTime = Pick<PitchRow, 'day' | 'timeOfDay'>;
+type DateTimeReader = (record: SourceRecord, previousRow: PitchRow | undefined, adjustments: string[]) => RowDateTime | null;
 
 /** Returns a reader of when a record was thrown, which gives null for an unreadable date. `defaultDay` serves an undated table. */
-export function createMomentReader(table: SourceTable, dateOrder: DateOrder, defaultDay: CalendarDay | null): MomentReader {
+export function createDateTimeReader(table: SourceTable, dateOrder: DateOrder, defaultDay: CalendarDay | null): DateTimeReader {
     const { getCell, format } = table;
     const readDayReadings = memoize(parseDayReadings);
 
-    function readDatedRecord(record: SourceRecord): Moment | null {
+    function readDatedRecord(record: SourceRecord): RowDateTime | null {
         const dateText = getCell(record, 'date');
         const timeOfDay = parseTimeOfDay(getCell(record, 'time') || dateText);
         const readings = readDayReadings(removeTimeOfDay(dateText));
