@@ -66,7 +66,7 @@ test('a situation of the user is added, answered with a chosen arsenal, edited a
     await expect.poll(() => readBrowserDatabase(page)).toMatchObject({ practiceScenarios: [], practiceAttempts: [] });
 });
 
-test('a pitch of a real game is practised with its pitcher, and then shows what was thrown', async ({ page }) => {
+test('a pitch of a real game is practiced with its pitcher, and then shows what was thrown', async ({ page }) => {
     const { database, gameId } = new GameBuilder().recordPitches('ball').recordPitch('foul', { type: 'CH', zone: 8 }).endGame();
     await openApp(page, `/game/${gameId}/log`, database);
     await page.getByTestId('pitch-row-2').click();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { BullpenListScreen } from '../../src/components/bullpen/BullpenListScreen';
 
-export default function BullpenRoute(): ReactNode {
+export default function BullpenListRoute(): ReactNode {
     return <BullpenListScreen />;
 }

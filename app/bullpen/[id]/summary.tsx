@@ -1,17 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BullpenSummaryScreen } from '../../../src/components/bullpen/summary/BullpenSummaryScreen';
-import { MissingRecordScreen } from '../../../src/components/common';
-import { OutingGuard } from '../../../src/components/recovery/OutingGuard';
-import { findRecord } from '../../../src/domain/database';
-import { useDatabase } from '../../../src/hooks/useStore';
+import { BullpenRoute } from '../../../src/components/routing/BullpenRoute';
 
 export default function BullpenSummaryRoute(): ReactNode {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    if (!findRecord(useDatabase().bullpenSessions, id)) return <MissingRecordScreen recordLabel="bullpen" />;
-    return (
-        <OutingGuard outingId={id}>
-            <BullpenSummaryScreen sessionId={id} />
-        </OutingGuard>
-    );
+    return <BullpenRoute renderScreen={({ id }) => <BullpenSummaryScreen sessionId={id} />} />;
 }

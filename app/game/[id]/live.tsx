@@ -1,20 +1,14 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { MissingRecordScreen } from '../../../src/components/common';
 import { LiveScreen } from '../../../src/components/live/LiveScreen';
-import { OutingGuard } from '../../../src/components/recovery/OutingGuard';
-import { findRecord } from '../../../src/domain/database';
-import { useDatabase } from '../../../src/hooks/useStore';
+import { GameRoute } from '../../../src/components/routing/GameRoute';
 
 export default function LiveRoute(): ReactNode {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    const database = useDatabase();
-    const game = findRecord(database.games, id);
-    if (!game) return <MissingRecordScreen recordLabel="game" />;
-    if (game.status === 'final') return <Redirect href={`/game/${id}/report`} />;
     return (
-        <OutingGuard outingId={id}>
-            <LiveScreen database={database} game={game} />
-        </OutingGuard>
+        <GameRoute
+            renderScreen={(game) =>
+                game.status === 'final' ? <Redirect href={`/game/${game.id}/report`} /> : <LiveScreen game={game} />
+            }
+        />
     );
 }

@@ -1,18 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { MissingRecordScreen } from '../../../src/components/common';
 import { PitchLogScreen } from '../../../src/components/pitchLog/PitchLogScreen';
-import { OutingGuard } from '../../../src/components/recovery/OutingGuard';
-import { findRecord } from '../../../src/domain/database';
-import { useDatabase } from '../../../src/hooks/useStore';
+import { GameRoute } from '../../../src/components/routing/GameRoute';
 
 export default function PitchLogRoute(): ReactNode {
-    const { id } = useLocalSearchParams<{ id: string }>();
-    const game = findRecord(useDatabase().games, id);
-    if (!game) return <MissingRecordScreen recordLabel="game" />;
-    return (
-        <OutingGuard outingId={id}>
-            <PitchLogScreen key={id} game={game} />
-        </OutingGuard>
-    );
+    return <GameRoute renderScreen={(game) => <PitchLogScreen game={game} />} />;
 }

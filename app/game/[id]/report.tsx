@@ -1,18 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { MissingRecordScreen } from '../../../src/components/common';
-import { OutingGuard } from '../../../src/components/recovery/OutingGuard';
 import { GameReportScreen } from '../../../src/components/report/GameReportScreen';
-import { findRecord } from '../../../src/domain/database';
-import { useDatabase } from '../../../src/hooks/useStore';
+import { GameRoute } from '../../../src/components/routing/GameRoute';
 
 export default function GameReportRoute(): ReactNode {
-    const { id, pitcherId } = useLocalSearchParams<{ id: string; pitcherId?: string }>();
-    const game = findRecord(useDatabase().games, id);
-    if (!game) return <MissingRecordScreen recordLabel="game" />;
-    return (
-        <OutingGuard outingId={game.id}>
-            <GameReportScreen key={game.id} game={game} initialPitcherId={pitcherId} />
-        </OutingGuard>
-    );
+    const { pitcherId } = useLocalSearchParams<{ pitcherId?: string }>();
+    return <GameRoute renderScreen={(game) => <GameReportScreen game={game} initialPitcherId={pitcherId} />} />;
 }

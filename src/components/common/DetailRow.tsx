@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../styles/metrics';
 import { AppIcon, type IconName } from './AppIcon';
-import { AppText } from './AppText';
 import { Row } from './Row';
+import { RowText } from './RowText';
 
 interface DetailRowProps {
     title: string;
@@ -18,12 +18,7 @@ export function DetailRow({ title, description, icon, children }: DetailRowProps
     return (
         <Row gap={SPACING.list} style={styles.row}>
             {icon && <AppIcon name={icon} tone="primary" />}
-            <View style={styles.text}>
-                <AppText weight="medium">{title}</AppText>
-                <AppText variant="small" tone="muted">
-                    {description}
-                </AppText>
-            </View>
+            <RowText title={title} description={description} />
             {children}
         </Row>
     );
@@ -31,5 +26,4 @@ export function DetailRow({ title, description, icon, children }: DetailRowProps
 
 const styles = StyleSheet.create({
     row: { paddingVertical: SPACING.inline },
-    text: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING } from '../../styles/metrics';
 import { AppIcon, type IconName } from './AppIcon';
-import { AppText } from './AppText';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -35,16 +35,7 @@ export function ListRow({
     return (
         <Touchable label={null} onPress={() => onPress()} style={[styles.row, style]} {...touchableProps}>
             {icon ? <AppIcon name={icon} tone={isDestructive ? 'error' : 'primary'} /> : leading}
-            <View style={styles.text}>
-                <AppText weight="medium" tone={isDestructive ? 'error' : 'default'}>
-                    {title}
-                </AppText>
-                {description ? (
-                    <AppText variant="small" tone="muted">
-                        {description}
-                    </AppText>
-                ) : null}
-            </View>
+            <RowText title={title} description={description} tone={isDestructive ? 'error' : 'default'} />
             {trailing === undefined ? <AppIcon name="chevron-right" /> : trailing}
         </Touchable>
     );
@@ -52,5 +43,4 @@ export function ListRow({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.list, minHeight: 52, paddingVertical: 6 },
-    text: { flex: 1 },
 });

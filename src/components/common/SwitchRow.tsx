@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
@@ -27,12 +27,7 @@ export function SwitchRow({ title, description, value, onChange, testID }: Switc
             style={styles.row}
             testID={testID}
         >
-            <View style={styles.text}>
-                <AppText weight="medium">{title}</AppText>
-                <AppText variant="small" tone="muted">
-                    {description}
-                </AppText>
-            </View>
+            <RowText title={title} description={description} />
             <View
                 style={[styles.track, { borderColor: trackColor }, value && [styles.checkedTrack, { backgroundColor: trackColor }]]}
             >
@@ -46,7 +41,6 @@ export function SwitchRow({ title, description, value, onChange, testID }: Switc
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.list, paddingVertical: SPACING.tight },
-    text: { flex: 1 },
     track: { width: 52, padding: 3, borderWidth: 2, borderRadius: RADIUS.pill, alignItems: 'flex-start' },
     checkedTrack: { alignItems: 'flex-end' },
     thumb: { width: 22, height: 22, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },

@@ -16,6 +16,7 @@ export * from './MissingRecordScreen';
 export * from './Notice';
 export * from './PickerSheet';
 export * from './Row';
+export * from './RowText';
 export * from './Screen';
 export * from './SearchField';
 export * from './SectionCard';

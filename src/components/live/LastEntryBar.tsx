@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { findUndoableStep } from '../../domain/game';
+import { findDroppedThirdStrike, findUndoableStep } from '../../domain/game';
 import { isResumePending } from '../../domain/gameEditing';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useServices } from '../../hooks/useServices';
@@ -9,8 +9,8 @@ import { undoGameEntry } from '../../state/games/gameThunks';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, Row, TextFitView, Touchable } from '../common';
-import { LiveButton } from '../pitch';
-import { describeCount, findDroppedThirdStrike, getLiveStatus, type LiveStatus } from './liveStatus';
+import { UndoButton, VelocityButton } from '../pitch';
+import { describeCount, getLiveStatus, type LiveStatus } from './liveStatus';
 import type { OpenSheet } from './sheets/liveSheet';
 import type { LiveGame } from './useLiveGame';
 import type { PitchEntry } from './usePitchEntry';
@@ -51,15 +51,7 @@ export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): Rea
 
     return (
         <Row gap={SPACING.liveGap} style={styles.bar}>
-            <LiveButton
-                label="Undo"
-                icon="undo"
-                caption="Undo"
-                tone="error"
-                disabled={!findUndoableStep(live.steps)}
-                onPress={undoEntry}
-                testID="undo-button"
-            />
+            <UndoButton disabled={!findUndoableStep(live.steps)} onPress={undoEntry} />
             <TextFitView accessible contentSize={STATUS_SIZE} style={styles.status} testID="live-status">
                 {headline ? (
                     <AppText variant="label" weight="bold" tone={entry.isZoneRequested ? 'error' : 'default'} numberOfLines={1}>
@@ -88,14 +80,7 @@ export function LastEntryBar({ live, entry, openSheet }: LastEntryBarProps): Rea
                     </AppText>
                 </Touchable>
             )}
-            <LiveButton
-                label={velocity === null ? 'Add velocity in mph' : `Velocity ${Math.round(velocity)} mph. Change`}
-                icon="speedometer"
-                value={velocity && Math.round(velocity)}
-                caption="mph"
-                onPress={() => openSheet('velocity')}
-                testID="velocity-button"
-            />
+            <VelocityButton velocity={velocity} onPress={() => openSheet('velocity')} />
         </Row>
     );
 }

@@ -1,21 +1,21 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { findRecord, type Database } from '../../domain/database';
+import { findRecord } from '../../domain/database';
 import { getGameReplay } from '../../domain/game';
 import type { Game } from '../../domain/model';
 import { getLiveRecommendations } from '../../engine';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { endGame, recordGameEntry } from '../../state/games/gameThunks';
 import { AppButton, EmptyState, Screen } from '../common';
 import { LiveTracking } from './LiveTracking';
 import { RelieverPicker } from './RelieverPicker';
 
 interface LiveScreenProps {
-    database: Database;
     game: Game;
 }
 
 /** Shows Live Tracking, or asks for a pitcher when the game has none because he was deleted or a backup names none. */
-export function LiveScreen({ database, game }: LiveScreenProps): ReactNode {
+export function LiveScreen({ game }: LiveScreenProps): ReactNode {
+    const database = useDatabase();
     const dispatch = useAppDispatch();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const { state } = getGameReplay(database, game);

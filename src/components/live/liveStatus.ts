@@ -1,4 +1,4 @@
-import { describeOutcome, describeStep, findUndoableStep, isPlayPossible, resolvePlay, type GameCommand } from '../../domain/game';
+import { describeOutcome, describeStep, findUndoableStep } from '../../domain/game';
 import { formatOrdinal, formatQuantity } from '../../domain/labels';
 import type { LiveGame } from './useLiveGame';
 
@@ -20,12 +20,4 @@ export function getLiveStatus({ database, steps, state, hitterName }: LiveGame):
     if (!step.closesAppearance && !hasInningEnded) return { detail: describeStep(database, step) };
     const headline = step.appearance ? describeOutcome(step.appearance) : describeStep(database, step);
     return { headline, detail: `${hasInningEnded ? `Up in the ${formatOrdinal(state.inning)}` : 'Next hitter'}: ${hitterName}` };
-}
-
-/** Returns the command that turns the strikeout just recorded into a dropped third strike, when the rules allow one. */
-export function findDroppedThirdStrike({ steps }: LiveGame): GameCommand | null {
-    const step = steps.at(-1);
-    if (!step?.closesAppearance || step.appearance?.outcome !== 'K' || !isPlayPossible('droppedThirdStrike', step.before))
-        return null;
-    return { kind: 'correctPlay', effect: resolvePlay('droppedThirdStrike', step.before) };
 }

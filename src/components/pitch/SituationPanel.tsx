@@ -7,6 +7,7 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppIcon, AppText, Row } from '../common';
 import { BaseDiamond } from './BaseDiamond';
+import { ScoreboardFigure } from './ScoreboardFigure';
 
 interface SituationPanelProps {
     situation: Pick<GameState, 'inning' | 'balls' | 'strikes' | 'outs' | 'runners'>;
@@ -26,14 +27,7 @@ export function SituationPanel({ situation, header, actionLabel, children }: Sit
             {header}
             <Row gap={0} style={styles.strip}>
                 {Object.entries(figures).map(([label, value]) => (
-                    <View key={label} accessible style={styles.cell}>
-                        <AppText variant="headline" weight="bold" color={text}>
-                            {value}
-                        </AppText>
-                        <AppText variant="caption" color={mutedText}>
-                            {label}
-                        </AppText>
-                    </View>
+                    <ScoreboardFigure key={label} label={label} value={value} variant="headline" />
                 ))}
                 <View style={styles.cell}>
                     <BaseDiamond runners={situation.runners} width={50} outlineColor={mutedText} occupiedColor={out} />

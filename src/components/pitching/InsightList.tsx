@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Insight } from '../../reports/reportParts';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme, type StatusTone } from '../../styles/theme';
-import { AppIcon, AppText, Row, type IconName } from '../common';
+import { AppIcon, Row, RowText, type IconName } from '../common';
 
 interface InsightListProps {
     insights: readonly Insight[];
@@ -29,12 +29,7 @@ export function InsightList({ insights, testID }: InsightListProps): ReactNode {
             <View style={[styles.marker, { backgroundColor: status[INSIGHT_STATUS_TONES[tone]].fill }]}>
                 <AppIcon name={INSIGHT_ICONS[tone]} size={18} tone={INSIGHT_STATUS_TONES[tone]} />
             </View>
-            <View style={styles.text}>
-                <AppText weight="medium">{title}</AppText>
-                <AppText variant="small" tone="muted">
-                    {evidence}
-                </AppText>
-            </View>
+            <RowText title={title} description={evidence} />
         </Row>
     ));
 }
@@ -42,5 +37,4 @@ export function InsightList({ insights, testID }: InsightListProps): ReactNode {
 const styles = StyleSheet.create({
     item: { alignItems: 'flex-start' },
     marker: { width: 32, height: 32, marginTop: 2, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
-    text: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { describeHitterProfile } from '../../reports/hitter';
 import { mergeHitters } from '../../state/playerRemoval/playerRemovalThunks';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { AppButton, AppIcon, AppText, Notice, Sheet, Touchable, useCardStyle } from '../common';
+import { AppButton, AppIcon, AppText, Notice, RowText, Sheet, Touchable, useCardStyle } from '../common';
 
 interface MergeReviewSheetProps {
     hitters: readonly [Hitter, Hitter];
@@ -37,12 +37,7 @@ function RecordChoice({ hitter, isSelected, onPress }: RecordChoiceProps): React
             style={[useCardStyle(), styles.choice, isSelected && { borderColor: colors.primary }]}
         >
             <AppIcon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} tone="primary" />
-            <View style={styles.choiceText}>
-                <AppText weight="medium">{formatPlayerName(hitter)}</AppText>
-                <AppText variant="small" tone="muted">
-                    {`${describeHitterProfile(hitter)}\n${recordsText}`}
-                </AppText>
-            </View>
+            <RowText title={formatPlayerName(hitter)} description={`${describeHitterProfile(hitter)}\n${recordsText}`} />
         </Touchable>
     );
 }
@@ -92,5 +87,4 @@ export function MergeReviewSheet({ hitters, onMerged, onClose }: MergeReviewShee
 const styles = StyleSheet.create({
     choices: { gap: SPACING.inline },
     choice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.list, padding: SPACING.list },
-    choiceText: { flex: 1 },
 });

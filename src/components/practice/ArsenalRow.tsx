@@ -13,7 +13,7 @@ interface ArsenalRowProps {
     onChange: (pitcherId: string | undefined) => void;
 }
 
-/** Shows whose arsenal is practised, and changes it. */
+/** Shows whose arsenal is practiced, and changes it. */
 export function ArsenalRow({ pitcher, onChange }: ArsenalRowProps): ReactNode {
     const [isPicking, setIsPicking] = useState(false);
     const { throws, arsenal } = pitcher ?? DEFAULT_PITCHER;

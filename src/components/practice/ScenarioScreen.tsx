@@ -2,19 +2,18 @@ import { useRouter } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, type ScrollViewInstance } from 'react-native';
 import type { Pitcher, PracticeScenario } from '../../domain/model';
-import { selectLessonText, selectNextScenario } from '../../domain/practice';
 import { resolveBatterSide } from '../../domain/players';
+import { selectLessonText, selectNextScenario } from '../../domain/practice';
 import { DEFAULT_PITCHER } from '../../engine';
 import { useDatabase } from '../../hooks/useStore';
-import { PITCH_TYPE_COLORS } from '../../styles/palette';
 import { AppButton, AppText, Columns, Notice, Screen } from '../common';
 import { PitchTypeRow } from '../pitch';
-import { ZonePanel } from '../zone';
+import { listCallMarkers, ZonePanel } from '../zone';
+import { AnswerScoreCard } from './AnswerScoreCard';
 import { ArsenalRow } from './ArsenalRow';
 import { RecommendedCallsCard } from './RecommendedCallsCard';
 import { ScenarioBrief } from './ScenarioBrief';
 import { getScenarioHref } from './scenarioHref';
-import { AnswerScoreCard } from './AnswerScoreCard';
 import { useScenarioAnswer } from './useScenarioAnswer';
 
 interface ScenarioScreenProps {
@@ -84,15 +83,7 @@ export function ScenarioScreen({ scenario, pitcher }: ScenarioScreenProps): Reac
                     }
                     second={
                         <>
-                            <ZonePanel
-                                {...panelProps}
-                                targetZone={calls[0].zone}
-                                markers={calls.map(({ type, zone }, index) => ({
-                                    zone,
-                                    label: String(index + 1),
-                                    colors: PITCH_TYPE_COLORS[type],
-                                }))}
-                            />
+                            <ZonePanel {...panelProps} targetZone={calls[0].zone} markers={listCallMarkers(calls)} />
                             <AppText variant="small" tone="muted" align="center">
                                 Numbers mark the calls. The blue zone is yours.
                             </AppText>

@@ -9,7 +9,7 @@ import type { ReplayFrame } from '../../reports/game/replayFrames';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { SCOREBOARD_COLORS } from '../../styles/palette';
 import { AppText, Row } from '../common';
-import { BaseDiamond } from '../pitch';
+import { BaseDiamond, ScoreboardFigure } from '../pitch';
 
 interface ReplayScoreboardProps {
     frame: ReplayFrame;
@@ -29,14 +29,7 @@ export function ReplayScoreboard({ frame: { step, span } }: ReplayScoreboardProp
         <View style={styles.board}>
             <Row style={styles.figures}>
                 {Object.entries(figures).map(([label, value]) => (
-                    <View key={label} accessible style={styles.figure}>
-                        <AppText variant="figure" color={SCOREBOARD_COLORS.text} testID={`replay-${label}`}>
-                            {value}
-                        </AppText>
-                        <AppText variant="caption" color={SCOREBOARD_COLORS.mutedText}>
-                            {label}
-                        </AppText>
-                    </View>
+                    <ScoreboardFigure key={label} label={label} value={value} testID={`replay-${label}`} />
                 ))}
                 <BaseDiamond
                     runners={state.runners}
@@ -55,6 +48,5 @@ export function ReplayScoreboard({ frame: { step, span } }: ReplayScoreboardProp
 const styles = StyleSheet.create({
     board: { borderRadius: RADIUS.card, backgroundColor: SCOREBOARD_COLORS.background, overflow: 'hidden' },
     figures: { paddingVertical: SPACING.inline, paddingRight: SPACING.page },
-    figure: { flex: 1, alignItems: 'center' },
     matchup: { padding: SPACING.inline, backgroundColor: SCOREBOARD_COLORS.inset },
 });

@@ -1,12 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { formatPlayerName } from '../../domain/players';
 import type { PitcherGameReport } from '../../reports/game/pitcherGameReport';
 import { describePitcher } from '../../reports/pitching/pitchFigures';
 import { SPACING } from '../../styles/metrics';
-import { AppIcon, AppText, Chip, Row, SectionCard } from '../common';
+import { AppIcon, Chip, Row, RowText, SectionCard } from '../common';
 import { SummaryFigures } from '../pitching';
 import { OfficialCountSheet } from '../rest';
 
@@ -25,12 +24,7 @@ export function PitcherSummaryCard({ gameId, report }: PitcherSummaryCardProps):
             <Divider />
             <Row accessible gap={SPACING.list} testID="next-available">
                 <AppIcon name="calendar-check-outline" tone="primary" />
-                <View style={styles.restText}>
-                    <AppText weight="medium">{rest.title}</AppText>
-                    <AppText variant="small" tone="muted">
-                        {rest.detail}
-                    </AppText>
-                </View>
+                <RowText title={rest.title} description={rest.detail} />
             </Row>
             <Row wraps>
                 <Chip
@@ -47,7 +41,3 @@ export function PitcherSummaryCard({ gameId, report }: PitcherSummaryCardProps):
         </SectionCard>
     );
 }
-
-const styles = StyleSheet.create({
-    restText: { flex: 1 },
-});

@@ -11,16 +11,14 @@ import { OutingFormSheet } from './OutingFormSheet';
 interface OfficialCountSheetProps {
     gameId: string;
     pitcherId: string;
-    /** The day to correct. Without it, the sheet asks when he pitched in this game on several days. */
-    date?: CalendarDay;
     onClose: () => void;
 }
 
-export function OfficialCountSheet({ gameId, pitcherId, date: initialDate, onClose }: OfficialCountSheetProps): ReactNode {
+export function OfficialCountSheet({ gameId, pitcherId, onClose }: OfficialCountSheetProps): ReactNode {
     const database = useDatabase();
     const game = getRecord(database.games, gameId);
     const workloads = listChartedWorkloads(database, game, pitcherId);
-    const [selectedDate, setSelectedDate] = useState(initialDate);
+    const [selectedDate, setSelectedDate] = useState<CalendarDay>();
     if (selectedDate || workloads.length <= 1) {
         const key = { gameId, pitcherId, date: selectedDate ?? workloads[0]?.date ?? game.date };
         return <OutingFormSheet draft={findOfficialCount(database, key) ?? key} onClose={onClose} />;

@@ -1,9 +1,10 @@
+import times from 'lodash/times';
 import type { ReactNode } from 'react';
-import { addCalendarDays, formatDay } from '../../domain/calendar';
+import { addCalendarDays } from '../../domain/calendar';
 import type { CalendarDay } from '../../domain/model';
 import { useToday } from '../../hooks/useToday';
-import { ChoiceChips } from '../common';
 import { DateField, FieldFrame } from '../form';
+import { DayChips } from './DayChips';
 
 interface RecentDayFieldProps {
     value: CalendarDay;
@@ -15,14 +16,11 @@ const RECENT_DAY_COUNT = 7;
 /** A date field with a chip for each of the last seven days. */
 export function RecentDayField({ value, onChange }: RecentDayFieldProps): ReactNode {
     const today = useToday();
-    const options = Array.from({ length: RECENT_DAY_COUNT }, (_, index) => {
-        const day = addCalendarDays(today, -index);
-        return { value: day, label: index === 0 ? 'Today' : formatDay(day, 'shortWeekday') };
-    });
+    const days = times(RECENT_DAY_COUNT, (index) => addCalendarDays(today, -index));
     return (
         <FieldFrame>
             <DateField label="Date" value={value} onChange={onChange} />
-            <ChoiceChips label="Recent days" options={options} value={value} onChange={onChange} scrolls />
+            <DayChips label="Recent days" days={days} value={value} onChange={onChange} />
         </FieldFrame>
     );
 }

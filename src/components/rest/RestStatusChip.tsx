@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
 import { findRecord } from '../../domain/database';
-import type { CalendarDay } from '../../domain/model';
 import { formatRestHeadline, formatShortRestStatus, getRestStatus } from '../../domain/rest';
 import { useDatabase } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
@@ -9,18 +8,16 @@ import { REST_LEVEL_STYLES } from './restLevelStyles';
 
 interface RestStatusChipProps {
     pitcherId: string;
-    /** Defaults to today. */
-    day?: CalendarDay;
     /** Prints "Back Thu" in place of "Unavailable for 2 days, back Thursday". */
     isCompact?: boolean;
 }
 
-export function RestStatusChip({ pitcherId, day, isCompact }: RestStatusChipProps): ReactNode {
+export function RestStatusChip({ pitcherId, isCompact }: RestStatusChipProps): ReactNode {
     const database = useDatabase();
     const today = useToday();
     const status = useMemo(
-        () => findRecord(database.pitchers, pitcherId) && getRestStatus(database, pitcherId, day ?? today),
-        [database, pitcherId, day, today]
+        () => findRecord(database.pitchers, pitcherId) && getRestStatus(database, pitcherId, today),
+        [database, pitcherId, today]
     );
     if (!status) return null;
     const label = isCompact ? formatShortRestStatus(status) : formatRestHeadline(status);

@@ -14,19 +14,17 @@ interface HitterFormSheetProps {
     hitter?: Hitter;
     /** The initial team of a new hitter. */
     teamName?: string;
-    /** The name stored when neither a name nor a number is entered, such as "Batter 4". */
-    defaultName?: string;
     /** Called after `onClose`. Without it, the sheet can add several hitters in a row. */
     onSaved?: (hitterId: string) => void;
     onClose: () => void;
 }
 
-export function HitterFormSheet({ hitter, teamName = '', defaultName, onSaved, onClose }: HitterFormSheetProps): ReactNode {
+export function HitterFormSheet({ hitter, teamName = '', onSaved, onClose }: HitterFormSheetProps): ReactNode {
     const dispatch = useAppDispatch();
     const database = useDatabase();
     const opponentNames = useMemo(() => listOpponentNames(database), [database]);
     const [lastAddedName, setLastAddedName] = useState<string | null>(null);
-    const fallbackName = hitter && isSlotName(hitter.name) ? hitter.name : defaultName;
+    const fallbackName = hitter && isSlotName(hitter.name) ? hitter.name : undefined;
     const { control, handleSubmit, reset, formState } = useForm<HitterDetails>({
         resolver: zodResolver(createHitterDetailsSchema(fallbackName)),
         defaultValues: {

@@ -4,11 +4,10 @@ import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-nat
 import { formatPitchCall } from '../../domain/labels';
 import type { PitchCall, PitchType, Side, Zone } from '../../domain/model';
 import { MIN_TARGET_SIZE, SPACING } from '../../styles/metrics';
-import { PITCH_TYPE_COLORS } from '../../styles/palette';
 import { AppText, IconAction, Row, Touchable } from '../common';
 import { FieldFrame } from '../form';
 import { PitchTypeRow } from '../pitch';
-import { ZonePanel } from '../zone';
+import { listCallMarkers, ZonePanel } from '../zone';
 import { CallTile } from './CallTile';
 
 interface CallsEditorProps {
@@ -112,11 +111,7 @@ export function CallsEditor({ calls, types, batterSide, error, onChange }: Calls
             <ZonePanel
                 batterSide={batterSide}
                 targetZone={selectedCall?.zone}
-                markers={calls.map(({ type, zone }, index) => ({
-                    zone,
-                    label: String(index + 1),
-                    colors: PITCH_TYPE_COLORS[type],
-                }))}
+                markers={listCallMarkers(calls)}
                 onSelectZone={selectZone}
             />
         </View>

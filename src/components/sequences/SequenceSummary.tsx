@@ -4,7 +4,7 @@ import type { PitchSequence } from '../../domain/model';
 import { describeSequenceOwners } from '../../domain/sequences';
 import { useAppSelector } from '../../hooks/useStore';
 import { SPACING } from '../../styles/metrics';
-import { AppText, Row } from '../common';
+import { Row, RowText } from '../common';
 import { CallTile } from './CallTile';
 
 interface SequenceSummaryProps {
@@ -17,12 +17,7 @@ export function SequenceSummary({ sequence, actions }: SequenceSummaryProps): Re
     return (
         <View style={styles.summary} testID="sequence">
             <Row gap={0}>
-                <View style={styles.heading}>
-                    <AppText weight="medium">{sequence.name}</AppText>
-                    <AppText variant="small" tone="muted">
-                        {ownersText}
-                    </AppText>
-                </View>
+                <RowText title={sequence.name} description={ownersText} />
                 {actions}
             </Row>
             <Row gap={SPACING.tight} wraps>
@@ -36,5 +31,4 @@ export function SequenceSummary({ sequence, actions }: SequenceSummaryProps): Re
 
 const styles = StyleSheet.create({
     summary: { gap: 6 },
-    heading: { flex: 1 },
 });

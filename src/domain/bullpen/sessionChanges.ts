@@ -1,8 +1,7 @@
 import { EMPTY_OUTING_LOG, getOutingLog, getRecord, type ChangeSet, type Database, type RecordContext } from '../database';
 import { bullpenSessionSchema, type BullpenSession, type Pitch } from '../model';
-import { listAllowedPitchTypes, mirrorPitch } from '../pitches';
+import { assertPitchTypeAllowed, getBullpenResult, mirrorPitch } from '../pitches';
 import { getOppositeSide } from '../players';
-import { isChaseZone } from '../zones';
 import type { PlanDraft } from './planSources';
 import { countPlanPitches, fitStepsToArsenal, getPlanPosition } from './planSteps';
 
@@ -39,7 +38,6 @@ export function createBullpen(
     };
 }
 
-/** A bullpen pitch is a called strike in zones 1 to 9 and a ball otherwise. */
 export function createBullpenPitch(session: BullpenSession, seq: number, delivery: BullpenDelivery, context: RecordContext): Pitch {
     const { type, zone, intendedZone, velocity } = delivery;
     return {
@@ -52,7 +50,7 @@ export function createBullpenPitch(session: BullpenSession, seq: number, deliver
         zone,
         intendedZone,
         velocity,
-        result: zone === null || isChaseZone(zone) ? 'ball' : 'calledStrike',
+        result: getBullpenResult(zone),
         balls: 0,
         strikes: 0,
         createdAt: context.timestamp,
@@ -65,9 +63,7 @@ export function appendBullpenPitch(
     context: RecordContext
 ): ChangeSet {
     const session = getRecord(database.bullpenSessions, input.sessionId);
-    if (!listAllowedPitchTypes(getRecord(database.pitchers, session.pitcherId).arsenal).includes(input.type)) {
-        throw new Error(`Pitch type ${input.type} is not in the arsenal of pitcher "${session.pitcherId}".`);
-    }
+    assertPitchTypeAllowed(input.type, getRecord(database.pitchers, session.pitcherId).arsenal);
     const log = getOutingLog(database.outings, session.id);
     const pitch = createBullpenPitch(session, (log.pitches.at(-1)?.seq ?? 0) + 1, input, context);
     return { outings: { [session.id]: { ...log, pitches: [...log.pitches, pitch] } } };

@@ -5,7 +5,9 @@ import type { Game, Pitch, PlateAppearance, Side } from '../model';
 import { resolveBatterSide } from '../players';
 import { getCurrentHitterId } from './battingOrder';
 import { isEventOfKind, isGameEvent, type GameEntry } from './entries';
+import type { GameCommand } from './gameCommand';
 import type { GameState } from './gameState';
+import { isPlayPossible, resolvePlay } from './plays';
 import { replayGame, type GameReplay, type GameStep } from './replayGame';
 
 export type GameScore = Pick<Game, 'ourRuns' | 'theirRuns'>;
@@ -70,4 +72,12 @@ export const listChartedAppearances = memoizeByIdentity((log: OutingLog): readon
 /** Returns the result of `pitch` as the user entered it, which distinguishes a hit batter from a ball. */
 export function getEntryResult(pitch: Pitch, { appearance, pitches }: ChartedAppearance): EntryResult {
     return appearance.outcome === 'HBP' && pitch.result === 'ball' && pitch === pitches.at(-1) ? 'hitByPitch' : pitch.result;
+}
+
+/** Returns the command that turns the strikeout just recorded into a dropped third strike, when the rules allow one. */
+export function findDroppedThirdStrike({ steps }: GameReplay): GameCommand | null {
+    const step = steps.at(-1);
+    if (!step?.closesAppearance || step.appearance?.outcome !== 'K' || !isPlayPossible('droppedThirdStrike', step.before))
+        return null;
+    return { kind: 'correctPlay', effect: resolvePlay('droppedThirdStrike', step.before) };
 }

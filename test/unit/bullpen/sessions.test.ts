@@ -36,7 +36,7 @@ test('pitches without a target or a location count for workload and not for comm
 
 test('a type outside the arsenal is rejected, and OTHER is allowed', () => {
     const builder = new BullpenBuilder();
-    expect(() => builder.recordPitches(1, { type: 'KN' })).toThrow('not in the arsenal');
+    expect(() => builder.recordPitches(1, { type: 'KN' })).toThrow('"KN" is not in arsenal');
     expect(builder.recordPitches(1, { type: 'OTHER' }).live.pitches).toHaveLength(1);
 });
 

@@ -33,7 +33,7 @@ test('a game pitch becomes the situation before it, with what was thrown as its 
     });
 });
 
-test('practising the same pitch again stores no second scenario', () => {
+test('practicing the same pitch again stores no second scenario', () => {
     const builder = new GameBuilder().recordPitches('ball', 'hitByPitch');
     const { id, note } = savePitchScenario(builder, 1);
     expect(note).toBe('In the game: Fastball middle, hit by pitch.');

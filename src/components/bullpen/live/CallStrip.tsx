@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LiveBullpen } from '../../../domain/bullpen';
-import { PITCH_TYPE_LABELS } from '../../../domain/labels';
+import { formatShortPitchCall } from '../../../domain/labels';
 import { formatShortZone } from '../../../domain/zones';
 import { SPACING } from '../../../styles/metrics';
 import { TARGET_COLORS } from '../../../styles/palette';
@@ -29,7 +29,7 @@ export function CallStrip({ bullpen, selection, onChange }: CallStripProps): Rea
     const { type, intendedZone, isChoosingTarget } = selection;
     const { planSteps } = bullpen.session;
     const color = isChoosingTarget ? TARGET_COLORS.text : undefined;
-    const callText = `${PITCH_TYPE_LABELS[type]}${intendedZone === null ? ', no target' : ` ${formatShortZone(intendedZone)}`}`;
+    const callText = `${formatShortPitchCall({ type, zone: intendedZone })}${intendedZone === null ? ', no target' : ''}`;
     return (
         <View style={[useCardStyle(), styles.card, isChoosingTarget && styles.choosingCard]}>
             <Row gap={SPACING.tight}>

@@ -7,7 +7,7 @@ import { undoBullpenPitch } from '../../../state/bullpens/bullpenThunks';
 import { setPitchVelocities } from '../../../state/games/gameEditThunks';
 import { SPACING } from '../../../styles/metrics';
 import { AppText, Row } from '../../common';
-import { LiveButton, VelocitySheet } from '../../pitch';
+import { UndoButton, VelocityButton, VelocitySheet } from '../../pitch';
 import { describeAccuracy, formatBullpenPitch } from './pitchText';
 
 interface LastPitchBarProps {
@@ -21,7 +21,6 @@ export function LastPitchBar({ bullpen }: LastPitchBarProps): ReactNode {
     const [isVelocityOpen, setIsVelocityOpen] = useState(false);
     const sessionId = bullpen.session.id;
     const pitch = bullpen.pitches.at(-1);
-    const velocity = pitch?.velocity ? Math.round(pitch.velocity) : null;
     const announcement = pitch ? `${formatBullpenPitch(pitch)}. ${describeAccuracy(pitch, bullpen)}` : 'No pitches yet';
     useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
@@ -32,15 +31,7 @@ export function LastPitchBar({ bullpen }: LastPitchBarProps): ReactNode {
 
     return (
         <Row gap={SPACING.liveGap}>
-            <LiveButton
-                icon="undo"
-                caption="Undo"
-                label="Undo"
-                tone="error"
-                disabled={!pitch}
-                onPress={undoPitch}
-                testID="undo-button"
-            />
+            <UndoButton disabled={!pitch} onPress={undoPitch} />
             <View accessible style={styles.text} testID="last-pitch">
                 <AppText variant="label" numberOfLines={1}>
                     {pitch ? formatBullpenPitch(pitch) : 'No pitches yet'}
@@ -51,15 +42,7 @@ export function LastPitchBar({ bullpen }: LastPitchBarProps): ReactNode {
                     </AppText>
                 )}
             </View>
-            <LiveButton
-                icon="speedometer"
-                value={velocity}
-                caption="mph"
-                label={velocity === null ? 'Add velocity in mph' : `Velocity ${velocity} mph. Change`}
-                disabled={!pitch}
-                onPress={() => setIsVelocityOpen(true)}
-                testID="velocity-button"
-            />
+            <VelocityButton velocity={pitch?.velocity ?? null} disabled={!pitch} onPress={() => setIsVelocityOpen(true)} />
             {isVelocityOpen && pitch && (
                 <VelocitySheet
                     subtitle={formatBullpenPitch(pitch)}

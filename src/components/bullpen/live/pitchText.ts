@@ -1,11 +1,10 @@
 import { classifyMiss, formatMissDirection, type LiveBullpen } from '../../../domain/bullpen';
-import { PITCH_TYPE_LABELS } from '../../../domain/labels';
+import { formatShortPitchCall } from '../../../domain/labels';
 import type { Pitch } from '../../../domain/model';
-import { formatShortZone } from '../../../domain/zones';
 
 /** Formats "12. Fastball low-away". */
-export function formatBullpenPitch({ seq, type, zone }: Pitch): string {
-    return `${seq}. ${PITCH_TYPE_LABELS[type]}${zone === null ? '' : ` ${formatShortZone(zone)}`}`;
+export function formatBullpenPitch(pitch: Pitch): string {
+    return `${pitch.seq}. ${formatShortPitchCall(pitch)}`;
 }
 
 /** Formats "On target" or "Near miss, up and arm side". */

@@ -16,7 +16,8 @@ import {
     type Projection,
 } from '../../../domain/rest';
 import { SPACING } from '../../../styles/metrics';
-import { AppText, ChoiceChips, DataTable, Notice, SectionCard, Stepper } from '../../common';
+import { AppText, DataTable, Notice, SectionCard, Stepper } from '../../common';
+import { DayChips } from '../DayChips';
 import { DayCells, DayLabels } from './DayCells';
 
 interface ProjectionCardProps {
@@ -58,13 +59,7 @@ export function ProjectionCard({ database, pitcher, today }: ProjectionCardProps
             title={`If he throws ${countsPitches ? pitchCount : formatInnings(outCount)} ${dayText}`}
             testID="projection-card"
         >
-            <ChoiceChips
-                label="Day of the outing"
-                options={days.map((day) => ({ value: day, label: day === today ? 'Today' : formatDay(day, 'shortWeekday') }))}
-                value={date}
-                onChange={(day) => setInput({ ...input, date: day })}
-                scrolls
-            />
+            <DayChips label="Day of the outing" days={days} value={date} onChange={(day) => setInput({ ...input, date: day })} />
             {countsPitches && (
                 <Stepper
                     label="Pitches"
