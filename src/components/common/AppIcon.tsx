@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useAppTheme } from '../../styles/theme';
 import { getToneColor, type TextTone } from './AppText';
 
@@ -13,7 +13,7 @@ interface AppIconProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function AppIcon({ name, size = 24, tone = 'muted', color }: AppIconProps): ReactNode {
+export const AppIcon = memo(function AppIcon({ name, size = 24, tone = 'muted', color }: AppIconProps): ReactNode {
     const theme = useAppTheme();
     return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? getToneColor(theme, tone)} />;
-}
+});

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { FONT_FAMILIES, type FontWeight } from '../../styles/fonts';
 import { useAppTheme, type AppTheme, type StatusTone } from '../../styles/theme';
@@ -23,7 +23,7 @@ export function getToneColor({ colors, status }: AppTheme, tone: TextTone): stri
     return tone === 'primary' ? colors.primary : status[tone].text;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
     variant = 'body',
     tone = 'default',
     color,
@@ -45,7 +45,7 @@ export function AppText({
             {...textProps}
         />
     );
-}
+});
 
 const styles = StyleSheet.create({
     caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 14 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -24,7 +24,7 @@ export interface ScreenHeaderProps {
 
 const LIVE_HEADING_SIZE = { width: 185, height: 36 };
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
     title,
     subtitle,
     actions = [],
@@ -86,7 +86,7 @@ export function ScreenHeader({
             </Row>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     bar: { minHeight: 56, paddingHorizontal: SPACING.tight },

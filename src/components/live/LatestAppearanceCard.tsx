@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { describeOutcome } from '../../domain/game';
 import { AppText, SectionCard } from '../common';
@@ -10,7 +10,7 @@ interface LatestAppearanceCardProps {
 }
 
 /** The pitches of the open appearance, or of the last one between hitters. */
-export function LatestAppearanceCard({ live }: LatestAppearanceCardProps): ReactNode {
+export const LatestAppearanceCard = memo(function LatestAppearanceCard({ live }: LatestAppearanceCardProps): ReactNode {
     const charted = live.openAppearance ?? live.appearances.at(-1);
     const title = charted && !live.openAppearance ? `Last at-bat: ${describeOutcome(charted.appearance)}` : 'This at-bat';
     return (
@@ -20,7 +20,7 @@ export function LatestAppearanceCard({ live }: LatestAppearanceCardProps): React
             </ScrollView>
         </SectionCard>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { flexBasis: 100, flexGrow: 3 },

@@ -1,15 +1,13 @@
-import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Database } from '../../domain/database';
-import { countGamePitches, getGameReplay, type GameCommand } from '../../domain/game';
-import { countLogProblems } from '../../domain/gameEditing';
+import { countGamePitches, type GameCommand } from '../../domain/game';
 import { formatPitchQuantity } from '../../domain/labels';
 import type { Game, Pitcher } from '../../domain/model';
 import type { RecommendationSet } from '../../engine';
 import { useKeepScreenAwake } from '../../hooks/useKeepScreenAwake';
 import { SPACING } from '../../styles/metrics';
-import { FontScaleLimitContext, MinHeightView, Screen, type IconActionProps } from '../common';
+import { FontScaleLimitContext, MinHeightView, Screen } from '../common';
 import { InPlaySheet, PitchTypeRow, ResultRow } from '../pitch';
 import { WhyThisCallSheet } from '../recommendation/WhyThisCallSheet';
 import { LastEntryBar } from './LastEntryBar';
@@ -21,6 +19,7 @@ import { LIVE_SHEETS } from './sheets';
 import type { LiveSheetName } from './sheets/liveSheet';
 import { TabletSidebar } from './TabletSidebar';
 import { useFlickHint } from './useFlickHint';
+import { useHeaderActions } from './useHeaderActions';
 import { useLiveGame } from './useLiveGame';
 import { useLiveLayout } from './useLiveLayout';
 import { usePitchEntry } from './usePitchEntry';
@@ -37,12 +36,12 @@ const MIN_PAGE_HEIGHT = 462;
 const MIN_SCOREBOARD_HEIGHT = 44;
 
 export function LiveTracking({ database, game, pitcher, recommendations }: LiveTrackingProps): ReactNode {
-    const router = useRouter();
     const { density, hasSidebar, showsAppearanceCard, isScoreboardCollapsed } = useLiveLayout();
     const live = useLiveGame(database, game, pitcher);
     const entry = usePitchEntry(live);
     const [sheetName, setSheetName] = useState<LiveSheetName | null>(null);
     const [explainedCallIndex, setExplainedCallIndex] = useState<number | null>(null);
+    const actions = useHeaderActions(live, setSheetName);
     useKeepScreenAwake();
     useFlickHint(live.steps.some((step) => step.closesAppearance));
 
@@ -51,22 +50,11 @@ export function LiveTracking({ database, game, pitcher, recommendations }: LiveT
         live.runCommand(command);
     }
 
-    function explainCall(callIndex: number): void {
+    const explainCall = useCallback((callIndex: number) => {
         setSheetName(null);
         setExplainedCallIndex(callIndex);
-    }
+    }, []);
 
-    const problemCount = countLogProblems(getGameReplay(database, game));
-    const actions: IconActionProps[] = [
-        {
-            icon: problemCount > 0 ? 'alert' : 'playlist-edit',
-            label: problemCount > 0 ? `Pitch log, ${problemCount} to fix` : 'Pitch log',
-            onPress: () => router.push(`/game/${game.id}/log`),
-            testID: 'pitch-log-button',
-        },
-        { icon: 'flag-checkered', label: 'End game', onPress: () => setSheetName('endGame'), testID: 'end-game-button' },
-        { icon: 'dots-vertical', label: 'Game menu', onPress: () => setSheetName('menu'), testID: 'game-menu-button' },
-    ];
     const subtitle = isScoreboardCollapsed ? formatPitchQuantity(countGamePitches(live.steps, pitcher.id)) : undefined;
     const rowStyles = ROW_STYLES[density];
     const ActiveSheet = sheetName && LIVE_SHEETS[sheetName];
@@ -85,9 +73,11 @@ export function LiveTracking({ database, game, pitcher, recommendations }: LiveT
                         )}
                         <RecommendationCard
                             live={live}
-                            entry={entry}
                             recommendations={recommendations}
+                            selectedType={entry.type}
+                            targetZone={entry.intendedZone}
                             isCompact={density === 'compact'}
+                            onToggleCall={entry.toggleCall}
                             onExplain={explainCall}
                             style={rowStyles.calls}
                         />
@@ -98,7 +88,7 @@ export function LiveTracking({ database, game, pitcher, recommendations }: LiveT
                             style={styles.types}
                         />
                         <LiveZonePanel live={live} entry={entry} style={styles.zones} />
-                        <ResultRow onSelect={(result) => entry.submitResult(result)} style={styles.results} />
+                        <ResultRow onSelect={entry.submitResult} style={styles.results} />
                         <LastEntryBar live={live} entry={entry} openSheet={setSheetName} />
                     </View>
                 </MinHeightView>

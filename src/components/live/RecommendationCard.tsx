@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { PitchCall, PitchType, Zone } from '../../domain/model';
 import { getWristbandCode } from '../../domain/wristband';
 import type { Recommendation, RecommendationSet } from '../../engine';
 import { TARGET_COLORS } from '../../styles/palette';
@@ -8,25 +9,28 @@ import { AppText, IconAction, TextFitView, Touchable, useCardStyle } from '../co
 import { CallRow } from '../pitch';
 import { RecommendationTile } from './RecommendationTile';
 import type { LiveGame } from './useLiveGame';
-import type { PitchEntry } from './usePitchEntry';
 
 interface RecommendationCardProps {
     live: LiveGame;
-    entry: PitchEntry;
     recommendations: RecommendationSet;
+    selectedType: PitchType;
+    targetZone: Zone | null;
     /** Shows the three calls side by side, with their short reasons. */
     isCompact: boolean;
+    onToggleCall: (call: PitchCall) => void;
     onExplain: (callIndex: number) => void;
     style: StyleProp<ViewStyle>;
 }
 
 const CONTENT_SIZES = { compact: { width: 359, height: 61 }, standard: { width: 365, height: 112 } };
 
-export function RecommendationCard({
+export const RecommendationCard = memo(function RecommendationCard({
     live,
-    entry,
     recommendations,
+    selectedType,
+    targetZone,
     isCompact,
+    onToggleCall,
     onExplain,
     style,
 }: RecommendationCardProps): ReactNode {
@@ -35,7 +39,7 @@ export function RecommendationCard({
     function renderCall(call: Recommendation, callIndex: number): ReactNode {
         const position = callIndex + 1;
         const code = getWristbandCode(live.database, live.game, call);
-        const isSelected = call.type === entry.type && call.zone === entry.intendedZone;
+        const isSelected = call.type === selectedType && call.zone === targetZone;
         return (
             <View key={callIndex} style={[styles.call, { backgroundColor: isSelected ? status.warning.fill : colors.surface }]}>
                 <Touchable
@@ -43,7 +47,7 @@ export function RecommendationCard({
                     role="checkbox"
                     aria-checked={isSelected}
                     accessibilityHint="Calls this pitch and sets its target"
-                    onPress={() => entry.toggleCall(call)}
+                    onPress={() => onToggleCall(call)}
                     onLongPress={() => onExplain(callIndex)}
                     style={styles.button}
                     testID={`recommendation-${position}`}
@@ -84,7 +88,7 @@ export function RecommendationCard({
             )}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { flex: 1, gap: 1, overflow: 'hidden' },

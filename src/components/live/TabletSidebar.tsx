@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/metrics';
 import { FontScaleLimitContext, SectionCard } from '../common';
@@ -13,7 +13,7 @@ interface TabletSidebarProps {
     openSheet: OpenSheet;
 }
 
-export function TabletSidebar({ live, openSheet }: TabletSidebarProps): ReactNode {
+export const TabletSidebar = memo(function TabletSidebar({ live, openSheet }: TabletSidebarProps): ReactNode {
     return (
         <View style={styles.sidebar}>
             <Scoreboard live={live} openSheet={openSheet} showsStatusLines={false} style={styles.scoreboard} />
@@ -27,7 +27,7 @@ export function TabletSidebar({ live, openSheet }: TabletSidebarProps): ReactNod
             </ScrollView>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     sidebar: { width: 320, gap: SPACING.inline },

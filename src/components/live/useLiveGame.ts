@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { findRecord, getOutingLog, type Database } from '../../domain/database';
 import {
@@ -30,32 +31,35 @@ export interface LiveGame extends GameReplay {
     readonly runCommand: (command: GameCommand) => void;
 }
 
+/** The result keeps its identity until the database changes, so a tap that saves nothing skips the memoised panels. */
 export function useLiveGame(database: Database, game: Game, pitcher: Pitcher): LiveGame {
     const store = useStore<RootState>();
     const dispatch = useAppDispatch();
     const playHaptic = useHaptics();
-    const log = getOutingLog(database.outings, game.id);
-    const { state, steps } = getGameReplay(database, game);
-    const appearances = listChartedAppearances(log);
+    return useMemo(() => {
+        const log = getOutingLog(database.outings, game.id);
+        const { state, steps } = getGameReplay(database, game);
+        const appearances = listChartedAppearances(log);
 
-    function runCommand(command: GameCommand): void {
-        // A command describes the rendered state. A second press that arrives before the next render is a duplicate.
-        if (getOutingLog(store.getState().outings, game.id) !== log) return;
-        dispatch(recordGameEntry({ gameId: game.id, command }));
-        playHaptic('saved');
-    }
+        function runCommand(command: GameCommand): void {
+            // A command describes the rendered state. A second press that arrives before the next render is a duplicate.
+            if (getOutingLog(store.getState().outings, game.id) !== log) return;
+            dispatch(recordGameEntry({ gameId: game.id, command }));
+            playHaptic('saved');
+        }
 
-    return {
-        database,
-        game,
-        state,
-        steps,
-        pitcher,
-        hitter: findRecord(database.hitters, getCurrentHitterId(state.order)),
-        hitterName: getCurrentHitterName(database, state),
-        batterSide: getBatterSide(database, state),
-        appearances,
-        openAppearance: appearances.findLast(({ appearance }) => appearance === state.openAppearance),
-        runCommand,
-    };
+        return {
+            database,
+            game,
+            state,
+            steps,
+            pitcher,
+            hitter: findRecord(database.hitters, getCurrentHitterId(state.order)),
+            hitterName: getCurrentHitterName(database, state),
+            batterSide: getBatterSide(database, state),
+            appearances,
+            openAppearance: appearances.findLast(({ appearance }) => appearance === state.openAppearance),
+            runCommand,
+        };
+    }, [database, dispatch, game, pitcher, playHaptic, store]);
 }

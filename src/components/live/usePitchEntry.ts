@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { PitchCommand } from '../../domain/game';
 import type { EntryResult } from '../../domain/labels';
 import type { PitchCall, PitchType, Zone } from '../../domain/model';
 import { listAllowedPitchTypes } from '../../domain/pitches';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useRepeatGuard } from '../../hooks/useRepeatGuard';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { LiveGame } from './useLiveGame';
 
 /** The parts of the next pitch that are entered but not saved. */
@@ -47,7 +48,7 @@ export function usePitchEntry({ pitcher, runCommand }: LiveGame): PitchEntry {
     const isRepeatPress = useRepeatGuard();
     const [chosenType, setChosenType] = useState<PitchType | null>(null);
     const [draft, setDraft] = useState(EMPTY_DRAFT);
-    const types = listAllowedPitchTypes(pitcher.arsenal);
+    const types = useMemo(() => listAllowedPitchTypes(pitcher.arsenal), [pitcher.arsenal]);
     const type = types.find((candidate) => candidate === chosenType) ?? types[0] ?? 'OTHER';
 
     function updateDraft(changes: Partial<PitchDraft>): void {
@@ -64,17 +65,17 @@ export function usePitchEntry({ pitcher, runCommand }: LiveGame): PitchEntry {
         ...draft,
         types,
         type,
-        selectType(nextType) {
+        selectType: useStableCallback((nextType: PitchType) => {
             setChosenType(nextType);
             updateDraft(nextType === type ? {} : { intendedZone: null });
-        },
+        }),
         selectZone: (zone) => updateDraft({ zone, isZoneRequested: false }),
-        toggleCall(call) {
+        toggleCall: useStableCallback((call: PitchCall) => {
             setChosenType(call.type);
             updateDraft({ intendedZone: call.type === type && call.zone === draft.intendedZone ? null : call.zone });
-        },
+        }),
         setVelocity: (velocity) => updateDraft({ velocity }),
-        submitResult(result, flickZone) {
+        submitResult: useStableCallback((result: EntryResult, flickZone?: Zone) => {
             const zone = flickZone ?? draft.zone;
             const isRepeat = isRepeatPress(result);
             if (zone === undefined) {
@@ -84,7 +85,7 @@ export function usePitchEntry({ pitcher, runCommand }: LiveGame): PitchEntry {
             } else {
                 savePitch({ zone, result });
             }
-        },
+        }),
         submitPlay: (details) => savePitch({ zone: draft.zone ?? null, result: 'inPlay', ...details }),
         cancelPlay: () => updateDraft({ isOutcomeRequested: false }),
         clearDraft: () => setDraft(EMPTY_DRAFT),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { PITCH_TYPE_LABELS } from '../../domain/labels';
 import type { PitchType } from '../../domain/model';
@@ -20,7 +20,7 @@ const NAMED_BUTTON_WIDTHS = { caption: 69, label: 79 };
 const CODE_BUTTON_WIDTH = 46;
 
 /** One button per pitch type, on one line. Buttons show the full name where it fits and the code otherwise. */
-export function PitchTypeRow({ types, selectedType, onSelect, style }: PitchTypeRowProps): ReactNode {
+export const PitchTypeRow = memo(function PitchTypeRow({ types, selectedType, onSelect, style }: PitchTypeRowProps): ReactNode {
     const { colors } = useAppTheme();
     const maxNamedCount = (useIsTablet() ? 6 : 5) - Number(types.includes('KN'));
     const showsNames = types.length <= maxNamedCount;
@@ -60,7 +60,7 @@ export function PitchTypeRow({ types, selectedType, onSelect, style }: PitchType
             })}
         </TextFitView>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: 4 },

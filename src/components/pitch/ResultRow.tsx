@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ENTRY_RESULTS, RESULT_LABELS, SHORT_RESULT_LABELS, type EntryResult } from '../../domain/labels';
 import { RADIUS } from '../../styles/metrics';
@@ -17,7 +17,7 @@ const ACCESSIBILITY_LABELS = { ...RESULT_LABELS, swingingStrike: 'Swing and miss
 
 const CONTENT_SIZE = { width: 305, height: 30 };
 
-export function ResultRow({ selectedResult, onSelect, style }: ResultRowProps): ReactNode {
+export const ResultRow = memo(function ResultRow({ selectedResult, onSelect, style }: ResultRowProps): ReactNode {
     return (
         <TextFitView
             contentSize={CONTENT_SIZE}
@@ -43,7 +43,7 @@ export function ResultRow({ selectedResult, onSelect, style }: ResultRowProps): 
             ))}
         </TextFitView>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: 4, minHeight: 48 },

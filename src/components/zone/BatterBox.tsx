@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HAND_LABELS } from '../../domain/labels';
 import { getOppositeSide } from '../../domain/players';
@@ -13,7 +13,7 @@ interface BatterBoxProps {
 }
 
 /** One side of the plate: its "In" or "Away" label, and the batter when he stands there. */
-export function BatterBox({ edge, orientation, onToggleSide }: BatterBoxProps): ReactNode {
+export const BatterBox = memo(function BatterBox({ edge, orientation, onToggleSide }: BatterBoxProps): ReactNode {
     const isOccupied = isInsideOnLeft(orientation) === (edge === 'left');
     const side = isOccupied ? orientation.batterSide : getOppositeSide(orientation.batterSide);
     const edgeLabel = getEdgeLabels(orientation)[edge];
@@ -45,7 +45,7 @@ export function BatterBox({ edge, orientation, onToggleSide }: BatterBoxProps): 
             {content}
         </Touchable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     box: { flex: 1, paddingTop: 2 },

@@ -1,9 +1,11 @@
+import noop from 'lodash/noop';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import type { Side } from '../../domain/model';
 import { GRID_UNIT_COUNT, VIEWPOINT_LABELS } from '../../domain/zoneGeometry';
 import { useGridOrientation } from '../../hooks/useGridOrientation';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { MIN_TARGET_SIZE, RADIUS } from '../../styles/metrics';
 import { PLATE_COLOR } from '../../styles/palette';
 import { useAppTheme } from '../../styles/theme';
@@ -43,6 +45,7 @@ export function ZonePanel({
 }: ZonePanelProps): ReactNode {
     const theme = useAppTheme();
     const orientation = useGridOrientation(batterSide);
+    const toggleSide = useStableCallback(onToggleSide ?? noop);
     const maxGridWidth = useWindowDimensions().height * MAX_GRID_WIDTH_RATIO;
     const grid = <ZoneGrid orientation={orientation} {...gridProps} />;
     const panelColors = isHighlighted
@@ -51,7 +54,7 @@ export function ZonePanel({
     return (
         <View style={[styles.panel, panelColors, style]} testID="zone-panel">
             <View style={styles.sideColumn}>
-                <BatterBox edge="left" orientation={orientation} onToggleSide={onToggleSide} />
+                <BatterBox edge="left" orientation={orientation} onToggleSide={onToggleSide && toggleSide} />
                 <View style={styles.corner}>{cornerControl}</View>
             </View>
             <View style={[styles.gridColumn, { maxWidth: maxGridWidth }]}>
@@ -63,7 +66,7 @@ export function ZonePanel({
                 </View>
             </View>
             <View style={styles.sideColumn}>
-                <BatterBox edge="right" orientation={orientation} onToggleSide={onToggleSide} />
+                <BatterBox edge="right" orientation={orientation} onToggleSide={onToggleSide && toggleSide} />
                 <View style={styles.corner}>
                     <AppText variant="caption" tone="muted" align="center" maxFontSizeMultiplier={1}>
                         {VIEWPOINT_LABELS[orientation.viewpoint]}

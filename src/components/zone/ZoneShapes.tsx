@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import type { Zone } from '../../domain/model';
@@ -15,6 +15,8 @@ interface ZoneShapesProps {
 const UNIT_SIZE = 50;
 const VIEW_BOX_SIZE = GRID_UNIT_COUNT * UNIT_SIZE;
 const UNIT_PERCENT = 100 / GRID_UNIT_COUNT;
+
+const MemoizedPolygon = memo(Polygon);
 
 /** Returns the style that positions a view over a rectangle of the grid, given in grid units. */
 export function getGridAreaStyle(column: number, row: number, width = 1, height = 1): ViewStyle {
@@ -34,7 +36,7 @@ export function ZoneShapes({ cells, getFill }: ZoneShapesProps): ReactNode {
         <View aria-hidden style={styles.layer}>
             <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`} preserveAspectRatio="none">
                 {cells.map((cell) => (
-                    <Polygon
+                    <MemoizedPolygon
                         key={cell.zone}
                         points={formatOutlinePoints(cell, UNIT_SIZE, UNIT_SIZE)}
                         fill={getFill(cell.zone) ?? (isChaseZone(cell.zone) ? zoneColors.chaseCell : zoneColors.innerCell)}

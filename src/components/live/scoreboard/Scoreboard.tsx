@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { countGamePitches, markTopOfOrder } from '../../../domain/game';
 import { formatOrdinal, HAND_LABELS, OUTCOME_LABELS } from '../../../domain/labels';
@@ -41,7 +41,7 @@ function describeHitter({ state, batterSide, hitter, appearances }: LiveGame): P
     };
 }
 
-export function Scoreboard({ live, openSheet, showsStatusLines, style }: ScoreboardProps): ReactNode {
+export const Scoreboard = memo(function Scoreboard({ live, openSheet, showsStatusLines, style }: ScoreboardProps): ReactNode {
     const { database, game, state, pitcher, hitter, hitterName } = live;
     const workload = getLiveWorkload(database, game);
     const brief = hitter && getHitterBrief(database, hitter.id, game.id);
@@ -106,7 +106,7 @@ export function Scoreboard({ live, openSheet, showsStatusLines, style }: Scorebo
             </MinHeightView>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     board: { backgroundColor: SCOREBOARD_COLORS.background, borderRadius: RADIUS.card, overflow: 'hidden' },
