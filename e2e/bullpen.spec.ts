@@ -99,7 +99,8 @@ test('notes follow a bullpen to its summary, from which it can be reopened and d
     await page.getByTestId('sheet-close-button').click();
     await endBullpen(page);
     await expect(page.getByTestId('notes-input')).toHaveValue('Stay closed');
-    await page.getByTestId('reopen-bullpen-button').click();
+    await page.getByTestId('menu-button').click();
+    await page.getByTestId('menu-reopen').click();
     await page.getByTestId('bullpen-menu-button').click();
     await page.getByTestId('menu-delete').click();
     await expect(page.getByTestId('confirm-dialog')).toContainText('25 pitches');
@@ -196,4 +197,19 @@ test('the lesson report is one page with every pitch type, progress and notes', 
     await page.setContent(buildBullpenReportPdf(builder.database, { sessionId, includesNotes: true, today: TEST_TODAY }).html);
     const pdf = await page.pdf({ preferCSSPageSize: true });
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+});
+
+test('a pitch type is added to the arsenal without leaving the bullpen', async ({ page }) => {
+    await openApp(page, '/bullpen/new', buildDatabase({ pitchers: [buildPitcher({ arsenal: ['FB4'] })] }));
+    await page.getByTestId('start-bullpen-button').click();
+    await page.getByTestId('bullpen-menu-button').click();
+    await page.getByTestId('menu-edit-pitcher').click();
+    await page.getByTestId('arsenal-CH').click();
+    await page.getByTestId('save-button').click();
+    await expect(page.getByTestId('pitch-type-CH')).toBeVisible();
+});
+
+test('a bullpen of an earlier year is listed with its year', async ({ page }) => {
+    await openApp(page, '/bullpen', new BullpenBuilder({ date: '2026-01-18' }).database);
+    await expect(page.getByTestId('bullpen-card')).toContainText('Jan 18, 2026');
 });

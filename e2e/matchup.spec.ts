@@ -12,9 +12,9 @@ const { database } = chartSliderHitter(hitter, { pitcher })
 
 test('a matchup shows history, best pitches, weak zones and a plan that can be stepped, explained and saved', async ({ page }) => {
     await openApp(page, '/matchup', database);
-    await page.getByRole('button', { name: 'Pick the pitcher' }).click();
+    await page.getByRole('button', { name: 'Choose the pitcher' }).click();
     await page.getByRole('dialog').getByText(pitcher.name).click();
-    await page.getByRole('button', { name: 'Pick the hitter' }).click();
+    await page.getByRole('button', { name: 'Choose the hitter' }).click();
     await page.getByRole('dialog').getByText(hitter.name).click();
     await expect(page.getByTestId('matchup-history')).toContainText('2 for 4');
     await expect(page.getByTestId('best-pitches').getByRole('rowheader').first()).toContainText('Slider');

@@ -43,5 +43,5 @@ test('merging an unnamed hitter into a named one keeps the name', async ({ page 
         .getByRole('button', { name: /^Ben Ortiz/ })
         .tap();
     await page.getByTestId('merge-button').tap();
-    await expect(page.getByTestId('hitter-card')).toHaveText([/Ben Ortiz.*Faced 1 time/]);
+    await expect(page.getByTestId('hitter-card')).toHaveText([/Ben Ortiz.*Faced once/]);
 });

@@ -14,7 +14,7 @@ export default function NewBullpenRoute(): ReactNode {
     if (pitcher || activePitchers.length > 0)
         return <NewBullpenForm initialPitcherId={pitcher?.id ?? ''} initialPlanKey={planId} />;
     return (
-        <Screen title="New bullpen">
+        <Screen title="New Bullpen">
             <NoPitchersState icon="bullseye-arrow" message="A bullpen needs a pitcher and the pitches he throws." />
         </Screen>
     );

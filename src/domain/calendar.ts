@@ -38,6 +38,11 @@ export function formatDay(day: CalendarDay, style: keyof typeof DAY_PATTERNS): s
     return format(parseCalendarDay(day), DAY_PATTERNS[style]);
 }
 
+/** Formats "Thu, Jan 7" within the year of `today`, and "Jan 7, 2026" otherwise. */
+export function formatOutingDay(day: CalendarDay, today: CalendarDay): string {
+    return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'withWeekday' : 'long');
+}
+
 export function isDayInRange(day: CalendarDay, { from, to }: DateRange): boolean {
     return (from === null || day >= from) && (to === null || day <= to);
 }

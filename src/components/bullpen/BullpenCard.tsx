@@ -1,13 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDay } from '../../domain/calendar';
+import { formatOutingDay } from '../../domain/calendar';
 import { getOutingLog, getRecord, type Database } from '../../domain/database';
 import { formatPitchQuantity } from '../../domain/labels';
 import type { BullpenSession } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
 import { formatRate, formatSample } from '../../domain/rate';
 import { computeCommandRate } from '../../domain/statistics';
+import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../styles/metrics';
 import { ActionCard, type MenuAction } from '../cardList';
 import { AppText, Row } from '../common';
@@ -22,12 +23,13 @@ interface BullpenCardProps {
 
 export function BullpenCard({ database, session, showsRestStatus }: BullpenCardProps): ReactNode {
     const router = useRouter();
+    const today = useToday();
     const deleteBullpen = useDeleteBullpen();
     const { id, pitcherId } = session;
     const { pitches } = getOutingLog(database.outings, id);
     const commandRate = computeCommandRate(pitches);
     const title = formatPlayerName(getRecord(database.pitchers, pitcherId));
-    const facts = [formatDay(session.date, 'withWeekday'), formatPitchQuantity(pitches.length), session.planName].filter(Boolean);
+    const facts = [formatOutingDay(session.date, today), formatPitchQuantity(pitches.length), session.planName].filter(Boolean);
     const menuActions: MenuAction[] = [
         { id: 'summary', label: 'Summary', icon: 'chart-box-outline', onPress: () => router.push(`/bullpen/${id}/summary`) },
         { id: 'export', label: 'Export', icon: 'export-variant', onPress: () => router.push(`/export?report=bullpen&id=${id}`) },

@@ -73,7 +73,7 @@ export function NewBullpenForm({ initialPitcherId, initialPlanKey }: NewBullpenF
 
     return (
         <Screen
-            title="New bullpen"
+            title="New Bullpen"
             footer={
                 <AppButton
                     label="Start bullpen"

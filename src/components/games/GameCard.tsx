@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDay } from '../../domain/calendar';
+import { formatOutingDay } from '../../domain/calendar';
 import { findRecord, getOutingLog } from '../../domain/database';
 import { getGameScore } from '../../domain/game';
 import { formatPitchQuantity } from '../../domain/labels';
@@ -37,12 +37,8 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     const result = getGameResult(game);
     const scoreText = result === 'unscored' ? EMPTY_VALUE_TEXT : `${ourRuns}-${theirRuns}`;
     const title = `vs ${game.opponent}`;
-    const isThisYear = game.date.slice(0, 4) === useToday().slice(0, 4);
-    const facts = [
-        formatDay(game.date, isThisYear ? 'withWeekday' : 'long'),
-        game.level,
-        formatPitchQuantity(pitches.length),
-    ].filter(Boolean);
+    const today = useToday();
+    const facts = [formatOutingDay(game.date, today), game.level, formatPitchQuantity(pitches.length)].filter(Boolean);
     const pitcherIds = [...new Set(pitches.map(({ pitcherId }) => pitcherId))];
     const pitcherNames = pitcherIds.flatMap((pitcherId) => findRecord(database.pitchers, pitcherId)?.name ?? []);
     const menuActions: MenuAction[] = [

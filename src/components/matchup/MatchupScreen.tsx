@@ -17,7 +17,7 @@ interface MatchupScreenProps extends MatchupParams {
     onChange: (params: MatchupParams) => void;
 }
 
-const SHEET_LABELS = { pitcherForm: 'Add a pitcher', pitcherPicker: 'Pick the pitcher', hitterPicker: 'Pick the hitter' };
+const SHEET_LABELS = { pitcherForm: 'Add a pitcher', pitcherPicker: 'Choose the pitcher', hitterPicker: 'Choose the hitter' };
 
 /** An id of a deleted player leaves that picker empty. */
 export function MatchupScreen({ pitcherId, hitterId, onChange }: MatchupScreenProps): ReactNode {
@@ -48,8 +48,8 @@ export function MatchupScreen({ pitcherId, hitterId, onChange }: MatchupScreenPr
                 <MatchupCards key={`${pitcher.id} ${hitter.id}`} pitcher={pitcher} hitter={hitter} />
             ) : (
                 <EmptyState
-                    icon="target"
-                    title="Pick a pitcher and a hitter"
+                    icon="sword-cross"
+                    title="Choose a pitcher and a hitter"
                     message="See their history, what works against him, and a plan for every count."
                     action={{ label: SHEET_LABELS[nextSheet], onPress: () => setOpenSheet(nextSheet) }}
                 />

@@ -26,7 +26,9 @@ export function HitterCard({ hitter, onEdit, onMerge }: HitterCardProps): ReactN
     const appearanceCount = listHitterAppearances(useDatabase(), id).length;
     const facts = [
         describeBats(bats),
-        appearanceCount === 0 ? 'Not faced yet' : `Faced ${formatQuantity(appearanceCount, 'time')}`,
+        appearanceCount === 0
+            ? 'Not faced yet'
+            : `Faced ${appearanceCount === 1 ? 'once' : formatQuantity(appearanceCount, 'time')}`,
     ];
     const menuActions: MenuAction[] = [
         { id: 'edit', label: 'Edit', icon: 'pencil-outline', onPress: onEdit },

@@ -48,13 +48,13 @@ export function HitterMenuSheet({ hitter, onEdit, onMerge, onClose }: HitterMenu
             id: 'matchup',
             label: 'Matchup',
             description: 'A plan for one of your pitchers',
-            icon: 'target',
+            icon: 'sword-cross',
             onPress: () => router.push({ pathname: '/matchup', params: { hitterId: hitter.id } }),
         },
         ...(hitter.teamName.trim() ? teamActions : []),
         { id: 'merge', label: 'Merge', description: 'Join two records of the same player', icon: 'call-merge', onPress: onMerge },
         archiveAction,
-        { id: 'delete', label: 'Delete', icon: 'delete-outline', isDestructive: true, onPress: requestDeletion },
+        { id: 'delete', label: 'Delete hitter', icon: 'delete-outline', isDestructive: true, onPress: requestDeletion },
     ];
     return <ActionMenuSheet title={formatPlayerName(hitter)} actions={actions} onClose={onClose} />;
 }

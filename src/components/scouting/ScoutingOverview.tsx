@@ -34,7 +34,7 @@ export const ScoutingOverview = memo(function ScoutingOverview({ hitter, appeara
                         <FigureGrid figures={figures} columnCount={4} testID="hitter-figures" />
                         <AppButton
                             label="Plan a matchup"
-                            icon="target"
+                            icon="sword-cross"
                             onPress={() => router.push({ pathname: '/matchup', params: { hitterId: hitter.id } })}
                             testID="matchup-button"
                         />

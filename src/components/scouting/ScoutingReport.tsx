@@ -41,6 +41,7 @@ export function ScoutingReport({ hitter, appearances }: ScoutingReportProps): Re
         <>
             <CardList
                 groups={groups}
+                hasFab
                 describeGroup={({ items }) => `${items.length}, latest first`}
                 header={
                     <View style={styles.header}>

@@ -24,20 +24,18 @@ export function ScoutingReportScreen({ hitter }: ScoutingReportScreenProps): Rea
     const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | 'merge' | null>(null);
     const appearances = useMemo(() => listHitterAppearances(database, id), [database, id]);
     const closeSheet = (): void => setOpenSheet(null);
-    const actions: IconActionProps[] = [
-        {
-            icon: 'export-variant',
-            label: 'Export',
-            onPress: () => router.push({ pathname: '/export', params: { report: 'hitter', id } }),
-            testID: 'export-button',
-        },
-        { icon: 'dots-vertical', label: 'More actions', onPress: () => setOpenSheet('menu'), testID: 'menu-button' },
-    ];
+    const exportAction: IconActionProps = {
+        icon: 'export-variant',
+        label: 'Export',
+        onPress: () => router.push({ pathname: '/export', params: { report: 'hitter', id } }),
+        testID: 'export-button',
+    };
     return (
         <Screen
             title={formatPlayerName(hitter)}
             subtitle={describeHitterProfile(hitter)}
-            actions={actions}
+            actions={[{ icon: 'dots-vertical', label: 'Hitter menu', onPress: () => setOpenSheet('menu'), testID: 'menu-button' }]}
+            fab={exportAction}
             scrolls={appearances.length === 0}
         >
             {appearances.length > 0 ? (

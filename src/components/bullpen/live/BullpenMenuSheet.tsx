@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { LiveBullpen } from '../../../domain/bullpen';
 import { formatPitchCall } from '../../../domain/labels';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { skipPlanStep } from '../../../state/bullpens/bullpenThunks';
 import { ListRow, Sheet } from '../../common';
+import { PitcherFormSheet } from '../../roster/PitcherFormSheet';
 
 interface BullpenMenuSheetProps {
     bullpen: LiveBullpen;
@@ -16,12 +17,14 @@ interface BullpenMenuSheetProps {
 export function BullpenMenuSheet({ bullpen, onEnd, onDelete, onClose }: BullpenMenuSheetProps): ReactNode {
     const dispatch = useAppDispatch();
     const { session, pitcher, planPosition } = bullpen;
+    const [isEditing, setIsEditing] = useState(false);
 
     function runAction(action: () => void): void {
         onClose();
         action();
     }
 
+    if (isEditing) return <PitcherFormSheet pitcher={pitcher} onClose={onClose} />;
     return (
         <Sheet title="Bullpen" subtitle={pitcher.name} onClose={onClose}>
             <View>
@@ -35,6 +38,13 @@ export function BullpenMenuSheet({ bullpen, onEnd, onDelete, onClose }: BullpenM
                         testID="menu-skip-step"
                     />
                 )}
+                <ListRow
+                    title="Edit his pitches or limit"
+                    icon="pencil-outline"
+                    trailing={null}
+                    onPress={() => setIsEditing(true)}
+                    testID="menu-edit-pitcher"
+                />
                 <ListRow
                     title="End bullpen"
                     icon="flag-checkered"

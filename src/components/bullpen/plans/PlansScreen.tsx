@@ -23,7 +23,7 @@ export function PlansScreen(): ReactNode {
     const closeSheet = (): void => setSheet(null);
     return (
         <Screen
-            title="Bullpen plans"
+            title="Bullpen Plans"
             scrolls={false}
             fab={{ icon: 'plus', label: 'New plan', onPress: () => setSheet({ kind: 'new' }), testID: 'new-plan-button' }}
         >

@@ -1,18 +1,21 @@
 import { useRouter } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { listOpenBullpens } from '../../../domain/bullpen';
 import { getRecord } from '../../../domain/database';
 import { formatPlayerName } from '../../../domain/players';
 import { describeDatedRest, describeRestStatus } from '../../../domain/rest';
-import { useDatabase } from '../../../hooks/useStore';
+import { useAppDispatch, useDatabase } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { buildBullpenReport } from '../../../reports/bullpen';
+import { editBullpen } from '../../../state/bullpens/bullpenThunks';
+import { ActionMenuSheet } from '../../cardList';
 import { LineChart } from '../../charts';
-import { AppButton, AppText, Columns, DataTable, FigureGrid, Notice, Screen, SectionCard } from '../../common';
+import { AppText, Columns, DataTable, FigureGrid, Notice, Screen, SectionCard } from '../../common';
+import { DateField } from '../../form';
 import { BullpenNotesCard } from '../BullpenNotesCard';
-import { BullpenActionsCard } from './BullpenActionsCard';
 import { BullpenGridCard } from './BullpenGridCard';
 import { MissDiagramView } from './MissDiagramView';
+import { useBullpenActions } from './useBullpenActions';
 
 interface BullpenSummaryScreenProps {
     sessionId: string;
@@ -21,26 +24,22 @@ interface BullpenSummaryScreenProps {
 export function BullpenSummaryScreen({ sessionId }: BullpenSummaryScreenProps): ReactNode {
     const router = useRouter();
     const database = useDatabase();
+    const dispatch = useAppDispatch();
     const today = useToday();
     const report = useMemo(() => buildBullpenReport(database, sessionId), [database, sessionId]);
     const { session, restStatus, command, trend } = report;
     const openSession = listOpenBullpens(database.bullpenSessions).findLast(({ date }) => date === session.date);
     const hasPitches = report.pitchCount > 0;
+    const menuActions = useBullpenActions(session);
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const openExport = (): void => router.push(`/export?report=bullpen&id=${sessionId}`);
     return (
         <Screen
             title={formatPlayerName(report.pitcher)}
             subtitle={report.subtitle}
             width="wide"
-            footer={
-                hasPitches && (
-                    <AppButton
-                        label="Export lesson report"
-                        icon="export-variant"
-                        onPress={() => router.push(`/export?report=bullpen&id=${sessionId}`)}
-                        testID="export-button"
-                    />
-                )
-            }
+            actions={[{ icon: 'dots-vertical', label: 'Bullpen menu', onPress: () => setIsMenuOpen(true), testID: 'menu-button' }]}
+            fab={hasPitches ? { icon: 'export-variant', label: 'Export', onPress: openExport, testID: 'export-button' } : undefined}
         >
             {openSession && (
                 <Notice
@@ -88,10 +87,19 @@ export function BullpenSummaryScreen({ sessionId }: BullpenSummaryScreenProps): 
                                 <LineChart chart={trend.chart} />
                             </SectionCard>
                         )}
-                        <BullpenActionsCard session={session} />
+                        <SectionCard>
+                            <DateField
+                                label="Thrown on"
+                                value={session.date}
+                                onChange={(date) => dispatch(editBullpen({ sessionId, date }))}
+                            />
+                        </SectionCard>
                     </>
                 }
             />
+            {isMenuOpen && (
+                <ActionMenuSheet title={report.pitcher.name} actions={menuActions} onClose={() => setIsMenuOpen(false)} />
+            )}
         </Screen>
     );
 }
