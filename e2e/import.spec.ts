@@ -106,3 +106,14 @@ test('a game sent from its report is added on another phone', async ({ page }) =
         hitters: sender.lineup.map(({ name }) => ({ name })),
     });
 });
+
+test('pasted pitchers get the pitch types chosen on the preview', async ({ page }) => {
+    await openApp(page, '/import');
+    await page.getByTestId('import-paste-button').click();
+    await page.getByTestId('import-paste-input').fill('12 Sam Lee L\n7 Eli Park R');
+    await page.getByTestId('save-button').click();
+    await page.getByTestId('import-arsenal-CH').click();
+    await page.getByTestId('import-arsenal-CB').click();
+    const expectedPitcher = { arsenal: ['FB4', 'CB', 'CH'] };
+    expect((await submitImport(page)).pitchers).toMatchObject([expectedPitcher, expectedPitcher]);
+});

@@ -60,6 +60,7 @@ export function createDefaultChoices(today: CalendarDay): ImportChoices {
         opponentNames: new Map(),
         role: 'pitcher',
         omitsNonPitchers: false,
+        sharedArsenal: [],
         mapping: null,
         teamName: null,
         defaultDay: today,

@@ -39,7 +39,7 @@ export function Welcome(): ReactNode {
             <View style={styles.actions}>
                 <AppButton label="Add your first pitcher" icon="plus" onPress={() => router.navigate(ADD_PITCHER_HREF)} />
                 <Row gap={0} wraps style={styles.secondaryActions}>
-                    <AppButton label="Import a file" mode="text" onPress={() => router.push('/import')} />
+                    <AppButton label="Import a roster" mode="text" onPress={() => router.push('/import')} />
                     <AppButton label="Restore a backup" mode="text" onPress={importBackup} />
                 </Row>
                 {errorText && <Notice tone="error" message={errorText} />}

@@ -15,6 +15,8 @@ function getDestination({ totals, changes }: CompletedImport): { label: string; 
     const [game] = changes.upsert?.games ?? [];
     if (totals.gameCount > 1) return { label: 'See the games', href: '/games' };
     if (game) return { label: 'Open the game report', href: `/game/${game.id}/report` };
+    const [session] = changes.upsert?.bullpenSessions ?? [];
+    if (session && totals.bullpenCount === 1) return { label: 'Open the bullpen', href: `/bullpen/${session.id}/summary` };
     if (totals.bullpenCount > 0) return { label: 'See bullpens', href: '/bullpen', isTab: true };
     return { label: 'See the roster', href: totals.pitcherCount > 0 ? '/roster/pitchers' : '/roster/hitters', isTab: true };
 }

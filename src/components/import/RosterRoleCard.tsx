@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ChoiceChips, SectionCard, SegmentedChoice } from '../common';
+import { FieldFrame, PitchTypeChips } from '../form';
 import type { PreviewProps } from './previewProps';
 
 const ROLE_OPTIONS = [
@@ -29,6 +30,16 @@ export function RosterRoleCard({ preview: { roster }, choices, onChange }: Previ
                     value={choices.omitsNonPitchers}
                     onChange={(omitsNonPitchers) => onChange({ omitsNonPitchers })}
                 />
+            )}
+            {choices.role === 'pitcher' && roster.entries.every(({ arsenal }) => arsenal.length === 0) && (
+                <FieldFrame label="Pitches they throw" hint="For everyone on this list. Change any pitcher later in Roster.">
+                    <PitchTypeChips
+                        label="Pitches they throw"
+                        value={choices.sharedArsenal.length > 0 ? choices.sharedArsenal : ['FB4']}
+                        onChange={(sharedArsenal) => onChange({ sharedArsenal })}
+                        testID="import-arsenal"
+                    />
+                </FieldFrame>
             )}
         </SectionCard>
     );

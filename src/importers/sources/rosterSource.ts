@@ -1,4 +1,5 @@
 import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../../domain/task';
+import { PITCH_TYPES, type PitchType } from '../../domain/model';
 import { toNameKey } from '../names';
 import type { Roster } from '../roster/readRoster';
 import { RowIssueLog } from '../RowIssueLog';
@@ -8,9 +9,11 @@ export interface RosterChoices {
     readonly role: PlayerRole;
     /** Whether players whose season figures show no pitching are left out of a roster of pitchers. */
     readonly omitsNonPitchers: boolean;
+    /** Pitch types added to those that each entry lists. */
+    readonly sharedArsenal: readonly PitchType[];
 }
 
-export function* createRosterSource(roster: Roster, { role, omitsNonPitchers }: RosterChoices): Task<ImportSource> {
+export function* createRosterSource(roster: Roster, { role, omitsNonPitchers, sharedArsenal }: RosterChoices): Task<ImportSource> {
     const issueLog = new RowIssueLog();
     const playersByKey = new Map<string, SourcePlayer>();
     const isPitcher = role === 'pitcher';
@@ -28,7 +31,7 @@ export function* createRosterSource(roster: Roster, { role, omitsNonPitchers }: 
             jerseyNumber,
             teamName: entry.teamName || (isPitcher ? '' : UNNAMED_OPPONENT),
             hand: isPitcher ? (throws === 'S' ? null : throws) : entry.bats,
-            arsenal: entry.arsenal,
+            arsenal: PITCH_TYPES.filter((type) => entry.arsenal.includes(type) || sharedArsenal.includes(type)),
             pitchCount: 0,
         });
     });
