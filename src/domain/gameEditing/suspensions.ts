@@ -20,18 +20,21 @@ function isAfterGap(previousTime: number, time: number, chargedDay: CalendarDay)
     return time - previousTime >= MIN_GAP_MS && toCalendarDay(new Date(time)) > chargedDay;
 }
 
-/** Reads the times of the first entry, the pitches and the `gameResumed` events. Any other event may stem from a later edit. */
+/**
+ * Reads the times of the first entry, the pitches and the `gameResumed` events. Any other event may stem from a later edit.
+ * `lastTime` stays infinite while a game is charted after its date, because its entry times say nothing about the day of play.
+ */
 const scanTimeline = memoizeByIdentity((steps: readonly GameStep[]): { suspension: Suspension | null; lastTime: number } => {
     let suspension: Suspension | null = null;
     let lastTime = Infinity;
-    for (const [entryIndex, { entry, before }] of steps.entries()) {
+    for (const [entryIndex, { entry, before, after }] of steps.entries()) {
         if (entryIndex > 0 && isGameEvent(entry) && !isEventOfKind(entry, 'gameResumed')) continue;
         const time = Date.parse(entry.createdAt);
         if (isGameEvent(entry)) suspension = null;
         else if (isAfterGap(lastTime, time, before.date)) {
             suspension ??= { entryIndex, pitchSeq: entry.seq, chargedDay: before.date, recordedDay: toCalendarDay(new Date(time)) };
         }
-        lastTime = time;
+        if (Number.isFinite(lastTime) || toCalendarDay(new Date(time)) <= after.date) lastTime = time;
     }
     return { suspension, lastTime };
 });

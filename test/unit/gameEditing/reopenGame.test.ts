@@ -46,6 +46,12 @@ test('the day is asked for a game left overnight, but not for one that is being 
     expect(isResumePending(new GameBuilder({ date: '2027-01-02' }).replay, addHours(TEST_NOW, 1))).toBe(false);
 });
 
+test('a game charted from video over several days is not treated as suspended, until it is resumed live', () => {
+    const builder = new GameBuilder({ date: '2027-01-02' }).recordPitch('ball');
+    expect(isResumePending(builder.replay, addHours(TEST_NOW, 48))).toBe(false);
+    expect(isResumePending(reopenGame(builder.endGame(), TEST_TODAY).replay, addHours(TEST_NOW, 48))).toBe(true);
+});
+
 describe('two days after a game was left active', () => {
     const laterTime = addHours(TEST_NOW, 48);
     const createLaterContext = () => ({ ...createTestContext(), timestamp: laterTime.toISOString() });
