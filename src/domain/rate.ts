@@ -18,9 +18,12 @@ export function getRateValue({ count, total }: Rate): number | null {
     return total === 0 ? null : count / total;
 }
 
-/** Formats a `proportion` from 0 to 1 as "64%". */
+/** Formats a `proportion` from 0 to 1 as "64%". Only exactly 0 and 1 print as "0%" and "100%". */
 export function formatPercent(proportion: number | null): string {
-    return proportion === null ? EMPTY_VALUE_TEXT : `${Math.round(proportion * 100)}%`;
+    if (proportion === null) return EMPTY_VALUE_TEXT;
+    const percent = Math.round(proportion * 100);
+    if (percent === 0 && proportion > 0) return '<1%';
+    return percent === 100 && proportion < 1 ? '>99%' : `${percent}%`;
 }
 
 export function formatRate(rate: Rate): string {

@@ -40,6 +40,11 @@ export function describeOutcome({ outcome, outsOnPlay, runsOnPlay }: PlateAppear
     return appendRuns(outcome === 'out' && outsOnPlay === 3 ? PLAY_LABELS.triplePlay : OUTCOME_LABELS[outcome], runsOnPlay);
 }
 
+function describeOrderChange(before: GameState, after: GameState): string {
+    if (after.order.lineupIndex === 0 && before.order.lineupIndex > 0) return 'Top of the order';
+    return getCurrentHitterId(after.order) === getCurrentHitterId(before.order) ? 'Order changed, at bat' : 'Now batting';
+}
+
 function describeEvent(players: Players, event: GameEvent, { before, after, appearance }: GameStep): string {
     switch (event.kind) {
         case 'runnerChange':
@@ -47,7 +52,7 @@ function describeEvent(players: Players, event: GameEvent, { before, after, appe
         case 'pitcherChange':
             return `${findRecord(players.pitchers, event.pitcherId)?.name ?? 'A deleted pitcher'} takes the mound`;
         case 'hitterChange':
-            return `Order changed, ${getCurrentHitterName(players, after)} up`;
+            return `${describeOrderChange(before, after)}: ${getCurrentHitterName(players, after)}`;
         case 'batterSideChange':
             return formatBattingSide(event.batterSide);
         case 'automaticCall':

@@ -39,11 +39,12 @@ function listGameOutings(database: Database, game: Game): GameOuting[] {
 
 function createGameRow(database: Database, game: Game): TableCell[] {
     const { ourRuns, theirRuns } = getGameScore(database, game);
+    const result = getGameResult(game);
     const line = sumPitcherLines(listGameOutings(database, game).map(getOutingLine));
     return [
         game.opponent,
         formatDay(game.date, 'long'),
-        `${GAME_RESULT_LABELS[getGameResult(game)]} ${ourRuns}-${theirRuns}`,
+        result === 'unscored' ? GAME_RESULT_LABELS[result] : `${GAME_RESULT_LABELS[result]} ${ourRuns}-${theirRuns}`,
         formatPitcherLine(line),
         String(line.pitchCount),
         createRateCell(computeStrikeRate(getOutingLog(database.outings, game.id).pitches)),

@@ -45,6 +45,8 @@ const GAME_STYLES = `
 .box-score th:first-child { overflow-wrap: anywhere; }
 .box-score td { min-width: 38px; }
 .pitcher-page { margin-top: 20px; break-inside: avoid; }
+.pitcher-page.breakable { break-inside: auto; }
+.pitcher-heading { break-inside: avoid; }
 .pitcher-name { margin-bottom: 0; padding-bottom: 5px; border-bottom: 3px solid ${NAVY[700]}; font-size: 19px; color: ${NAVY[900]}; }
 .rest { margin-top: 2px; padding-left: 18px; }
 .hitter { break-inside: avoid; }
@@ -53,6 +55,9 @@ const GAME_STYLES = `
 .appearance > p { flex: none; width: 200px; line-height: 1.15; }
 .appearance small { display: block; }
 `;
+
+/** The takeaways of more pitchers can overflow the summary page, so their sections then follow without page breaks. */
+const MAX_PITCHER_PAGE_COUNT = 3;
 
 /** At these sizes a pitcher with six pitch types fits one page. */
 const INNING_CHART_SIZE = { width: 400, height: 135 };
@@ -75,15 +80,17 @@ function renderTakeaways({ pitcher, takeaways, baselineText, rest }: PitcherGame
     return renderSection(`Takeaways: ${pitcher.name}`, [renderInsights(takeaways), restText], { subtitle: baselineText });
 }
 
-function renderPitcherPage(report: PitcherGameReport, viewpoint: Viewpoint): Html {
+function renderPitcherPage(report: PitcherGameReport, viewpoint: Viewpoint, isBreakable: boolean): Html {
     const { pitcher, lineFigures, breakdown, inningChart, velocityChart, orderTable } = report;
     const inningSection = renderSection('Pitches by inning', renderBarChart(inningChart, INNING_CHART_SIZE));
     const orderSection = renderSection('Times through the order', renderTable(orderTable));
     const velocitySection =
         velocityChart && renderSection('Velocity by inning', renderLineChart(velocityChart, VELOCITY_CHART_SIZE));
-    return html`<div class="pitcher-page">
-        <h2 class="pitcher-name">${formatPlayerName(pitcher)} <span class="muted">${describePitcher(pitcher)}</span></h2>
-        ${renderSummary(lineFigures, breakdown)}
+    return html`<div class="pitcher-page ${isBreakable && 'breakable'}">
+        <div class="pitcher-heading">
+            <h2 class="pitcher-name">${formatPlayerName(pitcher)} <span class="muted">${describePitcher(pitcher)}</span></h2>
+            ${renderSummary(lineFigures, breakdown)}
+        </div>
         ${renderPitchTypes(breakdown)}
         ${renderLocations(breakdown.sideSplits, listTypeFilters(breakdown.mix), viewpoint)}
         ${velocitySection ? renderColumns([inningSection, orderSection], velocitySection) : renderColumns(inningSection, orderSection)}
@@ -107,7 +114,9 @@ function renderDetails({ pitchers, hitters }: GameReport, database: Database): H
     const hitterBlocks = hitters.map((hitter) => renderHitter(hitter, database.pitchers));
     const options = { subtitle: 'Each tile: count and result, pitch and mph, location', isBreakable: true };
     return [
-        pitchers.map((pitcher) => renderPitcherPage(pitcher, database.settings.viewpoint)),
+        pitchers.map((pitcher) =>
+            renderPitcherPage(pitcher, database.settings.viewpoint, pitchers.length > MAX_PITCHER_PAGE_COUNT)
+        ),
         hitters.length > 0 && renderSection('Hitter by hitter', hitterBlocks, options),
     ];
 }

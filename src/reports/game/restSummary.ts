@@ -16,9 +16,13 @@ export interface RestSummary {
 export function summarizeRest(database: Database, game: Game, pitcherId: string): RestSummary {
     const lastStep = getGameReplay(database, game).steps.findLast(({ entry }) => countEntryPitches(entry, pitcherId) > 0);
     const status = getRestStatus(database, pitcherId, lastStep?.before.date ?? game.date);
-    const detail = status.reason
+    const restText = status.reason
         ? `Out for ${formatQuantity(status.restDayCount, 'day')}, after ${status.reason}`
         : `No rest day needed after ${formatPitchQuantity(status.totals.pitchCount)}`;
+    const official = database.externalOutings.findLast(
+        (outing) => outing.gameId === game.id && outing.pitcherId === pitcherId && outing.date === status.day
+    );
+    const detail = official ? `${restText}. Official count: ${official.pitchCount}` : restText;
     return {
         title: `Next available ${formatDay(status.availableOn, 'withWeekday')}`,
         detail: status.isAvailableByGamePitches ? `${detail}. By game pitches alone: no rest day` : detail,

@@ -65,7 +65,7 @@ function deriveClaim(call: Recommendation, engineCase: EngineCase): { kind: stri
 }
 
 function extractFigure(text: string) {
-    return /\d+ of \d+|\d+%/.exec(text.replace('the last', '1 of 1'))?.[0];
+    return /\d+ of \d+|[<>]?\d+%/.exec(text.replace('the last', '1 of 1'))?.[0];
 }
 
 function countBetterZones(

@@ -150,3 +150,10 @@ test('an invalid export link falls back to the latest game and all dates', () =>
         to: null,
     });
 });
+
+test('the summary of several games prints no runs for a game without a score', () => {
+    const database = applyChangeSet(SEASON, { upsert: { games: [{ ...SEASON.games[0]!, ourRuns: 0, theirRuns: 0 }] } });
+    const { html } = createPlan(database, 'game', ALL_OUTINGS_ID).buildPdf!(false);
+    expect(html).toContain('No score');
+    expect(html).not.toContain('No score 0-0');
+});

@@ -7,6 +7,7 @@ import { buildBoxTable } from '../../../src/reports/pitching/boxScore';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { createRandomCommand } from '../../builders/randomCommands';
 import { buildPitcher, TEST_TODAY } from '../../builders/records';
+import { addExternalOutings, recordFouls } from '../../builders/workloads';
 
 function buildReport({ database, game }: GameBuilder) {
     return buildGameReport(database, game);
@@ -62,6 +63,12 @@ test('the next available day counts from the day on which the pitches were throw
         title: 'Next available Sun, Jan 10',
         detail: 'No rest day needed after 1 pitch',
     });
+});
+
+test('the rest line names an official count, which explains its difference from the chart', () => {
+    const builder = recordFouls(new GameBuilder({ date: '2027-01-04' }), 41);
+    builder.database = addExternalOutings(builder.database, { gameId: builder.gameId, date: '2027-01-04', pitchCount: 35 });
+    expect(buildReport(builder).pitchers[0]?.rest.detail).toBe('Out for 1 day, after 35 pitches on Monday. Official count: 35');
 });
 
 test('notes are in the PDF only when they are switched on', () => {
