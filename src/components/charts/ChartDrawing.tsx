@@ -30,7 +30,8 @@ export function ChartDrawing({ chart, layout, selectedIndex }: ChartDrawingProps
                 <Path
                     key={index}
                     d={path}
-                    transform={transform}
+                    // On iOS a reused path keeps its previous matrix when `transform` becomes undefined.
+                    transform={transform ?? 'translate(0 0)'}
                     fill="none"
                     strokeWidth={2}
                     strokeLinejoin="round"
