@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatCount } from '../../domain/count';
-import { SHORT_RESULT_LABELS, type EntryResult } from '../../domain/labels';
+import type { EntryResult } from '../../domain/labels';
 import type { Pitch } from '../../domain/model';
 import { SPACING } from '../../styles/metrics';
 import { PITCH_TYPE_COLORS } from '../../styles/palette';
@@ -14,8 +14,8 @@ interface PitchRowProps {
     result: EntryResult;
     title: string;
     detail: string;
-    /** Keeps `detail` on one line, for a row of fixed height. */
-    isSingleLine?: boolean;
+    /** Limits the lines of `detail`, for a row of fixed height. */
+    maxDetailLineCount?: number;
     isSelected?: boolean;
     /** A figure at the end of the row. */
     value?: string;
@@ -29,25 +29,16 @@ export function PitchRow({
     result,
     title,
     detail,
-    isSingleLine,
+    maxDetailLineCount,
     isSelected,
     value,
     onPress,
     style,
 }: PitchRowProps): ReactNode {
     const { colors } = useAppTheme();
-    const texts = [
-        `Pitch ${pitch.seq}`,
-        formatCount(pitch),
-        title,
-        detail,
-        SHORT_RESULT_LABELS[result],
-        value,
-        isSelected && 'selected',
-    ];
     return (
         <Touchable
-            label={texts.filter(Boolean).join(', ')}
+            label={null}
             onPress={onPress}
             style={[
                 styles.row,
@@ -57,7 +48,12 @@ export function PitchRow({
             ]}
             testID={`pitch-row-${pitch.seq}`}
         >
-            <AppText variant="caption" tone="muted" style={styles.number}>
+            <AppText
+                variant="caption"
+                tone="muted"
+                aria-label={`Pitch ${pitch.seq},${isSelected ? ' selected,' : ''}`}
+                style={styles.number}
+            >
                 {pitch.seq}
             </AppText>
             <AppText weight="bold" style={styles.number}>
@@ -65,7 +61,7 @@ export function PitchRow({
             </AppText>
             <View style={[styles.text, { borderColor: PITCH_TYPE_COLORS[pitch.type].fill }]}>
                 <AppText variant="label">{title}</AppText>
-                <AppText variant="caption" tone="muted" numberOfLines={isSingleLine ? 1 : undefined}>
+                <AppText variant="caption" tone="muted" numberOfLines={maxDetailLineCount}>
                     {detail}
                 </AppText>
             </View>

@@ -22,6 +22,8 @@ interface VelocityListScreenProps {
 }
 
 const ROW_HEIGHT = 48;
+/** Holds two lines each of the title and the detail, which enlarged text needs. */
+const WRAPPED_ROW_HEIGHT = 70;
 
 /** The pitches of a game down one list. Each reading is saved on its last digit and selects the next pitch. */
 export function VelocityListScreen({ game }: VelocityListScreenProps): ReactNode {
@@ -30,7 +32,8 @@ export function VelocityListScreen({ game }: VelocityListScreenProps): ReactNode
     const dispatch = useAppDispatch();
     const goBack = useGoBack();
     const isTablet = useIsTablet();
-    const rowHeight = Math.ceil(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+    const { fontScale } = useWindowDimensions();
+    const rowHeight = fontScale > 1 ? Math.ceil(WRAPPED_ROW_HEIGHT * fontScale) : ROW_HEIGHT;
     const log = getOutingLog(database.outings, game.id);
     const [showsFastballsOnly, setShowsFastballsOnly] = useState(false);
     const rows = useMemo(
@@ -77,7 +80,7 @@ export function VelocityListScreen({ game }: VelocityListScreenProps): ReactNode
                             result={getEntryResult(pitch, charted)}
                             title={PITCH_TYPE_LABELS[pitch.type]}
                             detail={`${formatOrdinal(charted.appearance.inning)} · ${getHitterName(database, charted.appearance.hitterId)}`}
-                            isSingleLine
+                            maxDetailLineCount={fontScale > 1 ? 2 : 1}
                             isSelected={index === selectedIndex}
                             value={String(pitch.velocity ?? EMPTY_VALUE_TEXT)}
                             onPress={() => setCursorSeq(pitch.seq)}
