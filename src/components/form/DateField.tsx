@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { formatDay, parseCalendarDay, toCalendarDay } from '../../domain/calendar';
 import type { CalendarDay } from '../../domain/model';
+import { Sheet } from '../common';
 import { SelectField } from './SelectField';
 
 interface DateFieldProps {
@@ -19,7 +20,7 @@ registerTranslation('en', en);
 export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): ReactNode {
     const [isOpen, setIsOpen] = useState(false);
 
-    function confirmDate({ date }: { date: Date | undefined }): void {
+    function selectDate({ date }: { date: Date | undefined }): void {
         setIsOpen(false);
         if (date) onChange(toCalendarDay(date));
     }
@@ -28,16 +29,22 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
         <>
             <SelectField {...fieldProps} value={formatDay(value, 'long')} icon="calendar" onPress={() => setIsOpen(true)} />
             {isOpen && (
-                <DatePickerModal
-                    visible
-                    locale="en"
-                    mode="single"
-                    label={fieldProps.label}
-                    date={parseCalendarDay(value)}
-                    onDismiss={() => setIsOpen(false)}
-                    onConfirm={confirmDate}
-                />
+                <Sheet
+                    title={fieldProps.label}
+                    subtitle={formatDay(value, 'long')}
+                    scrolls={false}
+                    onClose={() => setIsOpen(false)}
+                >
+                    <View style={styles.calendar}>
+                        <Calendar locale="en" mode="single" date={parseCalendarDay(value)} onChange={selectDate} />
+                    </View>
+                </Sheet>
             )}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    // The calendar's month buttons are 40 points a side and have no size prop. The scale makes them 44.
+    calendar: { width: '92%', height: 436, flexShrink: 1, alignSelf: 'center', marginVertical: 6, transform: [{ scale: 1.1 }] },
+});
