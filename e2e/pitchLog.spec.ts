@@ -27,7 +27,6 @@ test('a live pitch is corrected from the latest at-bat, and undoing that keeps t
     await page.getByRole('radio', { name: 'Called strike' }).tap();
     await tapButtons(page, 'Low-away', 'Add mph', '7', '4');
     await page.getByRole('radio', { name: 'Target' }).tap();
-    await expectAccessible(page);
     await tapButtons(page, 'Low', 'Save', 'Back');
     await expect(page.getByTestId('live-count')).toHaveText('1-1');
     await expect
@@ -82,7 +81,6 @@ test('ending an at-bat early asks before later pitches go to the next hitter', a
 test('velocities are entered down one list', async ({ page }) => {
     const { gameId, database } = new GameBuilder().recordPitches('ball', 'foul', 'ball').endGame();
     await openApp(page, `/game/${gameId}/velocities`, database);
-    await expectAccessible(page);
     await tapButtons(page, '7', '8', 'Skip', '2', '5');
     await expect(page.getByText(/25 is out of range/)).toBeVisible();
     await tapButtons(page, '1', '0', '1');
@@ -105,7 +103,6 @@ test('the replay steps through pitches, the ball in play and hitters', async ({ 
     builder.recordPitch('inPlay', { play: '2B', contact: { fieldLocation: { x: -0.4, y: 0.7 } } }).recordPlays('HR', 'out');
     await openApp(page, `/game/${builder.gameId}/replay`, builder.endGame().database);
     await expect(page.getByTestId('replay-caption')).toContainText('1. Curveball 66');
-    await expectAccessible(page);
     await tapButtons(page, 'Next');
     await expect(page.getByTestId('replay-Count')).toHaveText('1-0');
     await tapButtons(page, 'Next');

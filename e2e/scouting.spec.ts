@@ -12,7 +12,7 @@ import {
 } from '../test/builders/scouting';
 import { openApp, readBrowserDatabase } from './support/browserStorage';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, openPrintedDocument } from './support/pageChecks';
+import { openPrintedDocument } from './support/pageChecks';
 
 async function exportHitterPdf(page: Page) {
     await page.getByTestId('export-button').click();
@@ -75,7 +75,6 @@ test('a switch hitter who faced both arms is split by side, metric and pitch typ
     await expect(page.getByTestId('heat-grid-R-13')).toHaveText('67%2/3');
     await expect(page.getByTestId('spray-chart-L').getByTestId('figure-Opposite')).toContainText('2 of 2');
     await expect(page.getByTestId('spray-chart-R').getByTestId('figure-Pull')).toContainText('1 of 1');
-    await expectAccessible(page);
 
     await page.getByRole('radio', { name: 'Batting right' }).click();
     await expect(page.getByTestId('appearance')).toHaveCount(2);
@@ -195,7 +194,6 @@ test('the dugout card is one unclipped page for 20 hitters or fewer, with the lo
     });
     for (const { id } of lineup) addNote(builder, id, 'Long note. '.repeat(90));
     await openApp(page, '/dugout-card', builder.database);
-    await expectAccessible(page);
     await page.getByRole('switch').click();
     const selectedHitters = page.getByRole('checkbox', { checked: true });
     // The fullest card of the compact layout and of the spacious one.

@@ -13,8 +13,15 @@ export async function openPrintedDocument(page: Page) {
     return documentPage;
 }
 
-/** Fails on any serious or critical axe violation. */
-export async function expectAccessible(page: Page) {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+/** Fails the test on any serious or critical violation of axe's default rules, or of `ruleIds`. */
+export async function expectAccessible(page: Page, description?: string, ruleIds?: string[]) {
+    // Legacy mode spares a blank page for each scan. It only leaves out cross-origin frames, and the app has none.
+    const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'], runOnly: ruleIds })
+        .analyze();
+    const seriousViolations = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })));
+    expect.soft(seriousViolations, description).toEqual([]);
 }
