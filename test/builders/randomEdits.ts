@@ -18,11 +18,7 @@ import { buildDatabase, buildHitter, buildLineup, buildPitcher } from './records
 
 /** Charts `commandCount` random commands with three pitchers, a bench and a lineup of 0 to 12 hitters. */
 export function chartRandomGame(random: RandomSource, commandCount: number) {
-    const database = buildDatabase({
-        pitchers: [buildPitcher({ throws: 'L' }), buildPitcher({ arsenal: ['FB2', 'SPL'] })],
-        hitters: [buildHitter({ bats: 'S' }), buildHitter({ bats: 'L' })],
-    });
-    const builder = new GameBuilder({ database, lineup: buildLineup(pickItem([0, 3, 9, 12], random)) });
+    const builder = createGameWithSubstitutes(pickItem([0, 3, 9, 12], random));
     for (let commandIndex = 0; commandIndex < commandCount; commandIndex += 1) {
         builder.runCommand(createRandomCommand(builder.database, builder.replay, random));
     }
@@ -64,4 +60,13 @@ export function createRandomEdits(database: Database, replay: GameReplay, random
         { kind: 'movePitches', firstPitchId: pitch.id, lastPitchId: pick(laterPitches).id, pitcherId: pick(database.pitchers).id },
     ];
     return [pick(edits)];
+}
+
+/** Starts a game in a database that also holds two relievers and two pinch hitters. */
+export function createGameWithSubstitutes(lineupSize: number) {
+    const database = buildDatabase({
+        pitchers: [buildPitcher({ throws: 'L' }), buildPitcher({ arsenal: ['FB2', 'SPL'] })],
+        hitters: [buildHitter({ bats: 'S' }), buildHitter({ bats: 'L' })],
+    });
+    return new GameBuilder({ database, lineup: buildLineup(lineupSize) });
 }

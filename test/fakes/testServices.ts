@@ -11,7 +11,7 @@ import type {
 import { createTestId, TEST_NOW } from '../builders/records';
 
 /** Records each shared file, or throws `error` when it is set. */
-export class FakeShareService implements ShareService {
+class FakeShareService implements ShareService {
     files: TextFile[] = [];
     error: Error | null = null;
 
@@ -26,7 +26,7 @@ export class FakeShareService implements ShareService {
 }
 
 /** Records each printed document, or throws `error` when it is set. */
-export class FakePrintService implements PrintService {
+class FakePrintService implements PrintService {
     documents: HtmlDocument[] = [];
     error: Error | null = null;
 
@@ -36,13 +36,17 @@ export class FakePrintService implements PrintService {
     }
 }
 
+export function createPickedFile(content: string | Uint8Array, fileName = 'file'): PickedFile {
+    const bytes = new Uint8Array(Buffer.from(content));
+    return { fileName, sizeBytes: bytes.length, readBytes: async () => bytes };
+}
+
 /** Returns `file`; null stands for a cancelled picker. */
-export class FakeFilePickerService implements FilePickerService {
+class FakeFilePickerService implements FilePickerService {
     file: PickedFile | null = null;
 
     setFile(fileName: string, content: string | Uint8Array) {
-        const bytes = new Uint8Array(Buffer.from(content));
-        this.file = { fileName, sizeBytes: bytes.length, readBytes: async () => bytes };
+        this.file = createPickedFile(content, fileName);
     }
 
     async pickFile() {
@@ -51,7 +55,7 @@ export class FakeFilePickerService implements FilePickerService {
 }
 
 /** Stands still until `advanceTime` is called. */
-export class FakeClock implements Clock {
+class FakeClock implements Clock {
     now = TEST_NOW;
 
     getNow() {

@@ -1,13 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { getOutingLog } from '../../src/domain/database';
 import { GameBuilder } from '../builders/GameBuilder';
 import { readStoredDatabase } from '../builders/stores';
+import { pressLabels } from './pressLabels';
 import { renderApp } from './renderApp';
-
-async function pressLabels(...labels: string[]) {
-    for (const label of labels) await fireEvent.press(screen.getByLabelText(label));
-}
 
 test('a start with an active game opens it, and an at-bat is charted by accessibility labels alone', async () => {
     const { database, gameId } = new GameBuilder().recordPitch('ball');

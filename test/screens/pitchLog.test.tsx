@@ -1,12 +1,9 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { getOutingLog } from '../../src/domain/database';
 import { GameBuilder } from '../builders/GameBuilder';
 import { readStoredDatabase } from '../builders/stores';
+import { pressLabels } from './pressLabels';
 import { renderApp } from './renderApp';
-
-async function pressLabels(...labels: (string | RegExp)[]) {
-    for (const label of labels) await fireEvent.press(screen.getByLabelText(label));
-}
 
 test('a strikeout that loses a strike is marked until the edit is undone or fixed', async () => {
     const { database, gameId, log } = new GameBuilder().recordPitches('foul', 'foul', 'swingingStrike', 'ball').endGame();

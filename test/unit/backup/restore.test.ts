@@ -6,6 +6,7 @@ import { countOutingsSinceBackup, describeContents, parseBackup, serializeBackup
 import { MANIFEST_KEY } from '../../../src/storage/storageKeys';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { normalizeDatabase, TEST_NOW } from '../../builders/records';
+import { createPickedFile } from '../../fakes/testServices';
 import {
     buildActiveGame,
     buildSeason,
@@ -107,7 +108,7 @@ test('a file over 150 MB is refused before it is read', async () => {
 
 test('a file in another encoding is refused, so that no name is garbled', async () => {
     const text = serializeBackup(new GameBuilder({ opponent: 'Peña' }).database, TEST_NOW.toISOString());
-    const file = { fileName: 'backup.json', sizeBytes: text.length, readBytes: async () => Buffer.from(text, 'latin1') };
+    const file = createPickedFile(Buffer.from(text, 'latin1'));
     await expect(readBackupFile(file)).rejects.toThrow('UTF-8');
 });
 

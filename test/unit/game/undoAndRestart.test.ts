@@ -8,19 +8,12 @@ import { saveDatabase } from '../../../src/state/persistence/persistenceThunks';
 import { selectDatabase } from '../../../src/state/selectDatabase';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { createRandomCommand } from '../../builders/randomCommands';
-import { buildDatabase, buildHitter, buildLineup, buildPitcher, normalizeDatabase } from '../../builders/records';
+import { createGameWithSubstitutes } from '../../builders/randomEdits';
+import { buildPitcher, normalizeDatabase } from '../../builders/records';
 import { createSeededStorage, startStore } from '../../builders/stores';
 import { createTestServices } from '../../fakes/testServices';
 
 const lineupSizeArbitrary = fc.constantFrom(0, 3, 9, 12);
-
-function createGameWithSubstitutes(lineupSize: number) {
-    const database = buildDatabase({
-        pitchers: [buildPitcher({ throws: 'L' })],
-        hitters: [buildHitter({ bats: 'S' }), buildHitter({ bats: 'L' })],
-    });
-    return new GameBuilder({ database, lineup: buildLineup(lineupSize) });
-}
 
 test('any command followed by undo restores the exact database, back to the first pitch', async () => {
     const property = fc.property(fc.integer(), lineupSizeArbitrary, (seed, lineupSize) => {
