@@ -1,3 +1,5 @@
+import type { TextFile } from '../services/types';
+
 /** 80 UTF-16 code units are at most 240 UTF-8 bytes, which leaves room for the extension within the 255-byte limit. */
 const MAX_STEM_LENGTH = 80;
 
@@ -11,4 +13,8 @@ export function createFileName(parts: readonly string[], extension: 'pdf' | 'csv
     );
     const stem = ['Moundside', ...safeParts].filter(Boolean).join('_');
     return `${stem.slice(0, MAX_STEM_LENGTH)}.${extension}`;
+}
+
+export function createJsonFile(fileNameParts: readonly string[], content: string): TextFile {
+    return { fileName: createFileName(fileNameParts, 'json'), mimeType: 'application/json', content };
 }

@@ -45,7 +45,7 @@ export interface Clock {
     getNow(): Date;
 }
 
-export interface IdService {
+interface IdService {
     createId(): string;
 }
 

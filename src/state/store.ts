@@ -22,7 +22,7 @@ const rootReducer = combineReducers({
     editHistory: editHistorySlice.reducer,
 });
 
-export interface ThunkDependencies extends Services {
+interface ThunkDependencies extends Services {
     readonly repository: DatabaseRepository;
     /** Every use of `repository`, together with the dispatch of its result, runs as one task of this queue. */
     readonly enqueueTask: TaskQueue;

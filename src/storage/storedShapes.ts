@@ -4,7 +4,7 @@ import { hitterSchema, type GameEvent, type Hitter, type Pitch, type PlateAppear
 import type { JsonObject } from './jsonValues';
 
 /** The value stored for one outing. */
-export interface StoredOuting extends OutingLog {
+interface StoredOuting extends OutingLog {
     /** Hitters who came up in this game and are not in the `hitters` value yet. */
     readonly newHitters?: readonly Hitter[];
 }

@@ -9,24 +9,20 @@ import { selectGameTransfer, selectOpponentTransfer } from '../../src/importers/
 import { createBackupFile, readBackupFile } from '../../src/state/backup/backupFileThunks';
 import { deleteAllData, restoreDatabase, undoRestore } from '../../src/state/backup/replacementThunks';
 import { createRecordContext } from '../../src/state/createChangeThunk';
-import { openImportFile, serializeTransfer } from '../../src/state/imports/importFiles';
+import { openImportFile } from '../../src/state/imports/importFiles';
 import { applyImport, undoImport } from '../../src/state/imports/importThunks';
 import { selectDatabase } from '../../src/state/selectDatabase';
 import { changeSettings } from '../../src/state/settings/settingsThunks';
+import { serializeTransfer } from '../../src/storage/backup';
 import { startStore } from '../builders/stores';
-import { createTestServices } from '../fakes/testServices';
+import { createPickedFile, createTestServices } from '../fakes/testServices';
 import { PLAYER_NAMES, TEAM_NAMES, UnavailableActionError, type ActionContext, type WeightedActions } from './actionContext';
 
 const CHART_RESULTS = ['Ball', 'Ball', 'Called strike', 'Swinging strike', 'Foul', 'Single', 'Out', 'HBP'];
 
-function createPickedFile({ services }: ActionContext, content: string) {
-    services.filePicker.setFile('file', content);
-    return services.filePicker.file!;
-}
-
 async function importFile(context: ActionContext, content: string, overrides: Partial<ImportChoices> = {}) {
     const { database, dispatch, services, today, appliedImports } = context;
-    const session = new ImportSession(await openImportFile(createPickedFile(context, content)));
+    const session = new ImportSession(await openImportFile(createPickedFile(content)));
     const choices = { ...createDefaultChoices(today), ...overrides };
     const { plan, openQuestion } = runTask(session.createPreview(database, choices, createRecordContext(services)));
     if (openQuestion) throw new Error(`The import preview has openQuestion "${openQuestion}".`);
@@ -73,7 +69,7 @@ export const FILE_ACTIONS: WeightedActions = {
     restoreBackup: [
         1,
         async (context) => {
-            const backup = await readBackupFile(createPickedFile(context, context.pickItem(context.files.backups.slice(-3))));
+            const backup = await readBackupFile(createPickedFile(context.pickItem(context.files.backups.slice(-3))));
             context.acceptState(backup.database);
             await context.dispatch(restoreDatabase(backup.database));
         },

@@ -60,7 +60,7 @@ export function DamagedOutingScreen({ outingId }: DamagedOutingScreenProps): Rea
                 <RawDataRow />
                 <BackupImportRow />
                 <ListRow
-                    icon="delete-outline"
+                    icon="trash-can-outline"
                     title={`Delete this ${outing.kind}`}
                     isDestructive
                     onPress={() => deleteOuting(outing)}

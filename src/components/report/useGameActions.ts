@@ -53,7 +53,7 @@ export function useGameActions({ id, status }: Game): MenuAction[] {
         {
             id: 'delete',
             label: 'Delete game',
-            icon: 'delete-outline',
+            icon: 'trash-can-outline',
             isDestructive: true,
             onPress: async () => {
                 if (await deleteGame(id)) goBack();

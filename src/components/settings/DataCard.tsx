@@ -49,7 +49,7 @@ export function DataCard(): ReactNode {
                 testID="settings-import-button"
             />
             <ListRow
-                icon="delete-outline"
+                icon="trash-can-outline"
                 title="Delete all data"
                 description="Erase everything Moundside has stored"
                 isDestructive

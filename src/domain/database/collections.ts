@@ -34,7 +34,7 @@ export const COLLECTION_SCHEMAS = {
 };
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
-export type RecordOf<Name extends CollectionName> = z.infer<(typeof COLLECTION_SCHEMAS)[Name]>;
+type RecordOf<Name extends CollectionName> = z.infer<(typeof COLLECTION_SCHEMAS)[Name]>;
 export type Collections = { readonly [Name in CollectionName]: readonly RecordOf<Name>[] };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as CollectionName[];

@@ -24,7 +24,7 @@ export const gameSchema = z.object({
 });
 export type Game = z.infer<typeof gameSchema>;
 
-export const OUTCOMES = ['K', 'BB', 'HBP', '1B', '2B', '3B', 'HR', 'out', 'ROE', 'incomplete'] as const;
+const OUTCOMES = ['K', 'BB', 'HBP', '1B', '2B', '3B', 'HR', 'out', 'ROE', 'incomplete'] as const;
 export const outcomeSchema = z.enum(OUTCOMES);
 export type Outcome = z.infer<typeof outcomeSchema>;
 

@@ -23,19 +23,10 @@ const eventBaseSchema = z.object({
     createdAt: timestampSchema,
 });
 
-export const RUNNER_CAUSES = [
-    'steal',
-    'caughtStealing',
-    'pickoff',
-    'wildPitch',
-    'balk',
-    'advance',
-    'thrownOut',
-    'correction',
-] as const;
+const RUNNER_CAUSES = ['steal', 'caughtStealing', 'pickoff', 'wildPitch', 'balk', 'advance', 'thrownOut', 'correction'] as const;
 export type RunnerCause = (typeof RUNNER_CAUSES)[number];
 
-export const battingOrderSchema = z.object({
+const battingOrderSchema = z.object({
     /** A null slot has no known hitter yet. */
     lineup: z.array(idSchema.nullable()).max(MAX_LINEUP_SIZE),
     /** The slot at bat. Equals `lineup.length` when an incomplete order is about to grow. */
@@ -49,7 +40,7 @@ export const battingOrderSchema = z.object({
 export type BattingOrder = z.infer<typeof battingOrderSchema>;
 
 /** Absolute values; an absent field is unchanged. */
-export const stateCorrectionSchema = z
+const stateCorrectionSchema = z
     .object({
         balls: ballsSchema,
         strikes: strikesSchema,

@@ -9,7 +9,7 @@ const VELOCITY_MESSAGE = `Enter ${MIN_VELOCITY} to ${MAX_VELOCITY} mph`;
 export const velocitySchema = z.number(VELOCITY_MESSAGE).min(MIN_VELOCITY, VELOCITY_MESSAGE).max(MAX_VELOCITY, VELOCITY_MESSAGE);
 
 export const PITCH_RESULTS = ['ball', 'calledStrike', 'swingingStrike', 'foul', 'inPlay'] as const;
-export const pitchResultSchema = z.enum(PITCH_RESULTS);
+const pitchResultSchema = z.enum(PITCH_RESULTS);
 export type PitchResult = z.infer<typeof pitchResultSchema>;
 
 /** The key order is the column order of the CSV export. */

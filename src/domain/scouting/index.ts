@@ -3,7 +3,7 @@ export * from './criteria';
 export * from './fieldGeometry';
 export * from './liveScouting';
 export * from './notes';
-export { tallyPitches, type HitterBehavior, type PitchTally } from './pitchTallies';
+export { tallyPitches, type PitchTally } from './pitchTallies';
 export * from './spray';
 export * from './tendencies';
 export * from './tendencyText';

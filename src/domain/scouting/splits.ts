@@ -5,13 +5,13 @@ import { CHASE_ZONES, formatZone, INNER_ZONES, isChaseZone, ZONE_DIRECTIONS } fr
 import { MIN_TENDENCY_PITCH_COUNT } from './criteria';
 import type { CountClass, PitchTally } from './pitchTallies';
 
-export interface TypeFilter {
+interface TypeFilter {
     readonly types: readonly PitchType[];
     readonly label: string;
     readonly shortLabel: string;
 }
 
-export interface ZoneFilter {
+interface ZoneFilter {
     readonly zones: readonly Zone[];
     readonly label: string;
     /** Empty for the whole strike zone and for everything off the plate. */

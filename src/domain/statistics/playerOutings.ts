@@ -21,7 +21,7 @@ export interface GameOuting extends OutingBase {
     readonly game: Game;
 }
 
-export interface BullpenOuting extends OutingBase {
+interface BullpenOuting extends OutingBase {
     readonly kind: 'bullpen';
     readonly session: BullpenSession;
 }

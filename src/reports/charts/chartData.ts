@@ -8,7 +8,7 @@ export interface ChartPoint {
     readonly detail?: string;
 }
 
-export interface ChartSeries {
+interface ChartSeries {
     readonly label: string;
     /** Defaults to the primary colour. */
     readonly color?: string;

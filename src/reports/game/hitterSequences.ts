@@ -6,7 +6,7 @@ import type { Game, PlateAppearance } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
 import { formatBattingLine } from '../hitter';
 
-export interface AppearanceSequence {
+interface AppearanceSequence {
     readonly charted: ChartedAppearance;
     /** "Double, 2 runs". */
     readonly outcomeText: string;

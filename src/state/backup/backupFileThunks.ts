@@ -1,5 +1,5 @@
 import { toCalendarDay } from '../../domain/calendar';
-import { createFileName } from '../../reports/fileNames';
+import { createJsonFile } from '../../reports/fileNames';
 import type { PickedFile, TextFile } from '../../services/types';
 import { BackupError, MAX_BACKUP_MEGABYTES, parseBackup, serializeBackup, type Backup } from '../../storage/backup';
 import type { ProgressListener } from '../../storage/progress';
@@ -9,19 +9,15 @@ import type { AppThunk } from '../store';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-function createJsonFile(title: string, instant: Date, content: string): TextFile {
-    return { fileName: createFileName([title, toCalendarDay(instant)], 'json'), mimeType: 'application/json', content };
-}
-
 export function createBackupFile(instant: Date): AppThunk<TextFile> {
     return (_dispatch, getState) =>
-        createJsonFile('Backup', instant, serializeBackup(selectDatabase(getState()), instant.toISOString()));
+        createJsonFile(['Backup', toCalendarDay(instant)], serializeBackup(selectDatabase(getState()), instant.toISOString()));
 }
 
 export function createRawDataFile(): AppThunk<Promise<TextFile>> {
     return async (_dispatch, _getState, { storage, clock }) => {
         const instant = clock.getNow();
-        return createJsonFile('Raw data', instant, await serializeRawData(storage, instant.toISOString()));
+        return createJsonFile(['Raw data', toCalendarDay(instant)], await serializeRawData(storage, instant.toISOString()));
     };
 }
 

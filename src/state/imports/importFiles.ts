@@ -1,17 +1,11 @@
 import { z } from 'zod';
-import type { Database } from '../../domain/database';
 import { ImportError } from '../../importers/ImportError';
 import { assertFileSize, openFileText, type ImportDocument } from '../../importers/openText';
 import type { PickedFile } from '../../services/types';
-import { BackupError, parseBackup, serializeBackup, TRANSFER_FILE_KIND } from '../../storage/backup';
+import { BackupError, parseBackup, TRANSFER_FILE_KIND } from '../../storage/backup';
 import type { ProgressListener } from '../../storage/progress';
 
 const envelopeSchema = z.object({ kind: z.unknown(), records: z.unknown(), schemaVersion: z.unknown() }).partial();
-
-/** Wraps a backup of `records`, so that Restore refuses the file instead of replacing a season with it. */
-export function serializeTransfer(records: Database, exportedAt: string): string {
-    return `{"kind":"${TRANSFER_FILE_KIND}","records":${serializeBackup(records, exportedAt)}}`;
-}
 
 async function openTransfer(text: string, onProgress?: ProgressListener): Promise<ImportDocument> {
     try {

@@ -23,3 +23,8 @@ export function serializeBackup(database: Database, exportedAt: string): string 
         settings: omit(database.settings, 'lastBackupAt'),
     });
 }
+
+/** Wraps a backup of `records`, so that Restore refuses the file instead of replacing a season with it. */
+export function serializeTransfer(records: Database, exportedAt: string): string {
+    return `{"kind":"${TRANSFER_FILE_KIND}","records":${serializeBackup(records, exportedAt)}}`;
+}

@@ -1,20 +1,18 @@
 import sumBy from 'lodash/sumBy';
 import { COLLECTION_NAMES, getAllOutingLogs, type Database } from '../../domain/database';
-import { formatQuantity } from '../../domain/labels';
+import { formatQuantities, type Quantity } from '../../domain/labels';
 
 /** Formats "2 pitchers, 9 hitters, 1 game and 104 pitches". Returns null for a database without records. */
 export function describeContents(database: Database): string | null {
-    const quantities: Parameters<typeof formatQuantity>[] = [
+    const quantities: Quantity[] = [
         [database.pitchers.length, 'pitcher'],
         [database.hitters.length, 'hitter'],
         [database.games.length, 'game'],
         [database.bullpenSessions.length, 'bullpen'],
         [sumBy(Object.values(getAllOutingLogs(database.outings)), (log) => log.pitches.length), 'pitch', 'pitches'],
     ];
-    const texts = quantities.filter(([count]) => count > 0).map((quantity) => formatQuantity(...quantity));
-    if (texts.length > 1) return `${texts.slice(0, -1).join(', ')} and ${texts.at(-1)}`;
     const recordCount = sumBy(COLLECTION_NAMES, (name) => database[name].length);
-    return texts[0] ?? (recordCount > 0 ? formatQuantity(recordCount, 'saved item') : null);
+    return formatQuantities(quantities) ?? formatQuantities([[recordCount, 'saved item']]);
 }
 
 /** Counts the games and bullpens whose last pitch was entered after `Settings.lastBackupAt`. */

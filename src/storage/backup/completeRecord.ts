@@ -4,7 +4,7 @@ import camelCase from 'lodash/camelCase';
 import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
 import { zoneSchema } from '../../domain/model';
-import { isChaseZone } from '../../domain/zones';
+import { getBullpenResult } from '../../domain/pitches';
 import { isJsonObject, type JsonObject } from '../jsonValues';
 import type { BackupCollectionName } from './backupRecords';
 
@@ -34,7 +34,7 @@ function completePitch(pitch: JsonObject): JsonObject {
         ...pitch,
         balls: pitch.balls ?? 0,
         strikes: pitch.strikes ?? 0,
-        result: result ?? (zone && (isChaseZone(zone) ? 'ball' : 'calledStrike')),
+        result: result ?? (zone && getBullpenResult(zone)),
     };
 }
 

@@ -1,6 +1,6 @@
 import { BUILT_IN_PLANS } from '../../domain/bullpen';
 import { findRecord, type Identified } from '../../domain/database';
-import { getEntryPaId, listEventHitterIds } from '../../domain/game';
+import { findActiveGame, getEntryPaId, joinLineup, listEventHitterIds } from '../../domain/game';
 import type { GameEvent, Pitch } from '../../domain/model';
 import { BUILT_IN_SCENARIOS } from '../../domain/practice';
 import { BUILT_IN_RULE_SETS } from '../../domain/rest';
@@ -61,9 +61,9 @@ function findEventFault(event: GameEvent, records: BackupRecords): string | unde
 const FAULT_FINDERS: { [Name in BackupCollectionName]?: FaultFinder<Name> } = {
     pitchers: (pitcher, records) => findMissingReference(records, 'restRuleSets', pitcher.restRuleSetId),
     games: (game, records) =>
-        game.status === 'active' && game !== records.games.find(({ status }) => status === 'active')
+        game.status === 'active' && game !== findActiveGame(records.games)
             ? 'it is a second active game, and only one game can be in progress'
-            : findLineupFault([...game.lineupHitterIds, ...game.extraHitterIds], records),
+            : findLineupFault(joinLineup(game), records),
     plateAppearances: (appearance, records) =>
         findMissingReference(records, 'games', appearance.gameId) ??
         findMissingHitter(appearance, records) ??

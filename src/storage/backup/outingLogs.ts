@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { findRecord, getRecord, type OutingLog } from '../../domain/database';
 import { buildOutingLog, listEntries } from '../../domain/game';
-import type { BullpenSession, Game, PlateAppearance } from '../../domain/model';
+import { isGame, type OutingRecord, type PlateAppearance } from '../../domain/model';
 import { resolveBatterSide } from '../../domain/players';
 import { BackupError } from './backupErrors';
 import type { BackupRecord, BackupRecords } from './backupRecords';
@@ -18,7 +18,7 @@ function completeBatterSide(appearance: BackupRecord<'plateAppearances'>, { hitt
 }
 
 /** Partitions `records`, whose references are valid, by outing. The returned function builds the ordered log of one. */
-export function createLogBuilder(records: BackupRecords, exportedAt: string): (outing: Game | BullpenSession) => OutingLog {
+export function createLogBuilder(records: BackupRecords, exportedAt: string): (outing: OutingRecord) => OutingLog {
     const appearancesByGameId = groupBy(records.plateAppearances, 'gameId');
     const eventsByGameId = groupBy(records.gameEvents, 'gameId');
     const pitchesByOutingId = groupBy(
@@ -28,7 +28,7 @@ export function createLogBuilder(records: BackupRecords, exportedAt: string): (o
     return (outing) => {
         const plateAppearances = (appearancesByGameId[outing.id] ?? []).map((record) => completeBatterSide(record, records));
         const pitches = sortPitches(pitchesByOutingId[outing.id] ?? [], plateAppearances);
-        if (!('opponent' in outing)) return buildOutingLog(pitches, []);
+        if (!isGame(outing)) return buildOutingLog(pitches, []);
         const events = sortBy(eventsByGameId[outing.id], 'afterPitchSeq', 'seq');
         // `afterPitchSeq` has no meaning unless `seq` identifies one pitch of the game.
         if (events.length > 0 && !hasUniqueSeqs(pitches)) {

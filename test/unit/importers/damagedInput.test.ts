@@ -5,13 +5,13 @@ import { listLogProblems } from '../../../src/domain/gameEditing';
 import { ImportError } from '../../../src/importers/ImportError';
 import { revertImport } from '../../../src/importers/plan/undoImport';
 import { selectGameTransfer } from '../../../src/importers/transfer/selectTransfer';
-import { openImportFile, serializeTransfer } from '../../../src/state/imports/importFiles';
+import { openImportFile } from '../../../src/state/imports/importFiles';
 import { applyImport } from '../../../src/state/imports/importThunks';
+import { serializeTransfer } from '../../../src/storage/backup';
 import { GameBuilder } from '../../builders/GameBuilder';
-import * as files from '../../builders/importFiles';
 import { buildPitcher, normalizeDatabase, TEST_NOW } from '../../builders/records';
 import { createSeededStorage, readStoredDatabase, startStore } from '../../builders/stores';
-import { createTestServices } from '../../fakes/testServices';
+import { createPickedFile, createTestServices } from '../../fakes/testServices';
 import { expectValidDatabase, runImport } from './runImport';
 
 const SEED = 20270107;
@@ -63,7 +63,7 @@ test('a damaged file is refused with a message, or imports valid records once an
     const snapshot = JSON.stringify(stored);
     const property = fc.asyncProperty(damagedText, async (text) => {
         const bytes = Buffer.from(text);
-        const applied = await openImportFile({ fileName: 'file', sizeBytes: bytes.length, readBytes: async () => bytes })
+        const applied = await openImportFile(createPickedFile(bytes))
             .then((document) => runImport(document, { database: stored }))
             .catch((error) => (error instanceof ImportError ? null : Promise.reject(error)));
         expect(JSON.stringify(stored)).toBe(snapshot);

@@ -3,10 +3,11 @@ import { EMPTY_DATABASE, getOutingLog, type Database } from '../../../src/domain
 import { replayGame } from '../../../src/domain/game';
 import { externalOutingSchema } from '../../../src/domain/model';
 import { selectGameTransfer, selectOpponentTransfer } from '../../../src/importers/transfer/selectTransfer';
-import { openImportFile, serializeTransfer } from '../../../src/state/imports/importFiles';
-import { parseBackup } from '../../../src/storage/backup';
+import { openImportFile } from '../../../src/state/imports/importFiles';
+import { parseBackup, serializeTransfer } from '../../../src/storage/backup';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { buildDatabase, buildHitter, buildPitcher, TEST_NOW, TEST_TODAY } from '../../builders/records';
+import { createPickedFile } from '../../fakes/testServices';
 import { expectValidDatabase, runImport } from './runImport';
 
 const TIMESTAMP = TEST_NOW.toISOString();
@@ -15,7 +16,7 @@ const [game] = season.games;
 
 async function receiveTransfer(records: Database, database = EMPTY_DATABASE) {
     const bytes = Buffer.from(serializeTransfer(records, TIMESTAMP));
-    return runImport(await openImportFile({ fileName: 'game.json', sizeBytes: bytes.length, readBytes: async () => bytes }), {
+    return runImport(await openImportFile(createPickedFile(bytes)), {
         database,
     });
 }
