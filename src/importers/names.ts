@@ -1,9 +1,6 @@
 import { MAX_NAME_LENGTH } from '../domain/model';
 import { normalizeName } from '../domain/players';
-import { quoteCell } from './csv/cells';
-import { ImportError } from './ImportError';
-
-export const SAVE_AS_UTF8_ADVICE = 'In your spreadsheet, save it as “CSV UTF-8” and choose that file.';
+import { assertDecoded } from './csv/cells';
 
 /** The words of a name, without letter case, accents or punctuation, and with the surname last. */
 export function listNameWords(name: string): string[] {
@@ -23,9 +20,7 @@ export function toNameKey(name: string): string {
 
 /** Collapses spacing and removes the apostrophe with which a CSV export escapes a formula. */
 export function cleanName(text: string): string {
-    if (text.includes('\ufffd')) {
-        throw new ImportError(`The letters of ${quoteCell(text)} can’t be read in this file’s encoding. ${SAVE_AS_UTF8_ADVICE}`);
-    }
+    assertDecoded(text);
     return text
         .normalize('NFC')
         .replace(/[\s\0]+/g, ' ')

@@ -1,10 +1,10 @@
 import type { Database } from '../domain/database';
 import { formatInteger } from '../domain/labels';
+import { assertDecoded, SAVE_AS_UTF8_ADVICE } from './csv/cells';
 import { findCsvHeader, type CsvText } from './csv/csvText';
 import { MOUNDSIDE_FORMAT, UNKNOWN_CHART_FORMAT } from './formats/chartFormats';
 import { assignColumns, countPitchHeaders, detectFormat } from './formats/detectFormat';
 import { ImportError } from './ImportError';
-import { SAVE_AS_UTF8_ADVICE } from './names';
 import { countRosterHeaders, hasNameColumn, isGameChangerExport } from './roster/readRoster';
 
 const MAX_FILE_MEGABYTES = 50;
@@ -54,6 +54,7 @@ function scoreHeaders(cells: readonly string[]): number {
 function openTable(csv: CsvText): ImportDocument {
     assertRowCount(csv.text, csv.titleRows.length + 1);
     const format = detectFormat(csv.headers);
+    if (format === UNKNOWN_CHART_FORMAT) csv.headers.forEach(assertDecoded);
     const columns = assignColumns(format, csv.headers, {});
     if (format === MOUNDSIDE_FORMAT && !columns.pitcher) {
         throw new ImportError('This Moundside CSV has no names or dates. Export it again with names and details switched on.');

@@ -1,4 +1,7 @@
 import truncate from 'lodash/truncate';
+import { ImportError } from '../ImportError';
+
+export const SAVE_AS_UTF8_ADVICE = 'In your spreadsheet, save it as “CSV UTF-8” and choose that file.';
 
 const MISSING_VALUE_PATTERN = /^(?:n\/?a|#n\/a|undefined|null|nan|[-–—]+)$/i;
 const ACCOUNTING_NEGATIVE_PATTERN = /^\((.+)\)$|^(.+)-$/;
@@ -42,4 +45,10 @@ export function parseInteger(text: string, min: number, max: number): number | n
 /** Formats a cell for a message to the user. */
 export function quoteCell(text: string): string {
     return `“${truncate(text, { length: MAX_QUOTED_LENGTH, omission: '…' })}”`;
+}
+
+/** Throws an `ImportError` when `text` holds U+FFFD, which the decoder writes for bytes that are not UTF-8. */
+export function assertDecoded(text: string): void {
+    if (!text.includes('\ufffd')) return;
+    throw new ImportError(`The letters of ${quoteCell(text)} can’t be read in this file’s encoding. ${SAVE_AS_UTF8_ADVICE}`);
 }

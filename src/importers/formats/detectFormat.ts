@@ -49,7 +49,8 @@ export function assignColumns(
     const assignedIndexes = new Set(Object.values(overrides));
     const columns: FieldColumns = {};
     for (const [field, names] of Object.entries(format.columns) as [PitchField, readonly string[]][]) {
-        const indexes = names.map((name) => headerKeys.indexOf(toKey(name))).filter((index) => index >= 0);
+        // Merged exports repeat a header, such as "pitcher" and "Pitcher", and fill one of its columns.
+        const indexes = names.map(toKey).flatMap((nameKey) => headerKeys.flatMap((key, index) => (key === nameKey ? index : [])));
         if (!format.isChart) {
             if (indexes.length > 0) columns[field] = indexes;
             continue;

@@ -3,7 +3,7 @@ import type { PitchFormat } from './PitchFormat';
 /** Game and practice exports. A row with a `PracticeType`, or from a file with no `PitchCall`, is a bullpen pitch. */
 export const TRACKMAN_FORMAT: PitchFormat = {
     name: 'TrackMan',
-    signature: ['RelSpeed'],
+    signature: ['Pitcher', 'RelSpeed'],
     columns: {
         pitchNumber: ['PitchNo'],
         pitchId: ['PitchUID', 'PitchUUID'],

@@ -27,7 +27,7 @@ export const parsePitchType = createVocabulary<PitchType>({
     CH: /chg?|sc|change(up)?|circlechange|offspeed|screwball/,
     SPL: /spl?|fs|fo|split(ter|finger(fastball)?)?|fork(ball)?/,
     KN: /kn|knuckle(r|ball)?/,
-    OTHER: /other|ot|ep|eephus|po|pitchout|in|ab|un|unknown|untagged|nottracked/,
+    OTHER: /other|oth?|ep|eephus|po|pitchout|in|ab|un|unknown|untagged|nottracked/,
 });
 
 export const parseResult = createVocabulary<RowResult>({

@@ -6,6 +6,7 @@ import type { RowResult } from '../formats/vocabulary';
 import type { RowIssueLog } from '../RowIssueLog';
 import type { PitchRow } from '../rows/PitchRow';
 import type { RowGroup } from './groupRows';
+import { listRowsWithResults } from './missingResults';
 import { isCountContinued, toPitchResult } from './rowOrder';
 
 /** A row with its result and count known. */
@@ -24,13 +25,11 @@ export interface SourceAppearance {
 }
 
 export function isInningChanged(row: PitchRow, next: PitchRow): boolean {
-    if (row.inning !== null && next.inning !== null) return row.inning !== next.inning || row.isBottomHalf !== next.isBottomHalf;
-    return row.outs !== null && next.outs !== null && next.outs < row.outs;
-}
-
-function inferResultFromCounts(row: PitchRow, next: PitchRow | undefined): RowResult | undefined {
-    if (next?.batterName !== row.batterName) return undefined;
-    return (['ball', 'calledStrike', 'foul'] as const).find((result) => isCountContinued({ ...row, result }, next));
+    const areOutsReset = row.outs !== null && next.outs !== null && next.outs < row.outs;
+    if (row.inning === null || next.inning === null) return areOutsReset;
+    // A team pitches both halves only in a scrimmage. Otherwise the half is mistyped.
+    const isHalfChanged = row.isBottomHalf !== next.isBottomHalf && (areOutsReset || row.pitcherTeam === row.batterTeam);
+    return row.inning !== next.inning || isHalfChanged;
 }
 
 /** A chart can give the inning on its first pitch only. */
@@ -39,16 +38,6 @@ function fillInnings(rows: readonly PitchRow[]): PitchRow[] {
     return rows.map((row) => {
         inning = row.inning ?? inning;
         return inning === row.inning ? row : { ...row, inning };
-    });
-}
-
-function listRowsWithResults(rows: readonly PitchRow[], issueLog: RowIssueLog): { row: PitchRow; result: RowResult }[] {
-    return rows.flatMap((row, index) => {
-        if (row.result) return { row, result: row.result };
-        const result = inferResultFromCounts(row, rows[index + 1]);
-        if (result) issueLog.addRow('adjusted', 'No known result; taken from the next count', row.rowNumber);
-        else issueLog.addRow('skipped', 'No known result, and the next count does not show one', row.rowNumber);
-        return result ? { row: { ...row, result }, result } : [];
     });
 }
 

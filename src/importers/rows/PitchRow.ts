@@ -40,6 +40,8 @@ export interface PitchRow {
     /** Miles per hour, within the valid range. */
     readonly velocity: number | null;
     readonly result: RowResult | null;
+    /** Whether the row has a pitch type, location or velocity, and empty result and outcome cells. */
+    readonly isUntaggedPitch: boolean;
     /** Set on a row that ends its plate appearance. */
     readonly play: PlayKind | null;
     /** Set when a runner was put out on this pitch. */

@@ -20,6 +20,7 @@ export const DATE_ORDERS: readonly DateOrder[] = ['monthFirst', 'dayFirst'];
 const MAX_LIKELY_MEAN_MPH = 96;
 /** The share of speeds above `MAX_VELOCITY` that cannot be put down to misreadings. */
 const MIN_METRIC_SHARE = 0.25;
+const ROLE_SAMPLE_SIZE = 1000;
 const SPEED_SUFFIX_PATTERN = /\s*(mph|km\/?h|kph)$/i;
 
 export const CODED_FIELDS = ['type', 'result', 'outcome'] as const;
@@ -108,12 +109,23 @@ function inferLocationScheme(table: SourceTable, locationTexts: ReadonlySet<stri
     return { value: codes.includes(10) && !codes.includes(14) ? 'hitterRelative' : 'catcherView', isCertain: false };
 }
 
+/** `playerName` changes from one record to the next exactly when the id of its own role does. */
+function inferPlayerNameRole({ records, getCell }: SourceTable): TableConventions['playerNameRole'] {
+    const sampleRecords = records.slice(0, ROLE_SAMPLE_SIZE);
+    const countMismatches = (role: PitchField): number =>
+        sampleRecords.filter((record, index) => {
+            const hasChanged = (field: PitchField): boolean =>
+                getCell(record, field) !== getCell(records[index - 1] ?? record, field);
+            return hasChanged('playerName') !== hasChanged(role);
+        }).length;
+    return countMismatches('batter') < countMismatches('pitcher') ? 'batter' : 'pitcher';
+}
+
 export function* inferConventions(table: SourceTable): Task<TableConventions> {
     const { getCell } = table;
     const dateSamples = new Map<string, DateSample>();
     const locationTexts = new Set<string>();
     const valueCounts = { type: new Map<string, number>(), result: new Map<string, number>(), outcome: new Map<string, number>() };
-    const namedPitchers = { names: new Set<string>(), pairs: new Set<string>() };
     const speeds = { count: 0, sum: 0, metricCount: 0 };
     yield* visitInBatches(table.records, ROW_BATCH_SIZE, (record) => {
         const text = removeTimeOfDay(getCell(record, 'date'));
@@ -124,11 +136,6 @@ export function* inferConventions(table: SourceTable): Task<TableConventions> {
         for (const field of CODED_FIELDS) {
             const value = getCell(record, field);
             if (value !== '' || field === 'result') valueCounts[field].set(value, (valueCounts[field].get(value) ?? 0) + 1);
-        }
-        const playerName = getCell(record, 'playerName');
-        if (playerName !== '') {
-            namedPitchers.names.add(playerName);
-            namedPitchers.pairs.add(`${getCell(record, 'pitcher')} ${playerName}`);
         }
         const speed = parseSpeed(getCell(record, 'velocity')) ?? 0;
         if (speed < MIN_VELOCITY || speed > 2 * MAX_VELOCITY) return;
@@ -147,7 +154,6 @@ export function* inferConventions(table: SourceTable): Task<TableConventions> {
         meanSpeed,
         locationScheme: inferLocationScheme(table, locationTexts),
         valueCounts,
-        // A pitcher's name accompanies one pitcher id, namesakes aside. A batter's name accompanies many.
-        playerNameRole: namedPitchers.pairs.size < 1.5 * namedPitchers.names.size ? 'pitcher' : 'batter',
+        playerNameRole: inferPlayerNameRole(table),
     };
 }

@@ -103,6 +103,8 @@ export function* convertRecords(
         const releaseSide = parseNumber(getCell(record, 'releaseSide'));
         const countMatch = /^(\d)\D+(\d)$/.exec(getCell(record, 'count'));
         const isBullpen = !hasGames || getCell(record, 'bullpenKey') !== '';
+        const zone = measurements.readZone(record, result === 'ball' || result === 'hitByPitch', adjustments);
+        const velocity = measurements.readVelocity(record, adjustments);
         rows.push({
             rowNumber,
             day: dateTime.day,
@@ -129,10 +131,11 @@ export function* convertRecords(
             balls: countMatch ? parseInteger(countMatch[1] ?? '', 0, 3) : readInteger(record, 'balls', 3),
             strikes: countMatch ? parseInteger(countMatch[2] ?? '', 0, 2) : readInteger(record, 'strikes', 2),
             type: type ?? 'OTHER',
-            zone: measurements.readZone(record, result === 'ball' || result === 'hitByPitch', adjustments),
+            zone,
             intendedZone: measurements.readIntendedZone(record),
-            velocity: measurements.readVelocity(record, adjustments),
+            velocity,
             result,
+            isUntaggedPitch: resultText === '' && outcomeText === '' && (type ?? zone ?? velocity) !== null,
             play: play === 'incomplete' ? null : play,
             runnerOut: readRunnerOut(outcomeText),
             outsOnPlay: readInteger(record, 'outsOnPlay', 3),

@@ -13,6 +13,7 @@ type ParticipantReader = (record: SourceRecord, previousRow: PitchRow | undefine
 export function createParticipantReader({ getCell, format }: SourceTable, { playerNameRole }: TableConventions): ParticipantReader {
     const unifyPlayerName = createNameUnifier();
     const unifyTeamName = createNameUnifier();
+    const lastPitchersByTeam = new Map<string, string>();
 
     function readPlayerName(record: SourceRecord, role: 'pitcher' | 'batter'): string {
         const text = (role === playerNameRole && getCell(record, 'playerName')) || getCell(record, role);
@@ -29,17 +30,21 @@ export function createParticipantReader({ getCell, format }: SourceTable, { play
             readPlayerName(record, 'pitcher') ||
             unifyPlayerName(record.titlePitcher || `${getCell(record, 'pitcherFirstName')} ${getCell(record, 'pitcherLastName')}`);
         let batterName = readPlayerName(record, 'batter');
+        const pitcherTeam = readTeam(record, 'pitcherTeam', 'homeTeam', 'awayTeam');
         // A coach writes a name once and leaves the cells below it empty.
         if (format.isChart && previousRow) {
-            if (!pitcherName && previousRow.pitcherName !== UNNAMED_PITCHER)
-                adjustments.push('No pitcher; taken from the row above');
-            pitcherName ||= previousRow.pitcherName;
+            lastPitchersByTeam.set(previousRow.pitcherTeam, previousRow.pitcherName);
+            const lastPitcherName = lastPitchersByTeam.get(pitcherTeam || previousRow.pitcherTeam) ?? UNNAMED_PITCHER;
+            if (!pitcherName && lastPitcherName !== UNNAMED_PITCHER)
+                adjustments.push('No pitcher; taken from his team’s row above');
+            pitcherName ||= lastPitcherName;
             if (!previousRow.play) batterName ||= previousRow.batterName;
+        } else {
+            lastPitchersByTeam.clear();
         }
         pitcherName ||= UNNAMED_PITCHER;
         if (pitcherName === UNNAMED_PITCHER) adjustments.push(`No pitcher; counted for “${UNNAMED_PITCHER}”`);
         const samePitcherRow = previousRow?.pitcherName === pitcherName ? previousRow : undefined;
-        const pitcherTeam = readTeam(record, 'pitcherTeam', 'homeTeam', 'awayTeam');
         const batterTeam = readTeam(record, 'batterTeam', 'awayTeam', 'homeTeam');
         // One team on both sides is a scrimmage, unless the pitcher's previous row says otherwise.
         const isMistyped = pitcherTeam === batterTeam && samePitcherRow !== undefined;

@@ -1,6 +1,6 @@
 import type { FileMapping } from '../../domain/model';
 import type { Task } from '../../domain/task';
-import { cleanCell, toKey } from '../csv/cells';
+import { assertDecoded, cleanCell, toKey } from '../csv/cells';
 import { visitCsvRows, type CsvText } from '../csv/csvText';
 import { UNKNOWN_CHART_FORMAT } from '../formats/chartFormats';
 import { assignColumns, detectFormat, type FieldColumns } from '../formats/detectFormat';
@@ -35,6 +35,7 @@ const NO_CELLS: readonly string[] = [];
 function readFirstFilledCell(cells: readonly string[], columnIndexes: readonly number[]): string {
     for (const columnIndex of columnIndexes) {
         const text = cleanCell(cells[columnIndex]);
+        assertDecoded(text);
         if (text !== '') return text;
     }
     return '';

@@ -59,8 +59,10 @@ function createBullpenOuting(rows: RowGroup, tally: PlayerTally, issueLog: RowIs
 
 function describeMissingScore({ ourRows, theirRows }: SourceGame): string | null {
     if (!hasRunData(ourRows)) return 'The file has no score, so runs allowed are estimates. Enter each score on its game report.';
-    const hasOurRuns = theirRows.length > 0 || ourRows[0].fieldingScore !== null;
-    return hasOurRuns ? null : 'The file does not have your team’s runs. Enter each score on its game report.';
+    if (theirRows.length > 0) return null;
+    return ourRows[0].fieldingScore === null
+        ? 'The file does not have your team’s runs. Enter each score on its game report.'
+        : 'Each score is as it stood at the file’s last pitch. Check the final score on its game report.';
 }
 
 /** Offers every bullpen, and the games in which `teamName` pitched. `teamName` is empty for a file without teams. */

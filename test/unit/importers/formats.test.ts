@@ -128,6 +128,17 @@ describe('Rapsodo', () => {
     });
 });
 
+test('a chart that carries some of TrackMan’s columns is read as a chart', () => {
+    const { database, pitches } = runImport(
+        [
+            'game_date,pitcher_name,pitch_type_name,pitch_result,pitch_type,pitchcall,relspeed,platelocside,platelocheight',
+            '2026-04-18,Sam Lee,Change Up,Strike Foul,11,,71.5,0,2.5',
+        ].join('\n')
+    );
+    expect(database.pitchers).toMatchObject([{ name: 'Sam Lee' }]);
+    expect(pitches).toMatchObject([{ type: 'CH', result: 'foul', velocity: 71.5, zone: 5 }]);
+});
+
 describe('Statcast', () => {
     test('zones are mirrored for a left-hander, and the runners, runs and a jump in the count are kept', () => {
         const { database, pitches, appearances } = runImport(STATCAST_GAME);
@@ -138,6 +149,16 @@ describe('Statcast', () => {
             { type: 'SL', zone: 6, balls: 2 },
         ]);
         expect(appearances[2]).toMatchObject({ runners: 3, outcome: 'HR', runsOnPlay: 3, runnersAfter: 0 });
+    });
+
+    test('a search by batter names the hitters, also when one pitcher faced them all', () => {
+        const { database } = runImport(STATCAST_GAME.replace(/"Lee, Sam",(\d+)/g, 'Hitter $1,$1'));
+        expect(database.hitters.map(({ name }) => name)).toEqual(['Hitter 11', 'Hitter 12', 'Hitter 13']);
+        expect(database.pitchers).toHaveLength(1);
+    });
+
+    test('a file with one team’s pitches says that its scores may not be final', () => {
+        expect(runImport(STATCAST_GAME).remarks).toEqual([expect.stringContaining('Check the final score')]);
     });
 
     test('an automatic ball changes the count and is not a pitch', () => {

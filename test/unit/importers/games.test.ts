@@ -85,6 +85,31 @@ test('a result is taken from the next count where that shows it, and the row is 
     ]);
 });
 
+test('an untagged pitch counts for workload, and its estimated result never ends the appearance', () => {
+    const untagged = { PitchResult: '' };
+    const { pitches, appearances, issues } = importGame([
+        { ...untagged, Location: 5 },
+        { ...untagged, Location: 38 },
+        { ...untagged, PitchType: '', PitchVelo: '', Location: '', AtBatResult: 'Balk' },
+        { ...untagged, Balls: 3, Strikes: 2, Location: 38 },
+        { Batter: 'Ben Ortiz', AtBatResult: '1B' },
+    ]);
+    expect(pitches.map(({ result }) => result)).toEqual(['calledStrike', 'ball', 'foul', 'inPlay']);
+    expect(appearances).toMatchObject([{ outcome: 'incomplete' }, { outcome: '1B' }]);
+    expect(issues).toMatchObject([
+        { effect: 'adjusted', rowNumbers: [2, 3, 5] },
+        { effect: 'skipped', rowNumbers: [4] },
+    ]);
+});
+
+test('an empty pitcher cell takes the name from his own team, never from the opponent', () => {
+    const opponentInning = buildChartInning(1, { Pitcher: 'Max Gray', PitcherTeam: 'Owls', BatterTeam: 'Hawks' });
+    const listPitcherNames = (rows: ChartRow[]) => importGame(rows).database.pitchers.map(({ name }) => name);
+    const unnamedInning = buildChartInning(2, { Pitcher: '' });
+    expect(listPitcherNames([...buildChartInning(1), ...opponentInning, ...unnamedInning])).toEqual(['Sam Lee']);
+    expect(listPitcherNames([...opponentInning, ...unnamedInning])).toEqual(['Unnamed pitcher']);
+});
+
 test('a pitch with no location, type or valid speed still counts', () => {
     const { pitches, issues } = importGame([{ PitchType: 'Gyro', PitchVelo: 8, Location: 'N/A', AtBatResult: '1B' }]);
     expect(pitches).toMatchObject([{ type: 'OTHER', velocity: null, zone: null }]);

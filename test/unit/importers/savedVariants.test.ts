@@ -56,6 +56,11 @@ test.each([
     ['a totals row', `${TRACKMAN_GAME}Totals,,,,,,,,,,,,,,,,,,,,2,1\n`],
     ['reversed rows', Papa.unparse([HEADERS, ...[...ROWS].reverse()])],
     ['reversed columns', Papa.unparse([HEADERS, ...ROWS].map((cells) => [...cells].reverse()))],
+    [
+        'empty columns under repeated headers',
+        Papa.unparse([['pitcher', 'date', ...HEADERS], ...ROWS.map((cells) => ['NA', 'NA', ...cells])]),
+    ],
+    ['one mistyped half-inning', TRACKMAN_GAME.replace('1,Top,0,0,1', '1,Bottom,0,0,1')],
     ['its rows pasted twice', TRACKMAN_GAME + TRACKMAN_GAME],
     ['times that Excel cut to minutes and seconds', TRACKMAN_GAME.replace(/13:(\d\d:\d\d\.\d)0/g, '$1')],
     [
@@ -143,6 +148,8 @@ describe('input that cannot be read', () => {
         ['prose', Buffer.from('Dear coach\nSee you on Saturday'), /No column headings/],
         ['UTF-16', Buffer.from(`\ufeff${TRACKMAN_GAME}`, 'utf16le'), /CSV UTF-8/],
         ['accented names in Latin-1', Buffer.from(TRACKMAN_GAME, 'latin1'), /CSV UTF-8/],
+        ['a result with a Latin-1 space', Buffer.from(buildChart([{ PitchResult: 'Ball\u00a0' }]), 'latin1'), /CSV UTF-8/],
+        ['chart headers in Latin-1', Buffer.from('Pitcher,Type,Résultat\nSam Lee,FB,Ball', 'latin1'), /CSV UTF-8/],
         ['an unclosed quote', Buffer.from(TRACKMAN_BULLPEN.replace('Slider', '"Slider')), /Row 3 has a stray quotation mark/],
         ['a full backup', Buffer.from('{"schemaVersion":1}'), /full backup.*Settings/],
         ['truncated JSON', Buffer.from('{"kind":"moundside.tra'), /cut short/],
