@@ -90,7 +90,7 @@ export const REST_ACTIONS: WeightedActions = {
         1,
         ({ database, dispatch, pickItem }) => {
             const restRuleSetId = pickItem(pickItem([BUILT_IN_RULE_SETS, database.restRuleSets])).id;
-            dispatch(assignRuleSet({ id: pickItem(database.pitchers).id, restRuleSetId, pitchLimit: 75 }));
+            dispatch(assignRuleSet({ pitcherIds: [pickItem(database.pitchers).id], restRuleSetId, pitchLimit: 75 }));
         },
     ],
 };

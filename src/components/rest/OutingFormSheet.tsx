@@ -113,7 +113,7 @@ export function OutingFormSheet({ draft, onClose }: OutingFormSheetProps): React
                     label="Innings"
                     hint={
                         charted
-                            ? `Leave blank to keep the chart's ${formatInnings(charted.outCount)}`
+                            ? `Leave blank to keep the chart’s ${formatInnings(charted.outCount)}`
                             : '3.1 is three innings and one out'
                     }
                     inputMode="decimal"

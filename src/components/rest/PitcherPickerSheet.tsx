@@ -48,7 +48,7 @@ export function PitcherPickerSheet({
         <PickerSheet
             {...sheetProps}
             title={title}
-            subtitle={hasDamagedOutings ? "Some outings can't be read, so rest days leave them out." : undefined}
+            subtitle={hasDamagedOutings ? 'Some outings can’t be read, so rest days leave them out.' : undefined}
             options={options}
             emptyMessage="No pitchers yet. Add one in Roster."
         />

@@ -11,7 +11,7 @@ interface RuleSetPickerSheetProps {
     onClose: () => void;
 }
 
-export const RULE_BOOK_NOTE = "Rules change. Check your league's current book.";
+export const RULE_BOOK_NOTE = 'Rules change. Check your league’s current book.';
 
 export function RuleSetPickerSheet({ selectedId, onSelect, ...sheetProps }: RuleSetPickerSheetProps): ReactNode {
     const database = useDatabase();

@@ -43,7 +43,7 @@ export function createOutingFormSchema(database: Database, isOfficial: boolean):
         })
         .refine(({ lastHitterPitchCount, pitchCount }) => (lastHitterPitchCount ?? 0) <= pitchCount, {
             path: ['lastHitterPitchCount'],
-            error: "This can't be more than his pitches",
+            error: 'This can’t be more than his pitches',
         });
 }
 

@@ -1,23 +1,26 @@
+import uniq from 'lodash/uniq';
 import type { Pitcher } from '../../domain/model';
 import type { RuleSet } from '../../domain/rest';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch } from '../../hooks/useStore';
 import { assignRuleSet } from '../../state/rest/restThunks';
 
-/** Returns a function that gives `pitcher` a rule set, and offers its daily maximum as his pitch limit. */
-export function useAssignRuleSet(): (pitcher: Pitcher, ruleSet: RuleSet) => Promise<void> {
+/** Returns a function that gives `pitchers` a rule set, and offers its daily maximum as their pitch limit. */
+export function useAssignRuleSet(): (pitchers: readonly Pitcher[], ruleSet: RuleSet) => Promise<void> {
     const dispatch = useAppDispatch();
     const confirm = useConfirm();
-    return async ({ id, name, pitchLimit }, ruleSet) => {
-        const offeredLimit = ruleSet.dailyMaxPitches ?? pitchLimit;
+    return async (pitchers, { id: restRuleSetId, name, dailyMaxPitches }) => {
+        const currentLimits = uniq(pitchers.map(({ pitchLimit }) => pitchLimit));
         const isAccepted =
-            offeredLimit !== pitchLimit &&
+            dailyMaxPitches !== null &&
+            currentLimits.some((limit) => limit !== dailyMaxPitches) &&
             (await confirm({
-                title: `Set his pitch limit to ${offeredLimit}?`,
-                message: `${ruleSet.name} allows ${offeredLimit} pitches a day. ${name}'s limit is ${pitchLimit}.`,
-                confirmLabel: `Use ${offeredLimit}`,
-                cancelLabel: `Keep ${pitchLimit}`,
+                title: `Set ${pitchers.length === 1 ? 'his pitch limit' : 'their pitch limits'} to ${dailyMaxPitches}?`,
+                message: `${name} allows ${dailyMaxPitches} pitches a day.`,
+                confirmLabel: `Use ${dailyMaxPitches}`,
+                cancelLabel: `Keep ${currentLimits.length === 1 ? currentLimits[0] : 'their limits'}`,
             }));
-        dispatch(assignRuleSet({ id, restRuleSetId: ruleSet.id, pitchLimit: isAccepted ? offeredLimit : pitchLimit }));
+        const pitcherIds = pitchers.map(({ id }) => id);
+        dispatch(assignRuleSet({ pitcherIds, restRuleSetId, pitchLimit: isAccepted ? dailyMaxPitches : null }));
     };
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { pitchLimitSchema, type Pitcher } from '../../domain/model';
 import { getRuleSet } from '../../domain/rest';
-import { listPitcherTeamNames, pitcherDetailsSchema } from '../../domain/roster';
+import { findSharedRuleSetId, listPitcherTeamNames, pitcherDetailsSchema } from '../../domain/roster';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { savePitcher } from '../../state/roster/rosterThunks';
 import { Notice } from '../common';
@@ -40,7 +40,7 @@ export function PitcherFormSheet({ pitcher, onSaved, onClose }: PitcherFormSheet
             throws: 'R',
             arsenal: [],
             teamName: '',
-            restRuleSetId: null,
+            restRuleSetId: findSharedRuleSetId(database.pitchers),
             ...pitcher,
             pitchLimit: String(pitcher?.pitchLimit ?? database.settings.defaultPitchLimit),
         },
@@ -50,7 +50,7 @@ export function PitcherFormSheet({ pitcher, onSaved, onClose }: PitcherFormSheet
     const { dailyMaxPitches } = getRuleSet(database, ruleSetId.value ?? null);
     const offeredLimit = pitchLimitSchema.safeParse(dailyMaxPitches).data;
     const limitExcess = offeredLimit === undefined ? 0 : Number(pitchLimit.value) - offeredLimit;
-    const offersLimit = limitExcess > 0 || (limitExcess < 0 && ruleSetState.isDirty);
+    const offersLimit = limitExcess > 0 || (limitExcess < 0 && (ruleSetState.isDirty || !pitcher));
     const submitForm = handleSubmit((details) => {
         const { pitcherId } = dispatch(savePitcher({ pitcherId: pitcher?.id, details }));
         onClose();

@@ -37,7 +37,7 @@ export function WorkloadCard(): ReactNode {
             </AppText>
             <ListRow
                 icon="calendar-clock-outline"
-                title="Rest-day rules"
+                title="Rest rules"
                 description={summarizeRestRules(restRules)}
                 onPress={() => router.push('/rest-rules')}
                 testID="rest-rules-button"

@@ -56,7 +56,15 @@ export function removeRuleSet(database: Database, ruleSetId: string): ChangeSet 
     return { remove: { restRuleSets: [ruleSetId] }, upsert: { pitchers } };
 }
 
-export function updatePitcherRules(database: Database, input: Pick<Pitcher, 'id' | 'restRuleSetId' | 'pitchLimit'>): ChangeSet {
-    const { id, restRuleSetId, pitchLimit } = input;
-    return { upsert: { pitchers: [{ ...getRecord(database.pitchers, id), restRuleSetId, pitchLimit }] } };
+interface PitcherRulesInput extends Pick<Pitcher, 'restRuleSetId'> {
+    readonly pitcherIds: readonly string[];
+    /** Null keeps each pitcher's limit. */
+    readonly pitchLimit: number | null;
+}
+
+export function updatePitcherRules(database: Database, { pitcherIds, restRuleSetId, pitchLimit }: PitcherRulesInput): ChangeSet {
+    const pitchers = pitcherIds
+        .map((pitcherId) => getRecord(database.pitchers, pitcherId))
+        .map((pitcher) => ({ ...pitcher, restRuleSetId, pitchLimit: pitchLimit ?? pitcher.pitchLimit }));
+    return { upsert: { pitchers } };
 }

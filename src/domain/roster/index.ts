@@ -6,3 +6,4 @@ export * from './lineups';
 export * from './pitcherChanges';
 export * from './playerLists';
 export * from './teams';
+export * from './pitcherGroups';

@@ -103,7 +103,7 @@ test('an edited copy of a preset applies to its pitcher until it is deleted', ()
     const copy = { ...getRuleSet(database, 'pitch-smart-9-10'), id: null, restRules: [{ minPitches: 10, restDays: 5 }] };
     database = applyChangeSet(database, upsertRuleSet(database, copy, createTestContext()));
     const restRuleSetId = database.restRuleSets[0].id;
-    database = applyChangeSet(database, updatePitcherRules(database, { id: 'pitcher', restRuleSetId, pitchLimit: 75 }));
+    database = applyChangeSet(database, updatePitcherRules(database, { pitcherIds: ['pitcher'], restRuleSetId, pitchLimit: 75 }));
     expect(getStatusAfter(database, 25).restDayCount).toBe(5);
     expect(getRuleSet(database, 'pitch-smart-9-10').restRules).toEqual(DEFAULT_REST_RULES);
 

@@ -93,7 +93,7 @@ export function AvailabilityBoard({ pitchers, ...rowProps }: AvailabilityBoardPr
                             </Row>
                             <AppText variant="small" tone="muted">
                                 Tap a pitcher to see what another outing would cost. Games and bullpens both count here; your
-                                league&apos;s book has the last word.
+                                league’s book has the last word.
                             </AppText>
                         </View>
                     </>

@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findRecord } from '../../../domain/database';
-import { formatPlayerName, listActivePitchers, normalizeName } from '../../../domain/players';
-import { listPitcherTeamNames } from '../../../domain/roster';
+import { formatPlayerName, listActivePitchers } from '../../../domain/players';
+import { filterTeamPitchers, listPitcherTeamNames } from '../../../domain/roster';
 import { useHasSidePane } from '../../../hooks/useHasSidePane';
 import { useDatabase } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
@@ -34,8 +34,7 @@ export function AvailabilityScreen({ initialPitcherId }: AvailabilityScreenProps
         const activePitchers = listActivePitchers(database.pitchers);
         const names = listPitcherTeamNames({ pitchers: activePitchers });
         const name = names.includes(selectedTeamName) ? selectedTeamName : '';
-        const teamPitchers = activePitchers.filter((pitcher) => !name || normalizeName(pitcher.teamName) === normalizeName(name));
-        return { teamNames: names, teamName: name, pitchers: teamPitchers };
+        return { teamNames: names, teamName: name, pitchers: filterTeamPitchers(activePitchers, name) };
     }, [database.pitchers, selectedTeamName]);
     const pitcher = findRecord(database.pitchers, selectedId) ?? (hasSidePane ? pitchers[0] : undefined);
 

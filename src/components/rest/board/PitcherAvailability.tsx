@@ -21,7 +21,10 @@ export function PitcherAvailability(props: RecentOutingsCardProps): ReactNode {
             />
             <ProjectionCard key={today} database={database} pitcher={pitcher} today={today} />
             <RecentOutingsCard {...props} />
-            <RuleSetSelectField value={pitcher.restRuleSetId} onChange={(_ruleSetId, ruleSet) => assignRuleSet(pitcher, ruleSet)} />
+            <RuleSetSelectField
+                value={pitcher.restRuleSetId}
+                onChange={(_ruleSetId, ruleSet) => assignRuleSet([pitcher], ruleSet)}
+            />
         </>
     );
 }

@@ -16,7 +16,7 @@ export function PitcherRulesCard(): ReactNode {
     const selectedPitcher = findRecord(database.pitchers, selectedId);
     if (pitchers.length === 0) return null;
     return (
-        <SectionCard title="Each pitcher's rules" subtitle="Tap a pitcher to choose for his age and league">
+        <SectionCard title="Each pitcher’s rules" subtitle="Tap a pitcher to choose for his age and league">
             <View>
                 {pitchers.map((pitcher) => (
                     <ListRow
@@ -32,7 +32,7 @@ export function PitcherRulesCard(): ReactNode {
                 <RuleSetPickerSheet
                     title={selectedPitcher.name}
                     selectedId={selectedPitcher.restRuleSetId}
-                    onSelect={(ruleSet) => assignRuleSet(selectedPitcher, ruleSet)}
+                    onSelect={(ruleSet) => assignRuleSet([selectedPitcher], ruleSet)}
                     onClose={() => setSelectedId(null)}
                 />
             )}

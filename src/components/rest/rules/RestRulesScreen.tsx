@@ -3,6 +3,7 @@ import { sortByName } from '../../../domain/players';
 import { getRuleSet, type RuleSet } from '../../../domain/rest';
 import { useDatabase } from '../../../hooks/useStore';
 import { Columns, Screen, SectionCard } from '../../common';
+import { ApplyRuleSetButton } from './ApplyRuleSetButton';
 import { PitcherRulesCard } from './PitcherRulesCard';
 import { PresetsCard } from './PresetsCard';
 import { RuleSetDetails } from './RuleSetDetails';
@@ -13,7 +14,7 @@ export function RestRulesScreen(): ReactNode {
     const [editedRuleSet, setEditedRuleSet] = useState<RuleSet | null>(null);
     const editableRuleSets = [getRuleSet(database, null), ...sortByName(database.restRuleSets)];
     return (
-        <Screen title="Rest rules" width="wide">
+        <Screen title="Rest Rules" width="wide">
             <Columns
                 first={
                     <>
@@ -23,7 +24,7 @@ export function RestRulesScreen(): ReactNode {
                                 title={ruleSet.name}
                                 subtitle={
                                     ruleSet.id === null
-                                        ? "Rest after a day's game and bullpen pitches, unless you choose other rules for a pitcher"
+                                        ? 'Rest after a day’s game and bullpen pitches, unless you choose other rules for a pitcher'
                                         : 'Your rules'
                                 }
                                 action={{
@@ -34,6 +35,7 @@ export function RestRulesScreen(): ReactNode {
                                 testID="rule-set-card"
                             >
                                 <RuleSetDetails ruleSet={ruleSet} />
+                                <ApplyRuleSetButton ruleSet={ruleSet} />
                             </SectionCard>
                         ))}
                         <PresetsCard onCopy={setEditedRuleSet} />

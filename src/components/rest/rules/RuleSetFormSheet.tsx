@@ -43,7 +43,7 @@ export function RuleSetFormSheet({ ruleSet, onClose }: RuleSetFormSheetProps): R
     async function deleteStoredRuleSet(ruleSetId: string): Promise<void> {
         const names = pitchers.filter(({ restRuleSetId }) => restRuleSetId === ruleSetId).map(({ name }) => name);
         const isConfirmed = await confirm({
-            title: `Delete "${ruleSet.name}"?`,
+            title: `Delete “${ruleSet.name}”?`,
             message:
                 names.length > 0
                     ? `${names.join(', ')} will follow the default rules, which may change who is available.`

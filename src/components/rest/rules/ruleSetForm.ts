@@ -20,7 +20,7 @@ function checkRestRules(rules: readonly RestRule[], context: z.RefinementCtx): v
         if (rules.slice(0, index).some((other) => other.minPitches === minPitches)) {
             context.addIssue({ code: 'custom', path: [index, 'minPitches'], message: 'Another rule starts here' });
         } else if (rules.some((other) => other.minPitches < minPitches && other.restDays > restDays)) {
-            context.addIssue({ code: 'custom', path: [index, 'restDays'], message: "More pitches can't need less rest" });
+            context.addIssue({ code: 'custom', path: [index, 'restDays'], message: 'More pitches can’t need less rest' });
         }
     });
 }
