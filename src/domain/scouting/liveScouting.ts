@@ -7,7 +7,7 @@ import { listHitterAppearances, type HitterAppearance } from '../statistics';
 import { listHitterNotes } from './notes';
 import { tallyPitches, type PitchTally } from './pitchTallies';
 import { findTendencies, type Tendency } from './tendencies';
-import { formatTendencyBrief } from './tendencyText';
+import { formatLiveTendency } from './tendencyText';
 
 /** What is known of the hitter at bat. It excludes his open appearance, so it does not change while he bats. */
 export interface LiveScouting {
@@ -64,7 +64,7 @@ export function getLiveScouting(database: Database, hitterId: string, gameId: st
 export function getHitterBrief(database: Database, hitterId: string, gameId: string): HitterBrief {
     const [tendency] = getLiveScouting(database, hitterId, gameId).tendencies;
     return {
-        tendencyText: tendency ? formatTendencyBrief(tendency) : null,
+        tendencyText: tendency ? formatLiveTendency(tendency) : null,
         noteText: listHitterNotes(database, hitterId)[0]?.text.replace(/\s+/g, ' ').trim() || null,
     };
 }

@@ -1,3 +1,4 @@
+import lowerFirst from 'lodash/lowerFirst';
 import { HAND_LABELS } from '../labels';
 import { formatRate, formatSample } from '../rate';
 import type { HitterBehavior } from './pitchTallies';
@@ -50,8 +51,8 @@ function abbreviateTendency(tendency: Tendency, verbLength: 'full' | 'short', ty
     return joinWords([VERBS[tendency.behavior][verbLength], typeLabel, locationPhrase, countPhrase]);
 }
 
-/** Formats `tendency` and its evidence in at most `MAX_BRIEF_LENGTH` characters. The side is omitted: the hitter is at bat. */
-export function formatTendencyBrief(tendency: Tendency): string {
+/** Formats `tendency` and its evidence in the longest wording that fits `maxLength`. The side is omitted: the hitter is at bat. */
+export function formatTendencyBrief(tendency: Tendency, maxLength = MAX_BRIEF_LENGTH): string {
     const { split, rate } = tendency;
     const shortestText = abbreviateTendency(tendency, 'short', split.type?.shortLabel);
     const texts = [
@@ -60,7 +61,16 @@ export function formatTendencyBrief(tendency: Tendency): string {
         abbreviateTendency(tendency, 'short', split.type?.label ?? 'pitches'),
         shortestText,
     ].map((text) => `${text}, ${formatSample(rate)}`);
-    return texts.find((text) => text.length <= MAX_BRIEF_LENGTH) ?? `${shortestText}, ${formatRate(rate)}`;
+    return texts.find((text) => text.length <= maxLength) ?? `${shortestText}, ${formatRate(rate)}`;
+}
+
+/** Formats the status line of Live Tracking. A tendency that is not strong is labeled, at the cost of its evidence if necessary. */
+export function formatLiveTendency(tendency: Tendency): string {
+    if (tendency.isStrong) return formatTendencyBrief(tendency);
+    const prefix = `${describeStrength(tendency)}: `;
+    const text = prefix + lowerFirst(formatTendencyBrief(tendency, MAX_BRIEF_LENGTH - prefix.length));
+    if (text.length <= MAX_BRIEF_LENGTH) return text;
+    return `Early: ${lowerFirst(abbreviateTendency(tendency, 'short', tendency.split.type?.shortLabel))}`;
 }
 
 /** Formats "4 of 6 pitches (67%), against 20% overall". */

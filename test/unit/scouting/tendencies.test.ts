@@ -6,6 +6,7 @@ import {
     describeStrength,
     describeTendency,
     findTendencies,
+    formatLiveTendency,
     formatTendencyBrief,
     selectLeadingTendencies,
     summarizeTendency,
@@ -209,6 +210,8 @@ describe('simulated hitters', () => {
                 expect(rate.count / rate.total - overallRate.count / pitchCount).toBeGreaterThan(0.1499);
                 expect(pValue).toBeGreaterThanOrEqual(tendencies[index - 1]?.pValue ?? 0);
                 expect(formatTendencyBrief(tendency).length).toBeLessThanOrEqual(52);
+                expect(formatLiveTendency(tendency).length).toBeLessThanOrEqual(52);
+                expect(formatLiveTendency(tendency).startsWith('Early')).toBe(!tendency.isStrong);
             });
         }
     });
