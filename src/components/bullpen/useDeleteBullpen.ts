@@ -21,10 +21,10 @@ export function useDeleteBullpen(): (session: BullpenSession, onConfirmed?: () =
             notes !== '' && 'Your notes will be deleted.',
         ].filter(Boolean);
         const isConfirmed = await confirm({
-            title: `Delete ${getRecord(pitchers, pitcherId).name}'s bullpen?`,
+            title: `Delete ${getRecord(pitchers, pitcherId).name}’s bullpen?`,
             message:
                 losses.length > 0
-                    ? `${losses.join(' ')} This can't be undone.`
+                    ? `${losses.join(' ')} This can’t be undone.`
                     : 'It has no pitches or notes, so there is nothing to keep.',
             confirmLabel: 'Delete bullpen',
             isDestructive: true,

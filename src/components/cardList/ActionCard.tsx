@@ -30,7 +30,7 @@ export function ActionCard({ title, menuActions, swipeAction, onDelete, onPress,
     const deleteAction: MenuAction = {
         id: 'delete',
         label: 'Delete',
-        icon: 'trash-can-outline',
+        icon: 'delete-outline',
         isDestructive: true,
         onPress: onDelete,
     };

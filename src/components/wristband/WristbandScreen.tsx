@@ -54,7 +54,7 @@ export function WristbandScreen({ pitcher }: WristbandScreenProps): ReactNode {
                                 subtitle={listCardTypes(card)
                                     .map((type) => PITCH_TYPE_LABELS[type])
                                     .join(' · ')}
-                                action={{ icon: 'trash-can-outline', label: 'Delete card', onPress: requestDeletion }}
+                                action={{ icon: 'delete-outline', label: 'Delete card', onPress: requestDeletion }}
                             >
                                 <AppText variant="small" tone="muted">
                                     In a game, each recommendation shows a code. Tap the call you shout, and its code changes.

@@ -54,7 +54,7 @@ export function BullpenMenuSheet({ bullpen, onEnd, onDelete, onClose }: BullpenM
                 />
                 <ListRow
                     title="Delete bullpen"
-                    icon="trash-can-outline"
+                    icon="delete-outline"
                     isDestructive
                     trailing={null}
                     onPress={() => runAction(onDelete)}

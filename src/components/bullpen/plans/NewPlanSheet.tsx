@@ -64,7 +64,7 @@ export function NewPlanSheet({ onCreate, onClose }: NewPlanSheetProps): ReactNod
                         title: name,
                         description: calls.map(formatPitchCall).join(', '),
                     }))}
-                    emptyMessage="No saved sequences yet. Save one from Matchup or a hitter's scouting report."
+                    emptyMessage="No saved sequences yet. Save one from Matchup or a hitter’s scouting report."
                     onSelect={(id) => onCreate(createSequencePlan(getRecord(database.pitchSequences, id)))}
                     onClose={() => setOpenPicker(null)}
                 />

@@ -29,7 +29,7 @@ export function PlanDetailSheet({ plan, onEdit, onClose }: PlanDetailSheetProps)
 
     async function deletePlan(): Promise<void> {
         const isConfirmed = await confirm({
-            title: `Delete "${plan.name}"?`,
+            title: `Delete “${plan.name}”?`,
             message: 'Bullpens that used this plan keep their pitches and their steps.',
             confirmLabel: 'Delete plan',
             isDestructive: true,

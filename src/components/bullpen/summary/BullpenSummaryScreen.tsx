@@ -43,7 +43,7 @@ export function BullpenSummaryScreen({ sessionId }: BullpenSummaryScreenProps): 
         >
             {openSession && (
                 <Notice
-                    message={`${getRecord(database.pitchers, openSession.pitcherId).name}'s bullpen is still open.`}
+                    message={`${getRecord(database.pitchers, openSession.pitcherId).name}’s bullpen is still open.`}
                     action={{ label: 'Resume', onPress: () => router.replace(`/bullpen/${openSession.id}/live`) }}
                 />
             )}

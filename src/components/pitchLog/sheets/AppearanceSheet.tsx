@@ -80,7 +80,7 @@ export function AppearanceSheet({ editor, span, onSave, onOpenSheet, onClose }: 
             <FieldFrame label="Change the outcome">
                 <PlayButtons rows={OUTCOME_ROWS} state={span.lastStep.before} onSelect={changeOutcome} />
             </FieldFrame>
-            <AppButton label="Delete this at-bat" icon="trash-can-outline" mode="text" isDestructive onPress={deleteAppearance} />
+            <AppButton label="Delete this at-bat" icon="delete-outline" mode="text" isDestructive onPress={deleteAppearance} />
         </Sheet>
     );
 }

@@ -44,7 +44,7 @@ export function EventSheet({ editor, step, onSave, onOpenSheet, onClose }: Event
                     />
                 )}
                 <ListRow
-                    icon="trash-can-outline"
+                    icon="delete-outline"
                     title="Delete"
                     description={describeDeletion(editor, step)}
                     isDestructive

@@ -47,7 +47,7 @@ export function EditPitchSheet({ editor, pitch, onSave, onOpenSheet, onClose }: 
             renderActions={(isDirty) => (
                 <>
                     <IconAction
-                        icon="trash-can-outline"
+                        icon="delete-outline"
                         label="Delete pitch"
                         color={colors.error}
                         onPress={() => onSave(`Pitch ${pitch.seq} deleted`, [{ kind: 'deleteEntry', entryId: pitch.id }])}
@@ -106,7 +106,7 @@ export function InsertAppearanceSheet({
     return (
         <PitchFormSheet
             title="Add an at-bat"
-            subtitle={`One pitch to ${getHitterName(database, hitterId)}. Add the others afterwards.`}
+            subtitle={`One pitch to ${getHitterName(database, hitterId)}. Add the others afterward.`}
             initialDetails={NEW_PITCH_DETAILS}
             arsenal={arsenal}
             batterSide={getDefaultBatterSide(database, span, getRecord(database.hitters, hitterId))}
