@@ -7,6 +7,7 @@ import type { RowIssueLog } from '../RowIssueLog';
 import type { PitchRow } from '../rows/PitchRow';
 import type { RowGroup } from './groupRows';
 import { listRowsWithResults } from './missingResults';
+import { repairSituations } from './repairSituations';
 import { isCountContinued, toPitchResult } from './rowOrder';
 
 /** A row with its result and count known. */
@@ -30,15 +31,6 @@ export function isInningChanged(row: PitchRow, next: PitchRow): boolean {
     // A team pitches both halves only in a scrimmage. Otherwise the half is mistyped.
     const isHalfChanged = row.isBottomHalf !== next.isBottomHalf && (areOutsReset || row.pitcherTeam === row.batterTeam);
     return row.inning !== next.inning || isHalfChanged;
-}
-
-/** A chart can give the inning on its first pitch only. */
-function fillInnings(rows: readonly PitchRow[]): PitchRow[] {
-    let inning: number | null = null;
-    return rows.map((row) => {
-        inning = row.inning ?? inning;
-        return inning === row.inning ? row : { ...row, inning };
-    });
 }
 
 function isLastOfAppearance({ row, result, ...count }: CountedRow, next: PitchRow): boolean {
@@ -73,7 +65,7 @@ function isPlayExplained(play: PlayKind, { result, ...count }: CountedRow): bool
 
 /** Divides one team's ordered rows of one game into plate appearances. The file's counts and outcomes prevail over the rules. */
 export function splitAppearances(rows: readonly PitchRow[], issueLog: RowIssueLog): SourceAppearance[] {
-    const resultRows = listRowsWithResults(fillInnings(rows), issueLog);
+    const resultRows = listRowsWithResults(repairSituations(rows), issueLog);
     const appearances: SourceAppearance[] = [];
     let countedRows: RowGroup<CountedRow> | undefined;
     let count = FIRST_PITCH_COUNT;
