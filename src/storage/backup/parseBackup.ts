@@ -19,6 +19,7 @@ import {
 } from './backupRecords';
 import { completeRecord, normalizeTimestamp } from './completeRecord';
 import { describeRecord } from './describeRecord';
+import { listImpliedEvents } from './impliedEvents';
 import { findIntegrityFault } from './integrityFaults';
 import { createLogBuilder } from './outingLogs';
 
@@ -129,7 +130,8 @@ export async function parseBackup(text: string, onProgress?: ProgressListener): 
     }
 
     const outings = [...records.games, ...records.bullpenSessions];
-    const buildLog = createLogBuilder(records, exportedAt);
+    const gameEvents = file.gameEvents ? records.gameEvents : listImpliedEvents(records, exportedAt);
+    const buildLog = createLogBuilder({ ...records, gameEvents }, exportedAt);
     const logs: Record<string, OutingLog> = {};
     await visitItems(outings, (outing) => (logs[outing.id] = buildLog(outing)), recordCount / outings.length);
     return {

@@ -94,6 +94,14 @@ test('an open appearance without pitches sets the hitter, pitcher and situation'
     });
 });
 
+test.each([
+    [1, 'p1'],
+    [2, null],
+])('an active game without appearances and a roster of %i has starter %s', async (pitcherCount, expectedPitcherId) => {
+    const database = await importFile({ pitchers: file.pitchers.slice(0, pitcherCount), plateAppearances: [], pitches: [] });
+    expect(getSituation(database)).toMatchObject({ pitcherId: expectedPitcherId, hitterId: 'h1' });
+});
+
 test('references to built-in scenarios, plans and rule sets are valid', async () => {
     const records = {
         pitchers: file.pitchers.map((pitcher) => ({ ...pitcher, restRuleSetId: BUILT_IN_RULE_SETS[0]?.id })),
