@@ -1,9 +1,8 @@
 import meanBy from 'lodash/meanBy';
 import { PITCH_TYPE_LABELS } from '../labels';
 import type { Pitch } from '../model';
-import { isFastball } from '../pitches';
 import { formatRate, formatSample } from '../rate';
-import { computeStrikeRate } from '../statistics';
+import { compareRates, computeStrikeRate, listMeasuredFastballs } from '../statistics';
 
 const RECENT_FASTBALL_COUNT = 5;
 const MAX_BASELINE_FASTBALL_COUNT = 15;
@@ -14,9 +13,9 @@ const MIN_STRIKE_RATE_DROP = 0.35;
 
 /** Compares the latest readings of the fastball type that he threw last with his first readings of that type. */
 function describeVelocityDrop(pitches: readonly Pitch[]): string | null {
-    const timedFastballs = pitches.filter(({ type, velocity }) => isFastball(type) && velocity !== null);
-    const type = timedFastballs.at(-1)?.type;
-    const readings = timedFastballs.filter((pitch) => pitch.type === type);
+    const fastballs = listMeasuredFastballs(pitches);
+    const type = fastballs.at(-1)?.type;
+    const readings = fastballs.filter((pitch) => pitch.type === type);
     if (!type || readings.length < 2 * RECENT_FASTBALL_COUNT) return null;
     const baseline = readings.slice(0, -RECENT_FASTBALL_COUNT).slice(0, MAX_BASELINE_FASTBALL_COUNT);
     const drop = meanBy(baseline, 'velocity') - meanBy(readings.slice(-RECENT_FASTBALL_COUNT), 'velocity');
@@ -27,7 +26,7 @@ function describeStrikeRateDrop(pitches: readonly Pitch[]): string | null {
     if (pitches.length < 2 * RECENT_PITCH_COUNT) return null;
     const earlier = computeStrikeRate(pitches.slice(0, -RECENT_PITCH_COUNT));
     const recent = computeStrikeRate(pitches.slice(-RECENT_PITCH_COUNT));
-    const drop = earlier.count / earlier.total - recent.count / recent.total;
+    const drop = compareRates(earlier, recent).difference;
     return drop >= MIN_STRIKE_RATE_DROP ? `Tiring? ${formatSample(recent)} strikes, ${formatRate(earlier)} earlier` : null;
 }
 

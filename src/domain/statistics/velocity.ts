@@ -3,6 +3,7 @@ import max from 'lodash/max';
 import mean from 'lodash/mean';
 import min from 'lodash/min';
 import type { Pitch } from '../model';
+import { isFastball } from '../pitches';
 import { EMPTY_VALUE_TEXT } from '../rate';
 import { groupPitchesByType } from './pitchGroups';
 
@@ -29,6 +30,12 @@ export function listVelocityOutliers(pitches: readonly Pitch[]): Pitch[] {
         const median = readings[Math.floor(readings.length / 2)] ?? 0;
         return group.filter(({ velocity }) => velocity !== null && Math.abs(velocity - median) > MAX_MEDIAN_DISTANCE);
     });
+}
+
+/** Returns the fastballs that have a `velocity`, without the outliers. */
+export function listMeasuredFastballs(pitches: readonly Pitch[]): Pitch[] {
+    const fastballs = pitches.filter(({ type, velocity }) => isFastball(type) && velocity !== null);
+    return difference(fastballs, listVelocityOutliers(fastballs));
 }
 
 /** Summarises one pitcher's `pitches`, without the outliers. */

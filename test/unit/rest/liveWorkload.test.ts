@@ -99,6 +99,11 @@ describe('the fatigue note', () => {
         expect(getWorkload(recordFouls(recordFouls(startGame(), 10, 80), 5, velocity))?.warningText).toBe(expectedText);
     });
 
+    test('ignores a mistyped reading, as the reports do', () => {
+        const builder = recordFouls(recordFouls(startGame(), 14, 82), 1, 32);
+        expect(getWorkload(builder)?.warningText).toBeNull();
+    });
+
     test('does not compare a slower pitch type with the fastball', () => {
         const builder = recordFouls(startGame({ arsenal: ['FB4', 'CUT'] }), 10, 80);
         for (let index = 0; index < 6; index += 1) builder.recordPitch('foul', { type: 'CUT', velocity: 74 });
@@ -107,11 +112,11 @@ describe('the fatigue note', () => {
 
     test('reports a strike rate far below his own earlier rate, but not one that was always low', () => {
         const tiringBuilder = recordFouls(startGame(), 20);
-        const wildBuilder = startGame();
+        const lowStrikeBuilder = startGame();
         for (let index = 0; index < 5; index += 1) tiringBuilder.recordPitches('foul', 'ball', 'ball', 'ball');
-        for (let index = 0; index < 10; index += 1) wildBuilder.recordPitches('foul', 'ball', 'ball', 'ball');
+        for (let index = 0; index < 10; index += 1) lowStrikeBuilder.recordPitches('foul', 'ball', 'ball', 'ball');
         expect(getWorkload(tiringBuilder)?.warningText).toBe('Tiring? 5 of 20 strikes, 100% earlier');
-        expect(getWorkload(wildBuilder)?.warningText).toBeNull();
+        expect(getWorkload(lowStrikeBuilder)?.warningText).toBeNull();
     });
 });
 

@@ -1,16 +1,14 @@
-import difference from 'lodash/difference';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import round from 'lodash/round';
 import { formatPitchQuantity, PITCH_TYPE_LABELS, PITCH_TYPE_PLURALS } from '../../../domain/labels';
 import type { Pitch, PitchType } from '../../../domain/model';
-import { isFastball } from '../../../domain/pitches';
 import { formatRate, formatSample, type Rate } from '../../../domain/rate';
 import {
     computeCswRate,
     computeStrikeRate,
     formatVelocity,
-    listVelocityOutliers,
+    listMeasuredFastballs,
     summarizeVelocity,
 } from '../../../domain/statistics';
 import { findMostUsedType, groupByNamedType } from '../../pitching/pitchMix';
@@ -113,8 +111,7 @@ function subtractPrintedVelocities(first: number, second: number): number {
 
 export function listPitchTypeTakeaways(input: TakeawayInput): (Takeaway | null)[] {
     const lowStrikeRates = listTypeRates(input, computeStrikeRate).filter(({ proportion }) => proportion <= LOW_STRIKE_PROPORTION);
-    const measuredFastballs = input.pitches.filter(({ type, velocity }) => isFastball(type) && velocity !== null);
-    const fastballs = findMostUsedType(difference(measuredFastballs, listVelocityOutliers(measuredFastballs)));
+    const fastballs = findMostUsedType(listMeasuredFastballs(input.pitches));
     return [
         findEffectivePitch(input, lowStrikeRates),
         findLowStrikeRatePitch(lowStrikeRates),
