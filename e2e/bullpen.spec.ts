@@ -9,14 +9,15 @@ import { WEEK } from '../test/builders/workloads';
 import { openApp, readBrowserDatabase } from './support/browserStorage';
 import { VIEWPORTS } from './support/chromium';
 import { expect, test } from './support/fixtures';
+import { getCenter } from './support/liveScreen';
 
 const [THIRTY_PITCH_PLAN] = BUILT_IN_PLANS;
 const LONG_NAME = 'Bartholomew Montgomery-Fitzgerald Junior';
 
 /** Taps the centre of `zone` without waiting between taps, as a user who is catching up does. */
 async function tapZone(page: Page, zone: Zone, tapCount = 1) {
-    const { x, y, width, height } = (await page.getByTestId(`zone-${zone}`).boundingBox())!;
-    for (let index = 0; index < tapCount; index += 1) await page.touchscreen.tap(x + width / 2, y + height / 2);
+    const { x, y } = await getCenter(page.getByTestId(`zone-${zone}`));
+    for (let index = 0; index < tapCount; index += 1) await page.touchscreen.tap(x, y);
 }
 
 async function readStoredPitches(page: Page) {

@@ -1,17 +1,15 @@
 import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import { getAllOutingLogs } from '../src/domain/database';
 import { GameBuilder } from '../test/builders/GameBuilder';
 import { OWN_CHART, TRACKMAN_GAME } from '../test/builders/importFiles';
 import { buildDatabase, buildPitcher, normalizeDatabase } from '../test/builders/records';
 import { openApp, readBrowserDatabase } from './support/browserStorage';
+import { downloadFile, uploadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/pageChecks';
 
 async function pickFile(page: Page, content: string) {
-    const fileChooser = page.waitForEvent('filechooser');
-    await page.getByTestId('import-file-button').click();
-    await (await fileChooser).setFiles({ name: 'export', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+    await uploadFile(page.getByTestId('import-file-button'), content);
 }
 
 async function submitImport(page: Page) {
@@ -93,9 +91,7 @@ test('a game sent from its report is added on another phone', async ({ page }) =
     const sender = new GameBuilder().recordPlays('HR', 'out').endGame();
     await openApp(page, `/game/${sender.gameId}/report`, sender.database);
     await page.getByTestId('report-menu-button').click();
-    const download = page.waitForEvent('download');
-    await page.getByRole('button', { name: /Send to another phone/ }).click();
-    const content = await readFile(await (await download).path(), 'utf8');
+    const { content } = await downloadFile(page.getByRole('button', { name: /Send to another phone/ }));
 
     const ownPitcher = buildPitcher({ name: sender.pitcher.name });
     await openApp(page, '/import', buildDatabase({ pitchers: [ownPitcher] }));

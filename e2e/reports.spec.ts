@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import type { EntryResult } from '../src/domain/labels';
 import { GameBuilder } from '../test/builders/GameBuilder';
 import { buildHitter, buildPitcher, TEST_NOW } from '../test/builders/records';
 import { openApp, readBrowserDatabase } from './support/browserStorage';
+import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const PITCH_HEADER = 'id,paId,bullpenSessionId,pitcherId,seq,type,zone,intendedZone,velocity,result,balls,strikes,createdAt';
@@ -19,9 +19,9 @@ async function openReport(page: Page, builder: GameBuilder) {
 }
 
 async function downloadCsv(page: Page) {
-    const [download] = await Promise.all([page.waitForEvent('download'), page.getByTestId('export-csv-button').click()]);
-    const { data, meta } = Papa.parse<Record<string, string>>(await readFile(await download.path(), 'utf8'), { header: true });
-    return { fileName: download.suggestedFilename(), header: meta.fields?.join(), rows: data };
+    const { fileName, content } = await downloadFile(page.getByTestId('export-csv-button'));
+    const { data, meta } = Papa.parse<Record<string, string>>(content, { header: true });
+    return { fileName, header: meta.fields?.join(), rows: data };
 }
 
 /** Exports the PDF and opens its HTML in a new page. */

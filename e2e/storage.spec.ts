@@ -1,19 +1,18 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { MANIFEST_KEY } from '../src/storage/storageKeys';
 import { TEST_NOW } from '../test/builders/records';
+import { buildSeason, findKey } from '../test/builders/storageHarness';
 import { createSeededStorage } from '../test/builders/stores';
 import { buildMinimalBackup } from '../test/unit/backup/minimalBackup';
-import { buildSeason, findKey } from '../test/unit/storage/storageHarness';
 import { openApp, readBrowserDatabase, writeBrowserItems } from './support/browserStorage';
+import { downloadFile, uploadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/pageChecks';
 
 const season = buildSeason();
 
 async function pickBackup(page: Page, content: string) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), page.getByTestId('backup-import-button').click()]);
-    await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+    await uploadFile(page.getByTestId('backup-import-button'), content);
 }
 
 async function confirmAction(page: Page, toastText: string) {
@@ -21,16 +20,11 @@ async function confirmAction(page: Page, toastText: string) {
     await expect(page.getByTestId('toast')).toHaveText(toastText);
 }
 
-async function downloadFile(page: Page, testId: string) {
-    const [download] = await Promise.all([page.waitForEvent('download'), page.getByTestId(testId).click()]);
-    return readFile(await download.path(), 'utf8');
-}
-
 test('a backup from the reminder on Home, delete all and restore give identical data', async ({ page }) => {
     await page.clock.setSystemTime(TEST_NOW);
     await openApp(page, '/', season);
     await expect(page.getByTestId('backup-reminder')).toHaveText('4 outings aren’t in a backup yet.');
-    const backupText = await downloadFile(page, 'backup-reminder-button');
+    const backupText = (await downloadFile(page.getByTestId('backup-reminder-button'))).content;
     await expect(page.getByTestId('backup-reminder')).toBeHidden();
     await expect.poll(async () => (await readBrowserDatabase(page)).settings.lastBackupAt).not.toBeNull();
     const exportedDatabase = await readBrowserDatabase(page);
@@ -93,12 +87,12 @@ test('data from a newer version shows recovery, and is still exportable after a 
     await openApp(page);
     await expect(page.getByText('Update Moundside')).toBeVisible();
     await expectAccessible(page);
-    expect(JSON.parse(await downloadFile(page, 'raw-export-button')).items).toEqual(newerItems);
+    expect(JSON.parse((await downloadFile(page.getByTestId('raw-export-button'))).content).items).toEqual(newerItems);
 
     await pickBackup(page, JSON.stringify(buildMinimalBackup()).replace('"status":"active"', '"status":"final"'));
     await confirmAction(page, 'Backup restored');
     await page.getByTestId('tab-settings').click();
-    expect(await downloadFile(page, 'raw-export-button')).toContain('newer data');
+    expect((await downloadFile(page.getByTestId('raw-export-button'))).content).toContain('newer data');
 });
 
 test('a damaged game and bullpen are named on Home and can be deleted', async ({ page }) => {

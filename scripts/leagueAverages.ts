@@ -2,9 +2,9 @@ import { writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { format, resolveConfig } from 'prettier';
-import { parseFile, requireInputPath, runCommand } from './league/commandLine';
 import { fitLeagueAverages } from './league/fitLeagueAverages';
 import { parseStatcast } from './league/parseStatcast';
+import { parseFile, requireInputPath, runCommand } from './support/commandLine';
 
 const OUTPUT_PATH = resolve(__dirname, '../src/engine/leagueAverages.generated.ts');
 

@@ -4,14 +4,14 @@ import { NewBullpenForm } from '../../src/components/bullpen/NewBullpenForm';
 import { Screen } from '../../src/components/common';
 import { NoPitchersState } from '../../src/components/rest/NoPitchersState';
 import { findRecord } from '../../src/domain/database';
+import { findOnlyActivePitcher, listActivePitchers } from '../../src/domain/players';
 import { useDatabase } from '../../src/hooks/useStore';
 
 export default function NewBullpenRoute(): ReactNode {
     const { pitcherId, planId = '' } = useLocalSearchParams<{ pitcherId?: string; planId?: string }>();
     const { pitchers } = useDatabase();
-    const activePitchers = pitchers.filter(({ active }) => active);
-    const pitcher = findRecord(pitchers, pitcherId) ?? (activePitchers.length === 1 ? activePitchers[0] : undefined);
-    if (pitcher || activePitchers.length > 0)
+    const pitcher = findRecord(pitchers, pitcherId) ?? findOnlyActivePitcher(pitchers);
+    if (pitcher || listActivePitchers(pitchers).length > 0)
         return <NewBullpenForm initialPitcherId={pitcher?.id ?? ''} initialPlanKey={planId} />;
     return (
         <Screen title="New Bullpen">

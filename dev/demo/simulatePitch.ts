@@ -3,11 +3,10 @@ import { isPlayPossible, type GameState, type PitchCommand, type PlayKind } from
 import type { Contact, Hitter, PitchCall, Pitcher, PitchType, Zone } from '../../src/domain/model';
 import { isFastball } from '../../src/domain/pitches';
 import type { RandomSource } from '../../src/domain/random';
-import { getZoneAtPoint, getZoneCell, type GridOrientation } from '../../src/domain/zoneGeometry';
+import { getZoneAtPoint, getZoneCell, REFERENCE_ORIENTATION } from '../../src/domain/zoneGeometry';
 import { isChaseZone } from '../../src/domain/zones';
 import { pickItem, sampleNormal } from './sampling';
 
-const ORIENTATION: GridOrientation = { batterSide: 'R', viewpoint: 'catcher' };
 const VELOCITY_OFFSETS: Record<PitchType, number> = {
     FB4: 0,
     FB2: -1,
@@ -45,10 +44,10 @@ export function simulateDelivery(pitcher: Pitcher, count: Count, missDeviation: 
     const type = pickItem(random() < fastballShare ? pitcher.arsenal.slice(0, 1) : pitcher.arsenal, random);
     const chaseTargets: Zone[] = isFastball(type) ? [10, 11, 9] : [13, 13, 12];
     const intendedZone = pickItem<Zone>(count.strikes === 2 && count.balls < 3 ? chaseTargets : [2, 4, 6, 6, 7, 8, 9, 9], random);
-    const { column, row } = getZoneCell(intendedZone, ORIENTATION);
+    const { column, row } = getZoneCell(intendedZone, REFERENCE_ORIENTATION);
     const point = { x: column + 0.5 + sampleNormal(random) * missDeviation, y: row + 0.5 + sampleNormal(random) * missDeviation };
     const velocity = Math.round(76 + (Number(pitcher.jerseyNumber) % 8) + VELOCITY_OFFSETS[type] + sampleNormal(random) * 1.2);
-    return { type, intendedZone, zone: getZoneAtPoint(point, ORIENTATION), velocity };
+    return { type, intendedZone, zone: getZoneAtPoint(point, REFERENCE_ORIENTATION), velocity };
 }
 
 function simulateContact(play: PlayKind, random: RandomSource): Contact {

@@ -1,12 +1,12 @@
-import { parseArgs } from 'node:util';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import { parseArgs } from 'node:util';
 import { createAimValueLookup } from '../../src/engine/league';
-import { parseFile, requireInputPath, requireOption } from '../league/commandLine';
 import { fitAimValues } from '../league/fitAimValues';
 import { fitLeagueAverages } from '../league/fitLeagueAverages';
 import { parseStatcast } from '../league/parseStatcast';
+import { parseFile, requireInputPath, requireOption } from '../support/commandLine';
 import { replayTeam, type ReplayedPitch } from './replayTeam';
 import { formatCallValue, formatShare, summarizeReplay } from './summary';
 import type { CallValueLookup } from './valueTable';

@@ -51,3 +51,8 @@ export function isDayInRange(day: CalendarDay, { from, to }: DateRange): boolean
 export function sortNewestFirst<Item extends { readonly date: CalendarDay }>(items: readonly Item[]): Item[] {
     return [...items].reverse().sort((first, second) => Number(first.date < second.date) - Number(first.date > second.date));
 }
+
+/** Formats the local day of the ISO datetime `timestamp` as "Jan 7, 2027". */
+export function formatTimestamp(timestamp: string): string {
+    return formatDay(toCalendarDay(new Date(timestamp)), 'long');
+}

@@ -122,7 +122,3 @@ export function formatOrdinal(position: number): string {
     const isTeen = Math.floor(position / 10) % 10 === 1;
     return `${position}${(!isTeen && ['th', 'st', 'nd', 'rd'][position % 10]) || 'th'}`;
 }
-
-export function capitalizeText(text: string): string {
-    return text.charAt(0).toUpperCase() + text.slice(1);
-}

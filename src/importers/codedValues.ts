@@ -32,7 +32,7 @@ export interface CodedValue {
     readonly meaning: { readonly id: string; readonly label: string } | null;
 }
 
-/** Lists the values that the vocabulary lacks first. The order does not depend on `mapping`, so rows stay put while edited. */
+/** Lists the values that the vocabulary lacks first. The order does not depend on `mapping`, so an edit moves no row. */
 export function listCodedValues({ valueCounts }: TableConventions, mapping: FileMapping): CodedValue[] {
     const readers = createCallReaders(mapping);
     const defaultReaders = createCallReaders(EMPTY_FILE_MAPPING);

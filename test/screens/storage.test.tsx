@@ -6,9 +6,9 @@ import { FooterSlotContext } from '../../src/components/shell/FooterSlot';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { useAppSelector } from '../../src/hooks/useStore';
 import { GameBuilder } from '../builders/GameBuilder';
+import { isWrite, recordOperations } from '../builders/storageHarness';
 import { createSeededStorage, readStoredDatabase } from '../builders/stores';
 import { createTestServices } from '../fakes/testServices';
-import { isWrite, recordOperations } from '../unit/storage/storageHarness';
 import { renderApp, renderAppWithServices } from './renderApp';
 
 const { database } = new GameBuilder().recordPlays('1B').endGame();

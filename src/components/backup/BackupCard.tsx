@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { formatTimestamp } from '../../domain/calendar';
 import type { Database } from '../../domain/database';
 import { formatQuantity } from '../../domain/labels';
 import { useAppSelector, useDatabase } from '../../hooks/useStore';
@@ -7,7 +8,6 @@ import { ListRow, SectionCard } from '../common';
 import { DamagedOutingsNotice } from '../recovery/DamagedOutingsNotice';
 import { RawDataRow } from '../recovery/RawDataRow';
 import { BackupImportRow } from './BackupImportRow';
-import { formatTimestamp } from './formatTimestamp';
 import { UndoRestoreRow } from './UndoRestoreRow';
 import { useBackupExport } from './useBackupExport';
 

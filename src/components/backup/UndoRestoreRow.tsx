@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { formatTimestamp } from '../../domain/calendar';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector, useDatabase } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { undoRestore } from '../../state/backup/replacementThunks';
 import { describeContents } from '../../storage/backup';
 import { ListRow } from '../common';
-import { formatTimestamp } from './formatTimestamp';
 import { ProgressDialog } from './ProgressDialog';
 import { useProgress } from './useProgress';
 

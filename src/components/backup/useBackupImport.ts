@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { formatTimestamp } from '../../domain/calendar';
 import { useConfirm, type ConfirmOptions } from '../../hooks/useConfirm';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector, useDatabase } from '../../hooks/useStore';
@@ -6,7 +7,6 @@ import { useToast } from '../../hooks/useToast';
 import { readBackupFile } from '../../state/backup/backupFileThunks';
 import { restoreDatabase } from '../../state/backup/replacementThunks';
 import { BackupError, describeContents, type Backup } from '../../storage/backup';
-import { formatTimestamp } from './formatTimestamp';
 import type { ProgressRunner } from './useProgress';
 
 const READ_FAILURE_TEXT = 'The file couldn’t be opened. Save a copy of it on this device and pick that.';

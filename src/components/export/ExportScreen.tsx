@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
+import upperFirst from 'lodash/upperFirst';
 import { useState, type ReactNode } from 'react';
-import { capitalizeText, formatQuantity } from '../../domain/labels';
+import { formatQuantity } from '../../domain/labels';
 import { useSetting } from '../../hooks/useSetting';
 import { ALL_OUTINGS_ID, isOutingReport, REPORT_KINDS, type ReportKind } from '../../reports/export';
 import { Screen, SectionCard, SegmentedChoice, SwitchRow } from '../common';
@@ -15,7 +16,7 @@ interface ExportScreenProps {
     initialSelection: ExportSelection;
 }
 
-const KIND_OPTIONS = REPORT_KINDS.map((kind) => ({ value: kind, label: capitalizeText(kind) }));
+const KIND_OPTIONS = REPORT_KINDS.map((kind) => ({ value: kind, label: upperFirst(kind) }));
 
 const PDF_DESCRIPTIONS: Record<ReportKind, string> = {
     game: 'Score, takeaways, each pitcher and every at-bat',

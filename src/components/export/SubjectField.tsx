@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ExportSubject, ReportKind } from '../../reports/export';
-import { PickerSheet } from '../common';
-import { SelectField } from '../form';
+import { PickerField } from '../form';
 import { PitcherSelectField } from '../rest';
 
 interface SubjectFieldProps {
@@ -12,7 +11,6 @@ interface SubjectFieldProps {
 }
 
 export function SubjectField({ kind, subjects, subject, onChange }: SubjectFieldProps): ReactNode {
-    const [isOpen, setIsOpen] = useState(false);
     const label = `Which ${kind}`;
     if (kind === 'pitcher') {
         return (
@@ -21,17 +19,13 @@ export function SubjectField({ kind, subjects, subject, onChange }: SubjectField
     }
     const value = [subject.title, subject.description].filter(Boolean).join(' · ');
     return (
-        <>
-            <SelectField label={label} value={value} onPress={() => setIsOpen(true)} testID="export-subject" />
-            {isOpen && (
-                <PickerSheet
-                    title={label}
-                    options={subjects}
-                    selectedId={subject.id}
-                    onSelect={onChange}
-                    onClose={() => setIsOpen(false)}
-                />
-            )}
-        </>
+        <PickerField
+            label={label}
+            value={value}
+            options={subjects}
+            selectedId={subject.id}
+            onChange={onChange}
+            testID="export-subject"
+        />
     );
 }

@@ -1,8 +1,9 @@
 import clamp from 'lodash/clamp';
+import upperFirst from 'lodash/upperFirst';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Path, Text } from 'react-native-svg';
-import { capitalizeText, formatQuantity } from '../../domain/labels';
+import { formatQuantity } from '../../domain/labels';
 import type { FieldLocation } from '../../domain/model';
 import {
     describeFieldLocation,
@@ -30,7 +31,7 @@ interface FieldDiagramProps {
 const HOME_POINT = projectFieldLocation({ x: 0, y: 0 });
 
 /** A screen reader selects a location by position, through custom actions. */
-const POSITION_ACTIONS = FIELD_POSITIONS.map(({ code, label }) => ({ name: code, label: capitalizeText(label) }));
+const POSITION_ACTIONS = FIELD_POSITIONS.map(({ code, label }) => ({ name: code, label: upperFirst(label) }));
 
 function describeDiagram({ markers = [], selectedLocation, onSelectLocation }: FieldDiagramProps): string {
     if (selectedLocation) return `Field. Ball hit to ${describeFieldLocation(selectedLocation)}`;

@@ -5,7 +5,7 @@ import { useAppTheme } from '../../styles/theme';
 import { AppIcon, AppText, Touchable, type IconName } from '../common';
 import { FieldFrame } from './FieldFrame';
 
-interface SelectFieldProps {
+export interface SelectFieldProps {
     label: string;
     /** The text of the current choice; undefined shows `placeholder`. */
     value: string | undefined;

@@ -5,6 +5,7 @@ export * from './FormSheet';
 export * from './handOptions';
 export * from './NotesCard';
 export * from './numberText';
+export * from './PickerField';
 export * from './PitchTypeChips';
 export * from './PitchTypesField';
 export * from './PlayerNameFields';

@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { formatDay } from '../../domain/calendar';
 import { LOCATION_SCHEMES, type DateOrder, type FileMapping, type SpeedUnit } from '../../domain/model';
 import { DATE_ORDERS, resolveConvention } from '../../importers/rows/conventions';
-import { PickerSheet, SectionCard, SegmentedChoice } from '../common';
-import { DateField, FieldFrame, SelectField } from '../form';
+import { SectionCard, SegmentedChoice } from '../common';
+import { DateField, FieldFrame, PickerField } from '../form';
 import { LOCATION_SCHEME_LABELS } from './importLabels';
 import type { PreviewProps } from './previewProps';
 
@@ -14,7 +14,6 @@ const SPEED_UNIT_OPTIONS = [
 
 /** Asks about whatever the file can mean in more than one way. */
 export function ConventionsCard({ preview: { reading }, choices, onChange }: PreviewProps): ReactNode {
-    const [isPickingScheme, setIsPickingScheme] = useState(false);
     if (!reading) return null;
     const { hasDates, dateOrder, ambiguousDate, speedUnit, meanSpeed, locationScheme } = reading.conventions;
     if (hasDates && dateOrder.isCertain && speedUnit.isCertain && locationScheme.isCertain) return null;
@@ -51,20 +50,14 @@ export function ConventionsCard({ preview: { reading }, choices, onChange }: Pre
                 </FieldFrame>
             )}
             {!locationScheme.isCertain && scheme && (
-                <SelectField
+                <PickerField
                     label="How are the zones numbered?"
                     value={LOCATION_SCHEME_LABELS[scheme].title}
                     hint={LOCATION_SCHEME_LABELS[scheme].description}
-                    onPress={() => setIsPickingScheme(true)}
-                />
-            )}
-            {isPickingScheme && (
-                <PickerSheet
-                    title="Zone numbers"
+                    sheetTitle="Zone numbers"
                     options={LOCATION_SCHEMES.map((id) => ({ id, ...LOCATION_SCHEME_LABELS[id] }))}
                     selectedId={scheme}
-                    onSelect={(id) => changeMapping({ locationScheme: LOCATION_SCHEMES.find((value) => value === id) ?? null })}
-                    onClose={() => setIsPickingScheme(false)}
+                    onChange={(id) => changeMapping({ locationScheme: LOCATION_SCHEMES.find((value) => value === id) ?? null })}
                 />
             )}
         </SectionCard>

@@ -18,7 +18,7 @@ const COLLAPSED_ITEM_COUNT = 4;
 export function ListCard<Item>({ title, subtitle, items, renderItem, testID }: ListCardProps<Item>): ReactNode {
     const [isExpanded, setIsExpanded] = useState(false);
     if (items.length === 0) return null;
-    // The button would take the place of one hidden row.
+    // The button is as high as a row, so a single row is never hidden.
     const visibleItems = items.length > COLLAPSED_ITEM_COUNT + 1 ? items.slice(0, COLLAPSED_ITEM_COUNT) : items;
     return (
         <SectionCard title={title} subtitle={subtitle} testID={testID}>

@@ -1,4 +1,5 @@
-import { capitalizeText, describeBats, formatInteger, formatQuantities, HAND_LABELS, type Quantity } from '../../domain/labels';
+import upperFirst from 'lodash/upperFirst';
+import { describeBats, formatInteger, formatQuantities, HAND_LABELS, type Quantity } from '../../domain/labels';
 import type { Bats, ChartField, LocationScheme } from '../../domain/model';
 import type { ImportTotals } from '../../importers/plan/planImport';
 import type { PlayerRole } from '../../importers/sources/ImportSource';
@@ -46,7 +47,7 @@ export const LOCATION_SCHEME_LABELS: Record<LocationScheme, { title: string; des
 
 export function listTotalFigures(totals: ImportTotals): Figure[] {
     return TOTAL_NOUNS.filter(([key]) => totals[key] > 0).map(([key, singular, plural]) => ({
-        label: capitalizeText(totals[key] === 1 ? singular : plural),
+        label: upperFirst(totals[key] === 1 ? singular : plural),
         value: formatInteger(totals[key]),
     }));
 }

@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
+import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { capitalizeText } from '../../domain/labels';
 import type { Side } from '../../domain/model';
 import { formatRate, formatSample } from '../../domain/rate';
 import { formatZone } from '../../domain/zones';
@@ -35,7 +35,7 @@ export function WeakZonesCard({ weaknesses: { cells, zones }, batterSide }: Weak
                 <Row key={zone} accessible testID="weak-zone">
                     <AppIcon name="crosshairs" size={20} tone="primary" />
                     <AppText weight="medium" style={styles.zone}>
-                        {capitalizeText(formatZone(zone))}
+                        {upperFirst(formatZone(zone))}
                     </AppText>
                     <AppText variant="small" tone="muted">
                         {formatSample(rate)}

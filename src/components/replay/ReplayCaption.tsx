@@ -1,8 +1,8 @@
+import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeStep, getEntryResult, isGameEvent } from '../../domain/game';
 import { describePitchLocation, formatPitchName } from '../../domain/gameEditing';
-import { capitalizeText } from '../../domain/labels';
 import { useDatabase } from '../../hooks/useStore';
 import type { ReplayFrame } from '../../reports/game/replayFrames';
 import { describeContact } from '../../reports/hitter';
@@ -30,7 +30,7 @@ export function ReplayCaption({ frame: { step, span } }: ReplayCaptionProps): Re
                         <ResultTag result={getEntryResult(entry, span)} />
                     </Row>
                     <AppText variant="small" tone="muted">
-                        {capitalizeText(describePitchLocation(entry))}
+                        {upperFirst(describePitchLocation(entry))}
                     </AppText>
                     {closesAppearance && (
                         <Row wraps>

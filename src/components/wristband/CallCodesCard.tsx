@@ -1,6 +1,6 @@
+import upperFirst from 'lodash/upperFirst';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { capitalizeText } from '../../domain/labels';
 import { ZONES, type WristbandCard } from '../../domain/model';
 import { listCallCodes, listCardTypes } from '../../domain/wristband';
 import { formatZone } from '../../domain/zones';
@@ -30,7 +30,7 @@ export function CallCodesCard({ card }: CallCodesCardProps): ReactNode {
                         style={[styles.row, zone > 1 && styles.dividedRow, { borderColor: colors.outlineVariant }]}
                     >
                         <AppText variant="label" weight="regular" style={styles.zone}>
-                            {capitalizeText(formatZone(zone))}
+                            {upperFirst(formatZone(zone))}
                         </AppText>
                         {listCallCodes(card, { type, zone }).map((code) => (
                             <AppText

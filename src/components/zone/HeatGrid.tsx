@@ -1,6 +1,6 @@
+import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { capitalizeText } from '../../domain/labels';
 import type { Side } from '../../domain/model';
 import { EMPTY_VALUE_TEXT } from '../../domain/rate';
 import { getEdgeLabels, listZoneCells, VIEWPOINT_LABELS, type ZoneCell } from '../../domain/zoneGeometry';
@@ -31,7 +31,7 @@ export function HeatGrid({ cells, batterSide, testID = 'heat-grid' }: HeatGridPr
     function renderLabel({ zone, column, row }: ZoneCell): ReactNode {
         const cell = cells[zone];
         const color = getColors(cell)?.text;
-        const label = [capitalizeText(formatZone(zone)), cell?.value ?? 'no pitches', cell?.detail].filter(Boolean).join(', ');
+        const label = [upperFirst(formatZone(zone)), cell?.value ?? 'no pitches', cell?.detail].filter(Boolean).join(', ');
         return (
             <View
                 key={zone}

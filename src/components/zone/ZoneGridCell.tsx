@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
+import upperFirst from 'lodash/upperFirst';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
-import { capitalizeText } from '../../domain/labels';
 import type { Zone } from '../../domain/model';
 import type { ZoneCell } from '../../domain/zoneGeometry';
 import { formatZone, isChaseZone, ZONE_DIRECTIONS } from '../../domain/zones';
@@ -43,7 +43,7 @@ export const ZoneGridCell = memo(function ZoneGridCell(props: ZoneGridCellProps)
     };
     if (!onSelect) return <View {...cellProps} />;
     const label = [
-        capitalizeText(formatZone(zone)),
+        upperFirst(formatZone(zone)),
         markers.length > 0 && `pitch ${markers.map((marker) => marker.label).join(', ')}`,
         isTarget && 'target',
         isSelected && 'selected',

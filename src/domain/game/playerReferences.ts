@@ -14,6 +14,12 @@ export function isHitterInLog(log: OutingLog, hitterId: string): boolean {
     );
 }
 
+export function isPitcherInLog({ pitches, plateAppearances, events }: OutingLog, pitcherId: string): boolean {
+    return [pitches, plateAppearances, events].some((records) =>
+        records.some((record) => 'pitcherId' in record && record.pitcherId === pitcherId)
+    );
+}
+
 export function isHitterReferenced(database: Database, hitterId: string): boolean {
     return (
         [...database.scoutingNotes, ...database.pitchSequences].some((record) => record.hitterId === hitterId) ||

@@ -17,10 +17,9 @@ const FINAL_RESULTS: Partial<Record<Outcome, { results: readonly EntryResult[]; 
     BB: { results: ['ball'], label: 'The last pitch was a ball' },
     HBP: { results: ['hitByPitch'], label: 'The last pitch hit him' },
 };
-const UNKNOWN_PITCH = { type: 'OTHER', zone: null, intendedZone: null, velocity: null } as const;
 
 function createInsertion({ appearance }: AppearanceSpan, pitchIndex: number, result: EntryResult): GameEdit {
-    return { kind: 'insertPitch', paId: appearance.id, pitchIndex, details: { ...UNKNOWN_PITCH, result } };
+    return { kind: 'insertPitch', paId: appearance.id, pitchIndex, details: { ...UNKNOWN_PITCH_DETAILS, result } };
 }
 
 /** Lists the fix that gives the pitch of `step` the result that the outcome of its appearance needs, unless it has one. */

@@ -2,7 +2,7 @@ export { getDefaultBatterSide } from './appearanceEdits';
 export * from './appearanceSpans';
 export * from './applyGameEdits';
 export * from './entryFilters';
-export type { GameEdit, PitchDetails } from './gameEdit';
+export { UNKNOWN_PITCH_DETAILS, type GameEdit, type PitchDetails } from './gameEdit';
 export * from './listLogProblems';
 export * from './logGroups';
 export type { LogProblem, ProblemFix } from './logProblem';

@@ -1,16 +1,11 @@
 import partition from 'lodash/partition';
 import { getOutingLog, type ChangeSet, type Database, type OutingLog, type RecordContext } from '../database';
+import { isPitcherInLog } from '../game';
 import type { GameEvent } from '../model';
 import { anonymizeLog } from './anonymizeLog';
 
 function clearEventPitcher(event: GameEvent, pitcherId: string): GameEvent {
     return 'pitcherId' in event && event.pitcherId === pitcherId ? { ...event, pitcherId: null } : event;
-}
-
-function isPitcherInLog({ pitches, plateAppearances, events }: OutingLog, pitcherId: string): boolean {
-    return [pitches, plateAppearances, events].some((records) =>
-        records.some((record) => 'pitcherId' in record && record.pitcherId === pitcherId)
-    );
 }
 
 /** Removes the pitcher, his pitches and everything that only he owns. The rest of each game folds to the same states. */

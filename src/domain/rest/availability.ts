@@ -4,6 +4,7 @@ import type { CalendarDay } from '../model';
 import type { OutingWorkload } from './outingWorkloads';
 import { addProjectedWork, listRestTiers, type ProjectedWork, type RestTier } from './restProjection';
 import { computeRestStatus, getRestContext, listDayWorkloads, type RestStatus } from './restStatus';
+import { explainRestStatus } from './restStatusText';
 
 /** "If he throws N on `date`". */
 export interface Projection extends ProjectedWork {
@@ -39,4 +40,12 @@ export function listRecentOutings(database: Database, pitcherId: string, today: 
         ...listDayWorkloads(database, pitcherId, today, RECENT_DAY_COUNT),
     ];
     return days.flatMap(({ outings }) => outings).filter(({ pitchCount, externalOuting }) => pitchCount > 0 || externalOuting);
+}
+
+/** Lists the limit that `work` would exceed on the day of `status`, then the cautions of that day. */
+export function listProjectionWarnings(status: RestStatus, work: ProjectedWork): readonly string[] {
+    if (work.pitchCount <= status.allowedPitchCount && work.outCount <= (status.allowedOutCount ?? 0)) return status.cautions;
+    const limitText =
+        status.level === 'resting' ? 'He should be resting that day' : `That is over his limit. ${explainRestStatus(status)}`;
+    return [limitText, ...status.cautions];
 }

@@ -1,4 +1,5 @@
-import { capitalizeText, formatPitchQuantity, formatQuantity } from '../labels';
+import upperFirst from 'lodash/upperFirst';
+import { formatPitchQuantity, formatQuantity } from '../labels';
 import type { RestRule } from '../model';
 import { formatInnings } from './restLabels';
 import { sortRestRules, type RuleSet } from './ruleSets';
@@ -31,7 +32,7 @@ export function summarizeRuleSet({ restRules, dailyMaxPitches, inningLimits }: R
         dailyMaxPitches && `${dailyMaxPitches} a day`,
         firstRestRule && `rest from ${formatPitchQuantity(firstRestRule.minPitches)}`,
     ];
-    return capitalizeText(parts.filter(Boolean).join(', ') || 'no rest days');
+    return upperFirst(parts.filter(Boolean).join(', ') || 'no rest days');
 }
 
 /** Lists every rule of `ruleSet` besides its pitch tiers. */

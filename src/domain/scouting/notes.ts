@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
-import { formatDay, toCalendarDay } from '../calendar';
+import { formatTimestamp } from '../calendar';
 import { findRecord, type ChangeSet, type Database, type RecordContext } from '../database';
 import { memoizeByIdentity } from '../memoize';
 import { scoutingNoteSchema, type ScoutingNote } from '../model';
@@ -24,7 +24,7 @@ export function listHitterNotes(database: Pick<Database, 'scoutingNotes'>, hitte
 
 /** Formats "Jan 7, 2027", followed by the day of the last edit when that differs. */
 export function formatNoteDate({ createdAt, updatedAt }: ScoutingNote): string {
-    const [createdDay, updatedDay] = [createdAt, updatedAt].map((instant) => formatDay(toCalendarDay(new Date(instant)), 'long'));
+    const [createdDay, updatedDay] = [createdAt, updatedAt].map(formatTimestamp);
     return createdDay === updatedDay ? `${createdDay}` : `${createdDay} · edited ${updatedDay}`;
 }
 

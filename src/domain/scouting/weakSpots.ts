@@ -28,7 +28,7 @@ export function listZoneWeaknesses(tallies: readonly PitchTally[]): ZoneWeakness
     );
 }
 
-/** Sorts `items` by descending `rate`, smoothed toward `overallRate` so that a lucky small sample does not lead. */
+/** Sorts `items` by descending `rate`, smoothed toward `overallRate` so that a small sample does not rank first by chance. */
 export function sortBySmoothedRate<Item extends { readonly rate: Rate }>(items: readonly Item[], overallRate: Rate): Item[] {
     const prior = getRateValue(overallRate) ?? 0;
     return sortBy(items, ({ rate }) => -smoothRate(rate, prior, MIN_TENDENCY_PITCH_COUNT));

@@ -9,14 +9,14 @@ const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/;
 const MAX_QUOTED_LENGTH = 30;
 
 /** Converts the full-width letters, digits and brackets of an East Asian keyboard. */
-export function narrowText(text: string): string {
+export function normalizeFullWidth(text: string): string {
     return FULL_WIDTH_PATTERN.test(text) ? text.normalize('NFKC') : text;
 }
 
 /** Trims `text`, and returns an empty string for every spelling of a missing value. */
 export function cleanCell(text: string | undefined): string {
     if (!text) return '';
-    const trimmedText = narrowText(text.trim());
+    const trimmedText = normalizeFullWidth(text.trim());
     return MISSING_VALUE_PATTERN.test(trimmedText) ? '' : trimmedText;
 }
 

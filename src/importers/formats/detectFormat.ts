@@ -1,4 +1,4 @@
-import { narrowText, toKey } from '../csv/cells';
+import { normalizeFullWidth, toKey } from '../csv/cells';
 import { ATTACK_ZONE_CHART_FORMAT, MOUNDSIDE_FORMAT, UNKNOWN_CHART_FORMAT } from './chartFormats';
 import { RAPSODO_PLAYER_FORMAT, RAPSODO_TEAM_FORMAT, STATCAST_FORMAT, TRACKMAN_FORMAT, YAKKERTECH_FORMAT } from './deviceFormats';
 import type { PitchField, PitchFormat } from './PitchFormat';
@@ -22,12 +22,12 @@ export type FieldColumns = Partial<Record<PitchField, readonly number[]>>;
 
 /** The comparison key of `header` without its unit: "RelSpeed (KMH)" equals "RelSpeed". */
 function toHeaderKey(header: string): string {
-    return toKey(narrowText(header.trim()).replace(UNIT_SUFFIX_PATTERN, ''));
+    return toKey(normalizeFullWidth(header.trim()).replace(UNIT_SUFFIX_PATTERN, ''));
 }
 
 /** Returns the comparison key of the unit that ends `header`, or of the whole header when it has no such suffix. */
 export function getHeaderUnit(header: string): string {
-    return toKey(UNIT_SUFFIX_PATTERN.exec(narrowText(header))?.[1] ?? header);
+    return toKey(UNIT_SUFFIX_PATTERN.exec(normalizeFullWidth(header))?.[1] ?? header);
 }
 
 export function countPitchHeaders(cells: readonly string[]): number {

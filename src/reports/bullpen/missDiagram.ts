@@ -1,7 +1,7 @@
 import { arc, pointRadial } from 'd3-shape';
 import maxBy from 'lodash/maxBy';
+import upperFirst from 'lodash/upperFirst';
 import { formatMissDirection, type Miss, type MissDirection } from '../../domain/bullpen';
-import { capitalizeText } from '../../domain/labels';
 import type { Side, Viewpoint } from '../../domain/model';
 import { computeRate, formatSample } from '../../domain/rate';
 import { isInsideOnLeft, VIEWPOINT_LABELS, type Point } from '../../domain/zoneGeometry';
@@ -69,7 +69,7 @@ export function buildMissDiagram(misses: readonly Miss[], hitCount: number, thro
             return { text: String(missCount), x, y: y + BASELINE_OFFSET, anchor: 'middle' };
         });
     const listSideTexts = (side: string, x: number): DiagramText[] =>
-        capitalizeText(side)
+        upperFirst(side)
             .split(' ')
             .map((text, lineIndex) => ({ text, x, y: lineIndex * 16 - 3, anchor: x < 0 ? 'end' : 'start' }));
     return {

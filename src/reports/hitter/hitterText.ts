@@ -1,7 +1,8 @@
+import upperFirst from 'lodash/upperFirst';
 import { formatDay } from '../../domain/calendar';
 import { findRecord } from '../../domain/database';
 import type { ChartedAppearance } from '../../domain/game';
-import { capitalizeText, describeBats, formatOrdinal } from '../../domain/labels';
+import { describeBats, formatOrdinal } from '../../domain/labels';
 import type { BattedBallType, Game, Hitter, Pitcher, PlateAppearance } from '../../domain/model';
 import { computeBattingAverage, describeFieldLocation, formatHitsForAtBats } from '../../domain/scouting';
 import { countOutcomes } from '../../domain/statistics';
@@ -42,7 +43,7 @@ export function formatAppearanceTitle({ inning }: PlateAppearance, game?: Game):
 export function describeContact({ contactQuality, battedBallType, fieldLocation }: PlateAppearance): string {
     const noun = battedBallType ? BATTED_BALL_NOUNS[battedBallType] : contactQuality && 'contact';
     const direction = fieldLocation && `to ${describeFieldLocation(fieldLocation)}`;
-    return capitalizeText([contactQuality, noun, direction].filter(Boolean).join(' '));
+    return upperFirst([contactQuality, noun, direction].filter(Boolean).join(' '));
 }
 
 /** Formats "vs Sam Rivera · Hard liner to left field". It names every pitcher who threw in the appearance. */

@@ -1,6 +1,7 @@
+import upperFirst from 'lodash/upperFirst';
 import type { DateRange } from '../../domain/calendar';
 import type { Database } from '../../domain/database';
-import { capitalizeText, formatQuantity } from '../../domain/labels';
+import { formatQuantity } from '../../domain/labels';
 import { getOutingLine, listPitcherOutings, sumPitcherLines, type PitcherLine, type PitcherOuting } from '../../domain/statistics';
 import type { ChartData } from '../charts';
 import { formatDateRange } from '../dateRanges';
@@ -58,7 +59,7 @@ export function buildPitcherReport(database: Database, pitcherId: string, range:
         velocityTrend: buildVelocityTrend(outings),
         mixesByCount: listMixesByCount(gamePitches),
         mixesByPreviousPitch: groupByPreviousType(contexts).map(([type, pitches]) =>
-            buildPitchMix(capitalizeText(formatPreviousType(type)), pitches)
+            buildPitchMix(upperFirst(formatPreviousType(type)), pitches)
         ),
         sideTable: buildSideTable(breakdown.sideSplits),
         bullpenFigures: listBullpenTotals(bullpenPitches),

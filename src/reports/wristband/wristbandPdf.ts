@@ -1,4 +1,5 @@
-import { capitalizeText, PITCH_TYPE_LABELS } from '../../domain/labels';
+import upperFirst from 'lodash/upperFirst';
+import { PITCH_TYPE_LABELS } from '../../domain/labels';
 import { ZONES, type CalendarDay, type Pitcher, type WristbandCard } from '../../domain/model';
 import { formatWindowDimensions, INSERT_TYPE_LABELS, listCallCodes, listCardTypes } from '../../domain/wristband';
 import { formatZone } from '../../domain/zones';
@@ -23,7 +24,7 @@ export function buildWristbandPdf(card: WristbandCard, pitcher: Pitcher, today: 
     const callTable = renderTable({
         columns: ['Location', ...types.map((type) => PITCH_TYPE_LABELS[type])],
         rows: ZONES.map((zone) => [
-            capitalizeText(formatZone(zone)),
+            upperFirst(formatZone(zone)),
             ...types.map((type) => listCallCodes(card, { type, zone }).join(' ')),
         ]),
     });

@@ -1,7 +1,7 @@
 import get from 'lodash/get';
 import truncate from 'lodash/truncate';
+import upperFirst from 'lodash/upperFirst';
 import { formatDay } from '../../domain/calendar';
-import { capitalizeText } from '../../domain/labels';
 import { calendarDaySchema } from '../../domain/model';
 import { RECORD_LABELS, type BackupCollectionName } from './backupRecords';
 
@@ -44,5 +44,5 @@ function listIdentifyingTexts(source: BackupSource, record: unknown): (string | 
 /** Names the record at `index` of collection `name`, as the subject of a sentence: "Pitch 12 (vs “Owls”, Jan 7, 2027)". */
 export function describeRecord(source: BackupSource, name: BackupCollectionName, index: number): string {
     const details = listIdentifyingTexts(source, get(source[name], index)).filter(Boolean).join(', ');
-    return `${capitalizeText(RECORD_LABELS[name])} ${index + 1}${details && ` (${details})`}`;
+    return `${upperFirst(RECORD_LABELS[name])} ${index + 1}${details && ` (${details})`}`;
 }

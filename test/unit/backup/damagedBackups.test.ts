@@ -10,8 +10,8 @@ import { restoreDatabase } from '../../../src/state/backup/replacementThunks';
 import { BackupError, parseBackup, serializeBackup } from '../../../src/storage/backup';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { normalizeDatabase, TEST_TODAY } from '../../builders/records';
+import { restartApp, startSeededApp } from '../../builders/storageHarness';
 import backupFile from '../../fixtures/version1/backup.json';
-import { restartApp, startSeededApp } from '../storage/storageHarness';
 
 const RUN_OPTIONS = { seed: 20270107, numRuns: 250 };
 const backupBytes = Buffer.from(JSON.stringify(backupFile));

@@ -6,7 +6,6 @@ import { countOutingsSinceBackup, describeContents, parseBackup, serializeBackup
 import { MANIFEST_KEY } from '../../../src/storage/storageKeys';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { normalizeDatabase, TEST_NOW } from '../../builders/records';
-import { createPickedFile } from '../../fakes/testServices';
 import {
     buildActiveGame,
     buildSeason,
@@ -15,7 +14,8 @@ import {
     restartApp,
     startApp,
     startSeededApp,
-} from '../storage/storageHarness';
+} from '../../builders/storageHarness';
+import { createPickedFile } from '../../fakes/testServices';
 
 const { database, gameId } = buildActiveGame();
 const otherSeason = buildSeason(2, 1);

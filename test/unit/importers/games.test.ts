@@ -128,7 +128,7 @@ describe('dividing a season into games', () => {
         expect(events).toContainEqual(expect.objectContaining({ kind: 'gameResumed', date: '2024-04-15', afterPitchSeq: 6 }));
     });
 
-    test('a pitch that was added later under the next free number keeps its place', () => {
+    test('a pitch that was added later under the next free number keeps its position', () => {
         const rows = buildChartInning(1, {}, 1).map((row, index) => (index === 2 ? { ...row, PitchNo: 99, Date: '' } : row));
         expect(importGame(rows).pitches.map(({ balls }) => balls)).toEqual([0, 1, 0, 1, 0, 1]);
     });

@@ -22,7 +22,7 @@ function serializeImport(text: string) {
 }
 
 function openBytes(bytes: Uint8Array) {
-    return openImportFile({ fileName: 'file.csv', sizeBytes: bytes.length, readBytes: async () => bytes });
+    return openImportFile(createPickedFile(bytes));
 }
 
 const DATE_SPELLINGS = [

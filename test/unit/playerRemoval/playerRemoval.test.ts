@@ -191,12 +191,12 @@ test('the confirmation names what is deleted with a hitter', () => {
 
 test('merge candidates start with the same number or name, then teammates', () => {
     const source = buildHitter({ name: '#12', jerseyNumber: '12' });
-    const stranger = buildHitter({ name: 'Al Cole', jerseyNumber: '12', teamName: 'Rams' });
+    const unrelatedHitter = buildHitter({ name: 'Al Cole', jerseyNumber: '12', teamName: 'Rams' });
     const teammate = buildHitter({ name: 'Ben Ortiz' });
     const match = buildHitter({ name: 'Sam Lee', jerseyNumber: '12' });
-    expect(listMergeCandidates([source, stranger, teammate, match], source)).toMatchObject([
+    expect(listMergeCandidates([source, unrelatedHitter, teammate, match], source)).toMatchObject([
         { hitter: match, isLikelyMatch: true },
         { hitter: teammate, isLikelyMatch: false },
-        { hitter: stranger, isLikelyMatch: false },
+        { hitter: unrelatedHitter, isLikelyMatch: false },
     ]);
 });

@@ -122,6 +122,12 @@ test.each(SUBJECTS)('the %s PDF of %s escapes names, and holds notes only when a
 });
 
 describe('file names', () => {
+    test.each(SUBJECTS)('the PDF and the CSV of a %s export with dates share one name', (kind, subjectId) => {
+        const { buildPdf, fileNameParts } = createPlan(SEASON, kind, subjectId, { from: '2026-01-01', to: TEST_TODAY });
+
+        expect(buildPdf!(false).fileName).toBe(createFileName(fileNameParts, 'pdf'));
+    });
+
     test.each([
         ["<b>O'Neil & Sons", 'b-ONeil-Sons'],
         ['../A/B\\C:*?"|', 'A-B-C'],

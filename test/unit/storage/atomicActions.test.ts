@@ -14,7 +14,7 @@ import {
     startApp,
     startSeededApp,
     type App,
-} from './storageHarness';
+} from '../../builders/storageHarness';
 
 const { database, gameId, pitcher } = buildActiveGame();
 const otherSeason = buildSeason(2);

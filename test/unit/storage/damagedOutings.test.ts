@@ -7,8 +7,8 @@ import { deletePitcher } from '../../../src/state/playerRemoval/playerRemovalThu
 import { setHitterArchived } from '../../../src/state/roster/rosterThunks';
 import { parseBackup } from '../../../src/storage/backup';
 import { normalizeDatabase, TEST_NOW } from '../../builders/records';
+import { buildActiveGame, findKey, recordPitch, restartApp, startApp, startSeededApp } from '../../builders/storageHarness';
 import { createSeededStorage } from '../../builders/stores';
-import { buildActiveGame, findKey, recordPitch, restartApp, startApp, startSeededApp } from './storageHarness';
 
 const { database, gameId: activeGameId } = buildActiveGame();
 const contents = normalizeDatabase(database);

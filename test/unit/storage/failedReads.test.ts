@@ -6,8 +6,16 @@ import { loadDatabase } from '../../../src/state/persistence/persistenceThunks';
 import { changeSettings } from '../../../src/state/settings/settingsThunks';
 import { MANIFEST_KEY } from '../../../src/storage/storageKeys';
 import { buildDatabase, buildPitcher, normalizeDatabase } from '../../builders/records';
+import {
+    buildSeason,
+    findKey,
+    isWrite,
+    recordOperations,
+    restartApp,
+    startApp,
+    startSeededApp,
+} from '../../builders/storageHarness';
 import { createSeededStorage } from '../../builders/stores';
-import { buildSeason, findKey, isWrite, recordOperations, restartApp, startApp, startSeededApp } from './storageHarness';
 
 const season = buildSeason();
 const otherSeason = buildSeason(2, 1);

@@ -3,9 +3,9 @@ import { parseBackup, serializeBackup } from '../../../src/storage/backup';
 import { SCHEMA_VERSION } from '../../../src/storage/manifest';
 import { MANIFEST_KEY } from '../../../src/storage/storageKeys';
 import { normalizeDatabase } from '../../builders/records';
+import { buildSeason, startApp, startSeededApp } from '../../builders/storageHarness';
 import version1Backup from '../../fixtures/version1/backup.json';
 import version1Storage from '../../fixtures/version1/storage.json';
-import { buildSeason, startApp, startSeededApp } from './storageHarness';
 
 /** Each pair holds the same data, with every collection and event kind of its version. A released fixture never changes. */
 const FIXTURES = [{ version: 1, storedItems: version1Storage, backup: version1Backup }];

@@ -14,7 +14,7 @@ import {
     restartApp,
     startApp,
     startSeededApp,
-} from './storageHarness';
+} from '../../builders/storageHarness';
 
 describe('a failed write', () => {
     test('keeps the state in memory, marks it unsaved and is retried by the next action', async () => {

@@ -13,7 +13,7 @@ interface BullpenScoreboardProps {
 
 const MESSAGES_SIZE = { width: 250, height: 32 };
 
-/** The header card: pitch count, command, the next rest tier and one warning, each in a fixed place. */
+/** The header card: pitch count, command, the next rest tier and one warning, each at a fixed position. */
 export function BullpenScoreboard({ bullpen }: BullpenScoreboardProps): ReactNode {
     const { pitches, pitchLimit, limitLevel, restText, warningText } = bullpen;
     return (

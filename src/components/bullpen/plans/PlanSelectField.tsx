@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { countPlanPitches, type PlanChoice } from '../../../domain/bullpen';
 import { formatPitchQuantity } from '../../../domain/labels';
-import { PickerSheet } from '../../common';
-import { SelectField } from '../../form';
+import { PickerField } from '../../form';
 
 interface PlanSelectFieldProps {
     choices: readonly PlanChoice[];
@@ -25,26 +24,16 @@ function describeChoice({ plan, source }: PlanChoice): string {
 }
 
 export function PlanSelectField({ choices, selectedChoice, onChange }: PlanSelectFieldProps): ReactNode {
-    const [isOpen, setIsOpen] = useState(false);
     const options = choices.map((choice) => ({ id: choice.key, title: choice.plan.name, description: describeChoice(choice) }));
     return (
-        <>
-            <SelectField
-                label="Plan"
-                value={selectedChoice?.plan.name ?? NO_PLAN_OPTION.title}
-                hint={selectedChoice ? describeChoice(selectedChoice) : 'A plan sets each pitch and target for you'}
-                onPress={() => setIsOpen(true)}
-                testID="plan-select"
-            />
-            {isOpen && (
-                <PickerSheet
-                    title="Plan"
-                    options={[NO_PLAN_OPTION, ...options]}
-                    selectedId={selectedChoice?.key ?? ''}
-                    onSelect={onChange}
-                    onClose={() => setIsOpen(false)}
-                />
-            )}
-        </>
+        <PickerField
+            label="Plan"
+            value={selectedChoice?.plan.name ?? NO_PLAN_OPTION.title}
+            hint={selectedChoice ? describeChoice(selectedChoice) : 'A plan sets each pitch and target for you'}
+            options={[NO_PLAN_OPTION, ...options]}
+            selectedId={selectedChoice?.key ?? ''}
+            onChange={onChange}
+            testID="plan-select"
+        />
     );
 }

@@ -1,17 +1,18 @@
+import upperFirst from 'lodash/upperFirst';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../../domain/calendar';
 import type { Database } from '../../../domain/database';
-import { capitalizeText, formatPitchQuantity } from '../../../domain/labels';
+import { formatPitchQuantity } from '../../../domain/labels';
 import { MAX_OUTING_OUT_COUNT, MAX_OUTING_PITCH_COUNT, type CalendarDay, type Pitcher } from '../../../domain/model';
 import {
     describeRestCost,
-    explainRestStatus,
     formatInnings,
     getRestStatus,
     getRuleSet,
     listBoardDays,
     listGameRestTiers,
+    listProjectionWarnings,
     projectRestStatus,
     type Projection,
 } from '../../../domain/rest';
@@ -42,13 +43,7 @@ export function ProjectionCard({ database, pitcher, today }: ProjectionCardProps
     const { date, pitchCount, outCount } = projection;
     const days = listBoardDays(today);
     const statuses = days.map((day) => projectRestStatus(database, pitcher.id, day, projection));
-    const currentStatus = getRestStatus(database, pitcher.id, date);
-    const exceedsAllowance = pitchCount > currentStatus.allowedPitchCount || outCount > (currentStatus.allowedOutCount ?? 0);
-    const allowanceText =
-        currentStatus.level === 'resting'
-            ? 'He should be resting that day'
-            : `That is over his limit. ${explainRestStatus(currentStatus)}`;
-    const warnings = [...(exceedsAllowance ? [allowanceText] : []), ...currentStatus.cautions];
+    const warnings = listProjectionWarnings(getRestStatus(database, pitcher.id, date), projection);
     const tierRows = listGameRestTiers(database, pitcher.id, date).map((tier) => [
         `${tier.outCount > 0 ? formatInnings(tier.outCount) : formatPitchQuantity(tier.pitchCount)} or more`,
         formatDay(tier.availableOn, 'withWeekday'),
@@ -82,7 +77,7 @@ export function ProjectionCard({ database, pitcher, today }: ProjectionCardProps
                 />
             )}
             <AppText weight="bold" aria-live="polite" testID="projected-rest">
-                {capitalizeText(describeRestCost(projectRestStatus(database, pitcher.id, date, projection)))}
+                {upperFirst(describeRestCost(projectRestStatus(database, pitcher.id, date, projection)))}
             </AppText>
             <View style={styles.week}>
                 <DayLabels days={days} />

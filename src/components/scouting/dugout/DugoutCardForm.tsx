@@ -4,8 +4,8 @@ import { useShareExport } from '../../../hooks/useShareExport';
 import { useDatabase } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { buildDugoutCardPdf, getDugoutLineup } from '../../../reports/dugout';
-import { AppButton, AppText, Columns, PickerSheet, Screen, SectionCard, SwitchRow } from '../../common';
-import { SelectField } from '../../form';
+import { AppButton, AppText, Columns, Screen, SectionCard, SwitchRow } from '../../common';
+import { PickerField } from '../../form';
 import { PitcherSelectField } from '../../rest';
 import { LineupChecklist } from './LineupChecklist';
 
@@ -22,7 +22,6 @@ export function DugoutCardForm({ teamNames, teamName, pitcherId, onChange }: Dug
     const database = useDatabase();
     const today = useToday();
     const { sharePdf, isSharing } = useShareExport();
-    const [isPickingTeam, setIsPickingTeam] = useState(false);
     const [includesNotes, setIncludesNotes] = useState(false);
     const [editedOrder, setEditedOrder] = useState<{ teamName: string; hitterIds: string[] } | null>(null);
     const { candidates, defaultHitterIds } = useMemo(() => getDugoutLineup(database, teamName), [database, teamName]);
@@ -51,10 +50,12 @@ export function DugoutCardForm({ teamNames, teamName, pitcherId, onChange }: Dug
                         <AppText tone="muted">
                             {'One page with each hitter’s weak zones, top tendency, first pitch and put-away pitch.'}
                         </AppText>
-                        <SelectField
+                        <PickerField
                             label="Opponent"
                             value={teamName}
-                            onPress={() => setIsPickingTeam(true)}
+                            options={teamNames.map((name) => ({ id: name, title: name }))}
+                            selectedId={teamName}
+                            onChange={(team) => onChange({ team })}
                             testID="opponent-select"
                         />
                         <PitcherSelectField
@@ -79,15 +80,6 @@ export function DugoutCardForm({ teamNames, teamName, pitcherId, onChange }: Dug
                     />
                 }
             />
-            {isPickingTeam && (
-                <PickerSheet
-                    title="Opponent"
-                    options={teamNames.map((name) => ({ id: name, title: name }))}
-                    selectedId={teamName}
-                    onSelect={(team) => onChange({ team })}
-                    onClose={() => setIsPickingTeam(false)}
-                />
-            )}
         </Screen>
     );
 }

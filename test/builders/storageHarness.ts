@@ -1,13 +1,13 @@
-import { generateDemoSeason } from '../../../dev/demo/demoSeason';
-import { MemoryStorage, type StorageOperation } from '../../../dev/memoryStorage';
-import type { Database } from '../../../src/domain/database';
-import { recordGameEntry } from '../../../src/state/games/gameThunks';
-import { saveDatabase } from '../../../src/state/persistence/persistenceThunks';
-import { selectDatabase } from '../../../src/state/selectDatabase';
-import { GameBuilder } from '../../builders/GameBuilder';
-import { normalizeDatabase, TEST_TODAY } from '../../builders/records';
-import { createSeededStorage, startStore } from '../../builders/stores';
-import { createTestServices } from '../../fakes/testServices';
+import { generateDemoSeason } from '../../dev/demo/demoSeason';
+import { MemoryStorage, type StorageOperation } from '../../dev/memoryStorage';
+import type { Database } from '../../src/domain/database';
+import { recordGameEntry } from '../../src/state/games/gameThunks';
+import { saveDatabase } from '../../src/state/persistence/persistenceThunks';
+import { selectDatabase } from '../../src/state/selectDatabase';
+import { GameBuilder } from './GameBuilder';
+import { normalizeDatabase, TEST_TODAY } from './records';
+import { createSeededStorage, startStore } from './stores';
+import { createTestServices } from '../fakes/testServices';
 
 export function buildSeason(seed = 1, gameCount = 2) {
     return generateDemoSeason({ today: TEST_TODAY, seed, gameCount, pitcherCount: 3, opponentCount: 1 });

@@ -1,10 +1,10 @@
-import { EMPTY_FILE_MAPPING } from '../../domain/model';
-import { runTask } from '../../domain/task';
-import { findCsvHeader } from '../csv/csvText';
-import { countPitchHeaders } from '../formats/detectFormat';
-import { inferConventions } from './conventions';
-import { convertRecords, type PitchRows } from './convertRecords';
-import { readSourceTable } from './sourceTable';
+import { EMPTY_FILE_MAPPING } from '../../src/domain/model';
+import { runTask } from '../../src/domain/task';
+import { findCsvHeader } from '../../src/importers/csv/csvText';
+import { countPitchHeaders } from '../../src/importers/formats/detectFormat';
+import { inferConventions } from '../../src/importers/rows/conventions';
+import { convertRecords, type PitchRows } from '../../src/importers/rows/convertRecords';
+import { readSourceTable } from '../../src/importers/rows/sourceTable';
 
 /**
  * Reads a pitch-by-pitch file of any size in one call, with the format's default conventions. The cells under

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { EmptyState, type IconName } from '../common';
-import { PitcherFormSheet } from '../roster/PitcherFormSheet';
+import { PitcherFormSheet } from './PitcherFormSheet';
 
 interface NoPitchersStateProps {
     icon: IconName;

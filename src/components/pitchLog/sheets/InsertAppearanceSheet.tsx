@@ -1,0 +1,51 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import type { ReactNode } from 'react';
+import { formatCount } from '../../../domain/count';
+import { getRecord } from '../../../domain/database';
+import { getEntryResult } from '../../../domain/game';
+import {
+    getAppearanceSpan,
+    getDefaultBatterSide,
+    getHitterName,
+    getInsertionPoint,
+    getStepPosition,
+    type AppearanceSpan,
+    type PitchDetails,
+} from '../../../domain/gameEditing';
+import { formatOrdinal } from '../../../domain/labels';
+import { contactSchema, type Pitch } from '../../../domain/model';
+import { useAppTheme } from '../../../styles/theme';
+import { AppButton, IconAction } from '../../common';
+import type { LogSheetProps } from './logSheet';
+import { PitchFormSheet } from './PitchFormSheet';
+
+interface InsertAppearanceSheetProps extends LogSheetProps { span: AppearanceSpan; hitterId: string }
+
+export function InsertAppearanceSheet({
+    editor,
+    span,
+    hitterId,
+    onSave,
+    onClose,
+}: InsertAppearanceSheetProps): ReactNode {
+    const { database } = editor;
+    const { pitcherId } = span.pitches[0] ?? span.appearance;
+    const { arsenal } = getRecord(database.pitchers, pitcherId);
+    return (
+        <PitchFormSheet
+            title="Add an at-bat"
+            subtitle={`One pitch to ${getHitterName(database, hitterId)}. Add the others afterward.`}
+            initialDetails={UNKNOWN_PITCH_DETAILS}
+            arsenal={arsenal}
+            batterSide={getDefaultBatterSide(database, span, getRecord(database.hitters, hitterId))}
+            state={span.firstStep.before}
+            laterPitchCount={0}
+            submitLabel="Add at-bat"
+            onSubmit={(details) =>
+                onSave('At-bat added', [{ kind: 'insertAppearance', paId: span.appearance.id, hitterId, details }])
+            }
+            onClose={onClose}
+        />
+    );
+}

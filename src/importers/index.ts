@@ -1,2 +1,0 @@
-export type { PitchRow } from './rows/PitchRow';
-export { readPitchRows } from './rows/readPitchRows';
