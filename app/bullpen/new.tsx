@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { NewBullpenForm } from '../../src/components/bullpen/NewBullpenForm';
 import { Screen } from '../../src/components/common';
-import { NoPitchersState } from '../../src/components/rest/NoPitchersState';
+import { NoPitchersState } from '../../src/components/roster/NoPitchersState';
 import { findRecord } from '../../src/domain/database';
 import { findOnlyActivePitcher, listActivePitchers } from '../../src/domain/players';
 import { useDatabase } from '../../src/hooks/useStore';

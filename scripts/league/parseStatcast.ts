@@ -5,8 +5,9 @@ import { BASES_LOADED, resolvePlay } from '../../src/domain/game';
 import type { Outcome, Side } from '../../src/domain/model';
 import { toStoredResult } from '../../src/domain/pitches';
 import { getPlatoon } from '../../src/engine/league';
-import { readPitchRows, type PitchRow } from '../../src/importers';
 import { parseNumber } from '../../src/importers/csv/cells';
+import type { PitchRow } from '../../src/importers/rows/PitchRow';
+import { readPitchRows } from './readPitchRows';
 import { ZONE_HEIGHT, type PlateLocation, type StatcastPitch } from './StatcastPitch';
 
 /** The pipeline substitutes a name for a missing pitcher, and reads Statcast's rare four-ball counts as missing. */

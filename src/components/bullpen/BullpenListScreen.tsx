@@ -11,7 +11,7 @@ import { useDatabase } from '../../hooks/useStore';
 import { SPACING } from '../../styles/metrics';
 import { CardList } from '../cardList';
 import { Chip, EmptyState, Row, Screen } from '../common';
-import { NoPitchersState } from '../rest/NoPitchersState';
+import { NoPitchersState } from '../roster/NoPitchersState';
 import { BullpenCard } from './BullpenCard';
 import { PitcherStrip } from './PitcherStrip';
 

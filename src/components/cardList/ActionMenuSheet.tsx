@@ -14,19 +14,20 @@ export interface MenuAction {
 export interface ActionMenuSheetProps {
     /** The name of the record that `actions` apply to. */
     title: string;
+    subtitle?: string;
     actions: readonly MenuAction[];
     /** Also called before an action runs. */
     onClose: () => void;
 }
 
-export function ActionMenuSheet({ title, actions, onClose }: ActionMenuSheetProps): ReactNode {
+export function ActionMenuSheet({ title, subtitle, actions, onClose }: ActionMenuSheetProps): ReactNode {
     function runAction(action: MenuAction): void {
         onClose();
         action.onPress();
     }
 
     return (
-        <Sheet title={title} onClose={onClose}>
+        <Sheet title={title} subtitle={subtitle} onClose={onClose}>
             <View>
                 {actions.map((action) => (
                     <ListRow

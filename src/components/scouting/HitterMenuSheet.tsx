@@ -54,7 +54,7 @@ export function HitterMenuSheet({ hitter, onEdit, onMerge, onClose }: HitterMenu
         ...(hitter.teamName.trim() ? teamActions : []),
         { id: 'merge', label: 'Merge', description: 'Join two records of the same player', icon: 'call-merge', onPress: onMerge },
         archiveAction,
-        { id: 'delete', label: 'Delete hitter', icon: 'trash-can-outline', isDestructive: true, onPress: requestDeletion },
+        { id: 'delete', label: 'Delete hitter', icon: 'delete-outline', isDestructive: true, onPress: requestDeletion },
     ];
     return <ActionMenuSheet title={formatPlayerName(hitter)} actions={actions} onClose={onClose} />;
 }

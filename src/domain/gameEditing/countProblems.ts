@@ -6,7 +6,7 @@ import type { Outcome } from '../model';
 import { findJoinableSpan } from './appearanceEdits';
 import { findNextSpan, type AppearanceSpan } from './appearanceSpans';
 import { isAnonymousEntry } from './entryFilters';
-import type { GameEdit } from './gameEdit';
+import { UNKNOWN_PITCH_DETAILS, type GameEdit } from './gameEdit';
 import { createEventFix, KEEP_LABEL, type LogProblem, type ProblemFix } from './logProblem';
 import { inferPlayKind } from './propagateSituations';
 import { getCountedResult, getForcedEnding, isOutcomeOfEnding, listRecountedPitches, type ForcedEnding } from './recountAppearance';

@@ -11,7 +11,13 @@ export interface PitchDetails extends Pick<Pitch, 'type' | 'zone' | 'intendedZon
 }
 
 /** The defaults of a pitch that was missed: no type or location is assumed. */
-export const UNKNOWN_PITCH_DETAILS: PitchDetails = { type: 'OTHER', zone: null, intendedZone: null, velocity: null, result: 'ball' };
+export const UNKNOWN_PITCH_DETAILS: PitchDetails = {
+    type: 'OTHER',
+    zone: null,
+    intendedZone: null,
+    velocity: null,
+    result: 'ball',
+};
 
 /** A correction to entries that are already in a game's log. */
 export type GameEdit =

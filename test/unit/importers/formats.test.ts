@@ -1,5 +1,5 @@
+import { readPitchRows } from '../../../scripts/league/readPitchRows';
 import { toCalendarDay } from '../../../src/domain/calendar';
-import { readPitchRows } from '../../../src/importers';
 import {
     buildChart,
     RAPSODO_METRIC,

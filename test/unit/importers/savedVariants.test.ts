@@ -4,6 +4,7 @@ import { MAX_ROW_COUNT, openFileText } from '../../../src/importers/openText';
 import { openImportFile } from '../../../src/state/imports/importFiles';
 import { buildChart, OWN_CHART, TRACKMAN_BULLPEN, TRACKMAN_GAME } from '../../builders/importFiles';
 import { TEST_NOW } from '../../builders/records';
+import { createPickedFile } from '../../fakes/testServices';
 import { expectValidDatabase, runImport } from './runImport';
 
 const [HEADERS, ...ROWS] = Papa.parse<string[]>(TRACKMAN_GAME.trim()).data;

@@ -12,6 +12,7 @@ import { useToday } from '../../../hooks/useToday';
 import { editBullpen } from '../../../state/bullpens/bullpenThunks';
 import { MIN_TARGET_SIZE, SPACING } from '../../../styles/metrics';
 import { FontScaleLimitContext, MinHeightView, Screen, Sheet } from '../../common';
+import { PitcherFormSheet } from '../../roster/PitcherFormSheet';
 import { BullpenNotesCard } from '../BullpenNotesCard';
 import { useDeleteBullpen } from '../useDeleteBullpen';
 import { BullpenEntryPanel } from './BullpenEntryPanel';
@@ -39,7 +40,7 @@ export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNod
     const confirm = useConfirm();
     const goBack = useGoBack();
     const deleteBullpen = useDeleteBullpen();
-    const [openSheet, setOpenSheet] = useState<'notes' | 'menu' | null>(null);
+    const [openSheet, setOpenSheet] = useState<'notes' | 'menu' | 'pitcher' | null>(null);
     const bullpen = useMemo(() => getLiveBullpen(database, session, today), [database, session, today]);
     const closeSheet = (): void => setOpenSheet(null);
 
@@ -90,9 +91,11 @@ export function LiveBullpenScreen({ session }: LiveBullpenScreenProps): ReactNod
                     <BullpenNotesCard session={session} />
                 </Sheet>
             )}
+            {openSheet === 'pitcher' && <PitcherFormSheet pitcher={bullpen.pitcher} onClose={closeSheet} />}
             {openSheet === 'menu' && (
                 <BullpenMenuSheet
                     bullpen={bullpen}
+                    onEditPitcher={() => setOpenSheet('pitcher')}
                     onEnd={endBullpen}
                     onDelete={() => deleteBullpen(session, goBack)}
                     onClose={closeSheet}

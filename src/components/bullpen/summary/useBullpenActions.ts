@@ -36,7 +36,7 @@ export function useBullpenActions(session: BullpenSession): MenuAction[] {
         {
             id: 'delete',
             label: 'Delete bullpen',
-            icon: 'trash-can-outline',
+            icon: 'delete-outline',
             isDestructive: true,
             onPress: () => deleteBullpen(session, goBack),
         },

@@ -4,23 +4,16 @@ import type { ReactNode } from 'react';
 import { formatCount } from '../../../domain/count';
 import { getRecord } from '../../../domain/database';
 import { getEntryResult } from '../../../domain/game';
-import {
-    getAppearanceSpan,
-    getDefaultBatterSide,
-    getHitterName,
-    getInsertionPoint,
-    getStepPosition,
-    type AppearanceSpan,
-    type PitchDetails,
-} from '../../../domain/gameEditing';
-import { formatOrdinal } from '../../../domain/labels';
+import { getAppearanceSpan, getHitterName, getStepPosition, type PitchDetails } from '../../../domain/gameEditing';
 import { contactSchema, type Pitch } from '../../../domain/model';
 import { useAppTheme } from '../../../styles/theme';
 import { AppButton, IconAction } from '../../common';
 import type { LogSheetProps } from './logSheet';
 import { PitchFormSheet } from './PitchFormSheet';
 
-interface EditPitchSheetProps extends LogSheetProps { pitch: Pitch }
+interface EditPitchSheetProps extends LogSheetProps {
+    pitch: Pitch;
+}
 
 export function EditPitchSheet({ editor, pitch, onSave, onOpenSheet, onClose }: EditPitchSheetProps): ReactNode {
     const { colors } = useAppTheme();

@@ -1,34 +1,15 @@
-import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
 import type { ReactNode } from 'react';
-import { formatCount } from '../../../domain/count';
 import { getRecord } from '../../../domain/database';
-import { getEntryResult } from '../../../domain/game';
-import {
-    getAppearanceSpan,
-    getDefaultBatterSide,
-    getHitterName,
-    getInsertionPoint,
-    getStepPosition,
-    type AppearanceSpan,
-    type PitchDetails,
-} from '../../../domain/gameEditing';
-import { formatOrdinal } from '../../../domain/labels';
-import { contactSchema, type Pitch } from '../../../domain/model';
-import { useAppTheme } from '../../../styles/theme';
-import { AppButton, IconAction } from '../../common';
+import { getDefaultBatterSide, getHitterName, UNKNOWN_PITCH_DETAILS, type AppearanceSpan } from '../../../domain/gameEditing';
 import type { LogSheetProps } from './logSheet';
 import { PitchFormSheet } from './PitchFormSheet';
 
-interface InsertAppearanceSheetProps extends LogSheetProps { span: AppearanceSpan; hitterId: string }
+interface InsertAppearanceSheetProps extends LogSheetProps {
+    span: AppearanceSpan;
+    hitterId: string;
+}
 
-export function InsertAppearanceSheet({
-    editor,
-    span,
-    hitterId,
-    onSave,
-    onClose,
-}: InsertAppearanceSheetProps): ReactNode {
+export function InsertAppearanceSheet({ editor, span, hitterId, onSave, onClose }: InsertAppearanceSheetProps): ReactNode {
     const { database } = editor;
     const { pitcherId } = span.pitches[0] ?? span.appearance;
     const { arsenal } = getRecord(database.pitchers, pitcherId);

@@ -1,34 +1,16 @@
-import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
 import type { ReactNode } from 'react';
-import { formatCount } from '../../../domain/count';
 import { getRecord } from '../../../domain/database';
-import { getEntryResult } from '../../../domain/game';
-import {
-    getAppearanceSpan,
-    getDefaultBatterSide,
-    getHitterName,
-    getInsertionPoint,
-    getStepPosition,
-    type AppearanceSpan,
-    type PitchDetails,
-} from '../../../domain/gameEditing';
+import { getHitterName, getInsertionPoint, UNKNOWN_PITCH_DETAILS, type AppearanceSpan } from '../../../domain/gameEditing';
 import { formatOrdinal } from '../../../domain/labels';
-import { contactSchema, type Pitch } from '../../../domain/model';
-import { useAppTheme } from '../../../styles/theme';
-import { AppButton, IconAction } from '../../common';
 import type { LogSheetProps } from './logSheet';
 import { PitchFormSheet } from './PitchFormSheet';
 
-interface InsertPitchSheetProps extends LogSheetProps { span: AppearanceSpan; pitchIndex: number }
+interface InsertPitchSheetProps extends LogSheetProps {
+    span: AppearanceSpan;
+    pitchIndex: number;
+}
 
-export function InsertPitchSheet({
-    editor,
-    span,
-    pitchIndex,
-    onSave,
-    onClose,
-}: InsertPitchSheetProps): ReactNode {
+export function InsertPitchSheet({ editor, span, pitchIndex, onSave, onClose }: InsertPitchSheetProps): ReactNode {
     const { appearance, pitches } = span;
     const { pitcherId, state } = getInsertionPoint(span, pitchIndex);
     return (

@@ -5,11 +5,13 @@ import { GameDaySheet } from '../GameDaySheet';
 import type { GameEditor } from '../useGameEditor';
 import { AppearanceSheet } from './AppearanceSheet';
 import { ContactSheet } from './ContactSheet';
+import { EditPitchSheet } from './EditPitchSheet';
 import { EventSheet } from './EventSheet';
+import { InsertAppearanceSheet } from './InsertAppearanceSheet';
+import { InsertPitchSheet } from './InsertPitchSheet';
 import type { LogSheet, LogSheetProps } from './logSheet';
 import { MovePitchesSheet } from './MovePitchesSheet';
 import { PitchActionsSheet } from './PitchActionsSheet';
-import { EditPitchSheet, InsertAppearanceSheet, InsertPitchSheet } from './PitchSheets';
 import { PlayEffectSheet } from './PlayEffectSheet';
 
 interface LogSheetHostProps extends Omit<LogSheetProps, 'onSave'> {

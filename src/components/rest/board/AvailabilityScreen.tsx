@@ -11,7 +11,7 @@ import { SPACING } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
 import { AppButton, ChoiceChips, getPageStyle, Screen, SectionHeading, Sheet } from '../../common';
 import { DamagedOutingsNotice } from '../../recovery/DamagedOutingsNotice';
-import { NoPitchersState } from '../NoPitchersState';
+import { NoPitchersState } from '../../roster/NoPitchersState';
 import type { OutingDraft } from '../outingForm';
 import { OutingFormSheet } from '../OutingFormSheet';
 import { AvailabilityBoard } from './AvailabilityBoard';
