@@ -5,6 +5,7 @@ export * from './Chip';
 export * from './ChoiceChips';
 export * from './Columns';
 export * from './DataTable';
+export * from './DeferredContent';
 export * from './DetailRow';
 export * from './EmptyState';
 export * from './ExpandableList';

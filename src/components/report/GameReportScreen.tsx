@@ -9,7 +9,7 @@ import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { buildGameReport } from '../../reports/game/gameReport';
 import { setGameNotes } from '../../state/games/gameThunks';
 import { ActionMenuSheet } from '../cardList';
-import { Notice, Screen } from '../common';
+import { DeferredContent, Notice, Screen } from '../common';
 import { NotesCard } from '../form';
 import { FinalScoreSheet } from '../games/FinalScoreSheet';
 import { SequenceFormSheet } from '../sequences/SequenceFormSheet';
@@ -79,7 +79,9 @@ export function GameReportScreen({ game, initialPitcherId }: GameReportScreenPro
                 placeholder="What to keep, and what to work on"
                 onChange={(notes) => dispatch(setGameNotes({ gameId, notes }))}
             />
-            <MemoizedHitterSection gameId={gameId} hitters={report.hitters} onKeepSequence={setKeptAppearance} />
+            <DeferredContent>
+                <MemoizedHitterSection gameId={gameId} hitters={report.hitters} onKeepSequence={setKeptAppearance} />
+            </DeferredContent>
             {keptAppearance && (
                 <SequenceFormSheet
                     initialValues={createDraftFromAppearance({ ...keptAppearance, game })}
