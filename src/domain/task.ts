@@ -12,6 +12,18 @@ export function runTask<Result>(task: Task<Result>): Result {
     }
 }
 
+/** Runs `task` to its end, and waits for `onProgress` at each of its yields. */
+export async function runTaskWithProgress<Result>(
+    task: Task<Result>,
+    onProgress: (fraction: number) => void | Promise<void>
+): Promise<Result> {
+    for (;;) {
+        const step = task.next();
+        if (step.done) return step.value;
+        await onProgress(step.value);
+    }
+}
+
 /** Runs `task` as the part of a larger task that spans the progress from `start` to `end`. */
 export function* scaleProgress<Result>(task: Task<Result>, start: number, end: number): Task<Result> {
     for (;;) {

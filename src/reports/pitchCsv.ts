@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { findRecord, getOutingLog, type Database } from '../domain/database';
 import { getGameReplay, getGameScore, listChartedAppearances, type GameEntry } from '../domain/game';
 import { pitchSchema, type Game, type Pitch } from '../domain/model';
+import { visitInBatches, type Task } from '../domain/task';
 import type { TextFile } from '../services/types';
 import { createFileName } from './fileNames';
 
@@ -30,6 +31,10 @@ const DETAIL_COLUMNS = [
     'theirRuns',
     'gameId',
 ] as const;
+
+/** The pattern that `escapeFormulae: true` selects does not match a value that contains a line break. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+const OUTING_BATCH_SIZE = 5;
 
 type PitchDetails = Partial<Record<(typeof DETAIL_COLUMNS)[number], string | number>>;
 
@@ -69,12 +74,19 @@ function listDetailedRows(database: Database, { outingId, pitches }: OutingPitch
 }
 
 /** One row per pitch with the Pitch model's columns, followed by `DETAIL_COLUMNS` when `settings.includesCsvDetails` is set. */
-export function buildPitchCsv(database: Database, outings: readonly OutingPitches[], fileNameParts: readonly string[]): TextFile {
+export function* buildPitchCsv(
+    database: Database,
+    outings: readonly OutingPitches[],
+    fileNameParts: readonly string[]
+): Task<TextFile> {
     const { includesCsvDetails } = database.settings;
     const fields = includesCsvDetails ? [...PITCH_COLUMNS, ...DETAIL_COLUMNS] : PITCH_COLUMNS;
-    const data = outings.flatMap((outing) => (includesCsvDetails ? listDetailedRows(database, outing) : outing.pitches));
-    // The pattern that `escapeFormulae: true` selects does not match a value that contains a line break.
-    const rows = Papa.unparse({ fields, data }, { escapeFormulae: /^[=+\-@\t\r]/ });
+    const blocks = [Papa.unparse([fields])];
+    yield* visitInBatches(outings, OUTING_BATCH_SIZE, (outing) => {
+        const data = includesCsvDetails ? listDetailedRows(database, outing) : [...outing.pitches];
+        if (data.length > 0) blocks.push(Papa.unparse({ fields, data }, { header: false, escapeFormulae: FORMULA_PATTERN }));
+    });
+    const rows = blocks.join('\r\n');
     // Excel needs a byte order mark to read names as UTF-8. The model's own columns are ASCII.
     const content = includesCsvDetails ? Papa.BYTE_ORDER_MARK + rows : rows;
     return { fileName: createFileName(fileNameParts, 'csv'), mimeType: 'text/csv', content };

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { runTaskWithProgress } from '../../domain/task';
 import { useShareExport } from '../../hooks/useShareExport';
 import { useDatabase } from '../../hooks/useStore';
 import type { ExportPlan } from '../../reports/export';
 import { buildPitchCsv } from '../../reports/pitchCsv';
+import { ProgressDialog } from '../backup/ProgressDialog';
+import { useProgress } from '../backup/useProgress';
 import { AppButton, Row } from '../common';
 
 interface ExportButtonsProps {
@@ -17,6 +20,16 @@ export function ExportButtons({ plan, includesNotes }: ExportButtonsProps): Reac
     const csvExport = useShareExport();
     const pdfExport = useShareExport();
     const buildPdf = plan?.buildPdf;
+    const { progress, runWithProgress } = useProgress();
+
+    function shareCsv({ outings, fileNameParts }: ExportPlan): Promise<boolean> {
+        return csvExport.shareFile(() =>
+            runWithProgress('Preparing the CSV', (onProgress) =>
+                runTaskWithProgress(buildPitchCsv(database, outings, fileNameParts), onProgress)
+            )
+        );
+    }
+
     return (
         <Row wraps>
             <AppButton
@@ -25,7 +38,7 @@ export function ExportButtons({ plan, includesNotes }: ExportButtonsProps): Reac
                 mode="contained-tonal"
                 disabled={!buildPdf}
                 isBusy={csvExport.isSharing}
-                onPress={() => plan && void csvExport.shareFile(() => buildPitchCsv(database, plan.outings, plan.fileNameParts))}
+                onPress={() => plan && void shareCsv(plan)}
                 style={styles.button}
                 testID="export-csv-button"
             />
@@ -38,6 +51,8 @@ export function ExportButtons({ plan, includesNotes }: ExportButtonsProps): Reac
                 style={styles.button}
                 testID="export-pdf-button"
             />
+            {/* A short export reports no fraction, so no dialog flashes. */}
+            {progress?.fraction !== null && <ProgressDialog progress={progress} />}
         </Row>
     );
 }
