@@ -124,7 +124,7 @@ test('a flick with a mouse leaves no zone selected', async ({ page }) => {
     await page.mouse.move(target.x, target.y, { steps: 4 });
     await page.mouse.up();
     await expect(page.getByTestId('live-count')).toHaveText('0-1');
-    await expect(page.getByTestId('zone-5')).toHaveAccessibleName('Middle');
+    await expect(page.getByTestId('zone-5')).toHaveAccessibleName('Middle, pitch 1');
 });
 
 test('velocity is added after the pitch on a keypad that rejects values out of range', async ({ page }) => {
