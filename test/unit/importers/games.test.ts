@@ -3,6 +3,7 @@ import { generateDemoSeason } from '../../../dev/demo/demoSeason';
 import { getOutingLog, getRecord, type Database } from '../../../src/domain/database';
 import { replayGame } from '../../../src/domain/game';
 import { countLogProblems } from '../../../src/domain/gameEditing';
+import { runTask } from '../../../src/domain/task';
 import { buildPitchCsv } from '../../../src/reports/pitchCsv';
 import { buildChart, buildChartInning, type ChartRow } from '../../builders/importFiles';
 import { TEST_TODAY } from '../../builders/records';
@@ -147,7 +148,7 @@ describe('our own CSV', () => {
             outingId: id,
             ...getOutingLog(season.outings, id),
         }));
-        return buildPitchCsv({ ...season, settings: { ...season.settings, includesCsvDetails } }, outings, []).content;
+        return runTask(buildPitchCsv({ ...season, settings: { ...season.settings, includesCsvDetails } }, outings, [])).content;
     }
 
     function summarizeOutings(database: Database) {

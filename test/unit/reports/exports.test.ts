@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { generateDemoSeason } from '../../../dev/demo/demoSeason';
 import { UNBOUNDED_RANGE, type DateRange } from '../../../src/domain/calendar';
 import { applyChangeSet, getAllOutingLogs, getOutingLog, type Database } from '../../../src/domain/database';
+import { runTask } from '../../../src/domain/task';
 import { ALL_OUTINGS_ID, exportParamsSchema, planExport, type ReportKind } from '../../../src/reports/export';
 import { createFileName } from '../../../src/reports/fileNames';
 import { buildPitchCsv } from '../../../src/reports/pitchCsv';
@@ -26,7 +27,7 @@ function createPlan(database: Database, kind: ReportKind, subjectId: string, ran
 
 function exportCsv(...parameters: Parameters<typeof createPlan>) {
     const { outings, fileNameParts } = createPlan(...parameters);
-    const file = buildPitchCsv(parameters[0], outings, fileNameParts);
+    const file = runTask(buildPitchCsv(parameters[0], outings, fileNameParts));
     return { ...file, rows: Papa.parse<Record<string, string>>(file.content, { header: true, skipEmptyLines: true }).data };
 }
 
