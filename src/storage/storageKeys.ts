@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import type { KeyValueStorage } from '../services/types';
 import type { ValueLocation, ValueLocations } from './manifest';
 
@@ -14,7 +15,7 @@ export function getKeyGeneration(key: string): number {
 }
 
 export function listValueKeys(name: string, [generation, partCount]: ValueLocation): string[] {
-    return Array.from({ length: partCount }, (_, partIndex) => getPartKey(name, generation, partIndex));
+    return times(partCount, (partIndex) => getPartKey(name, generation, partIndex));
 }
 
 export function listReferencedKeys(values: ValueLocations): string[] {

@@ -66,9 +66,12 @@ function hasEventShape(event: GameEvent): boolean {
 /** Checks only the identifying fields of each record, for the same reason as `parseStoredCollection`. */
 export function parseStoredOuting(value: unknown): { log: OutingLog; newHitters: Hitter[] } {
     // A null record, or a field that is not an array, throws a TypeError here too.
-    const { pitches, plateAppearances, events, newHitters = [] } = value as StoredOuting;
+    const { pitches, plateAppearances, events, newHitters } = value as StoredOuting;
     if (!(pitches.every(hasPitchShape) && plateAppearances.every(hasAppearanceShape) && events.every(hasEventShape))) {
         throw new TypeError('A stored outing has a record with an invalid shape.');
     }
-    return { log: { pitches, plateAppearances, events }, newHitters: parseStoredCollection(hitterSchema, newHitters) };
+    return {
+        log: { pitches, plateAppearances, events },
+        newHitters: newHitters === undefined ? [] : parseStoredCollection(hitterSchema, newHitters),
+    };
 }

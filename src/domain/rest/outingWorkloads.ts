@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { findRecord, getOutingLog, type Database, type OutingLog, type OutingLogs } from '../database';
+import { findRecord, getOutingLog, type Database, type OutingLogs } from '../database';
 import { memoizeByIdentity } from '../memoize';
 import type { CalendarDay, ExternalOuting, Game } from '../model';
 import { listChartedWorkloads, type ChartedWorkload } from './gameWorkload';
@@ -33,8 +33,9 @@ function filterByDate<Item extends Dated>(records: readonly Item[], date: Calend
     return (getDateIndex(records)[date] ?? []) as Item[];
 }
 
-const listResumptions = memoizeByIdentity((log: OutingLog) => log.events.filter((event) => event.kind === 'gameResumed'));
-const listAllResumptions = memoizeByIdentity((logs: OutingLogs) => Object.values(logs).flatMap(listResumptions));
+const listAllResumptions = memoizeByIdentity((logs: OutingLogs) =>
+    Object.values(logs).flatMap(({ events }) => events.filter((event) => event.kind === 'gameResumed'))
+);
 
 /** Lists the games that were resumed or started on `date`, in that order. */
 function listGamesOnDate({ games, outings }: Database, date: CalendarDay): Game[] {

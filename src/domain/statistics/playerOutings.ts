@@ -36,11 +36,10 @@ export interface HitterAppearance extends ChartedAppearance {
 function createOutingLookup(
     collectPlayerIds: (log: OutingLog) => ReadonlySet<string>
 ): (table: OutingTable, playerId: string) => string[] {
-    const getPlayerIds = memoizeByIdentity(collectPlayerIds);
     const getIndex = memoizeByIdentity((logs: OutingLogs) => {
         const index = new Map<string, string[]>();
         for (const [outingId, log] of Object.entries(logs)) {
-            for (const playerId of getPlayerIds(log)) {
+            for (const playerId of collectPlayerIds(log)) {
                 if (!index.has(playerId)) index.set(playerId, []);
                 index.get(playerId)?.push(outingId);
             }
@@ -56,7 +55,12 @@ function createOutingLookup(
 /** Returns every pitcher who threw a pitch in `log` or is charged with one of its appearances. */
 export function collectPitcherIds({ pitches, plateAppearances, events }: OutingLog): ReadonlySet<string> {
     const pitcherIds = new Set<string>();
-    for (const pitch of pitches) pitcherIds.add(pitch.pitcherId);
+    let lastPitcherId: string | undefined;
+    // This runs for every stored pitch at start-up, so a run of one pitcher is added once.
+    pitches.forEach(({ pitcherId }) => {
+        if (pitcherId !== lastPitcherId) pitcherIds.add(pitcherId);
+        lastPitcherId = pitcherId;
+    });
     for (const appearance of plateAppearances) pitcherIds.add(appearance.pitcherId);
     for (const event of events) if (event.kind === 'removedPitches' && event.pitcherId) pitcherIds.add(event.pitcherId);
     return pitcherIds;
