@@ -34,8 +34,8 @@ export interface CodedValue {
 
 /** Lists the values that the vocabulary lacks first. The order does not depend on `mapping`, so an edit moves no row. */
 export function listCodedValues({ valueCounts }: TableConventions, mapping: FileMapping): CodedValue[] {
-    const readers = createCallReaders(mapping);
-    const defaultReaders = createCallReaders(EMPTY_FILE_MAPPING);
+    const readers = createCallReaders(mapping, valueCounts);
+    const defaultReaders = createCallReaders(EMPTY_FILE_MAPPING, valueCounts);
     const values = CODED_FIELDS.flatMap((field) =>
         Object.values(groupBy([...valueCounts[field]], ([text]) => toKey(text))).map((spellings) => {
             const text = spellings[0]?.[0] ?? '';

@@ -19,8 +19,8 @@ function createVocabulary<Value extends string>(patterns: Partial<Record<Value, 
 }
 
 export const parsePitchType = createVocabulary<PitchType>({
-    FB4: /fb4?|ff|fa|4s(fb)?|fast(ball)?|heater|(four|4)seam(er|fastball|fb)?/,
-    FB2: /fb2|ft|si|snk|2s(fb)?|sinker|(one|two|2)seam(er|fast?ball|fb)?/,
+    FB4: /fb4?|ff|fa|4s(fb)?|fast(ball)?|heater|(fastball)?(four|4)seam(er|fastball|fb)?/,
+    FB2: /fb2|ft|si|snk|2s(fb)?|sinker|(fastball)?(one|two|2)seam(er|fast?ball|fb)?/,
     CUT: /fc|ct|cut(ter|fastball)?/,
     SL: /sld?|st|sv|sw|slider|sweeper|slurve/,
     CB: /cb|cu|cv|crv|kc|cs|(knuckle|slow)?curve(ball)?|breaking(ball)?/,
@@ -43,7 +43,7 @@ export const parseResult = createVocabulary<RowResult>({
 });
 
 /** `incomplete` stands for an event on the bases, after which the plate appearance continues or is cut short. */
-export const parsePlay = createVocabulary<PlayKind>({
+const parsePlayName = createVocabulary<PlayKind>({
     K: /k[cls]?|ꓘ|so|k(looking|swinging)|str[iu]c?ke?out.*/,
     BB: /i?bb|(intent|intentional)?walk|baseonballs/,
     HBP: /hbp|hitbypitch|hitbatter/,
@@ -53,7 +53,7 @@ export const parsePlay = createVocabulary<PlayKind>({
     HR: /hr|homer(un)?/,
     ROE: /roe|e\d?|(field(ing)?|throwing|reached(on)?)?error/,
     out: /(ground|fly|line|pop|foul|field|force|bunt)?out|[gfl]o|popup|infieldfly|[gflpu][1-9]|[1-9][1-6u]|batters?interference/,
-    fieldersChoice: /fc|fielders?choice(out)?/,
+    fieldersChoice: /fc|(reachedon)?fielders?choice(out)?/,
     doublePlay: /(gi?)?dp|(groundedinto|sacbunt)?doubleplay|[1-9][1-6]3/,
     triplePlay: /tp|tripleplay/,
     sacrificeBunt: /sh|sac(rifice)?(bunt)?/,
@@ -64,6 +64,13 @@ export const parsePlay = createVocabulary<PlayKind>({
     incomplete:
         /incomplete|(stolenbase|caughtstealing|pick(ed)?off).*|wildpitch|passedball|balk|other(out|advance)|truncatedpa|gameadvisory/,
 });
+
+const PLAY_DETAIL_PATTERN = /^in ?play\W+|\(s\)|\s(?:on a|to)\s.*/gi;
+
+/** Ignores the details around the play's name, as in "In play, out(s)" or "Single on a Line Drive". */
+export function parsePlay(text: string): PlayKind | null {
+    return parsePlayName(text.replace(PLAY_DETAIL_PATTERN, ''));
+}
 
 export const parseRunnerOut = createVocabulary<RunnerCause>({
     caughtStealing: /caughtstealing.*/,

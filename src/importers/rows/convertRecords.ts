@@ -40,7 +40,7 @@ export function* convertRecords(
     defaultDay: CalendarDay | null
 ): Task<PitchRows> {
     const { getCell, columns, format } = table;
-    const calls = createCallReaders(mapping);
+    const calls = createCallReaders(mapping, conventions.valueCounts);
     const measurements = createMeasurementReaders(table, {
         speedUnit: resolveConvention(conventions.speedUnit, mapping.speedUnit) ?? 'mph',
         locationScheme: resolveConvention(conventions.locationScheme, mapping.locationScheme) ?? 'catcherView',

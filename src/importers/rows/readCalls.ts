@@ -3,6 +3,7 @@ import type { PlayKind } from '../../domain/game';
 import type { FileMapping, PitchType } from '../../domain/model';
 import { toKey } from '../csv/cells';
 import { parsePitchType, parsePlay, parseResult, type RowResult } from '../formats/vocabulary';
+import type { TableConventions } from './conventions';
 
 /** Readers of coded cells. Each returns null for a text that neither the user nor the vocabulary defines. */
 export interface CallReaders {
@@ -30,9 +31,18 @@ export function inferResultFromPlay(play: PlayKind | null, text: string): RowRes
     return result === undefined ? 'inPlay' : result;
 }
 
-export function createCallReaders(mapping: FileMapping): CallReaders {
+/** A chart with no word for a called strike uses "S" or "K" for it, which elsewhere mean a swing and a strikeout. */
+function listPlainStrikeKeys({ result, outcome }: TableConventions['valueCounts']): string[] {
+    if ([...result.keys()].some((text) => parseResult(text) === 'calledStrike')) return [];
+    const hasKey = (key: string): boolean => [...result.keys()].some((text) => toKey(text) === key);
+    // With a column for outcomes, or with no "S", a "K" cannot be reserved for the third strike.
+    return hasKey('k') && (outcome.size > 0 || (hasKey('b') && !hasKey('s'))) ? ['k'] : ['s'];
+}
+
+export function createCallReaders(mapping: FileMapping, valueCounts: TableConventions['valueCounts']): CallReaders {
     const types = new Map(Object.entries(mapping.types));
-    const results = new Map(Object.entries(mapping.results));
+    const plainStrikes = listPlainStrikeKeys(valueCounts).map((key) => [key, 'calledStrike'] as const);
+    const results = new Map([...plainStrikes, ...Object.entries(mapping.results)]);
     const outcomes = new Map(Object.entries(mapping.outcomes));
     return {
         type: memoize((text: string) => types.get(toKey(text)) ?? parsePitchType(text)),

@@ -10,7 +10,10 @@ type Participants = Pick<PitchRow, 'pitcherName' | 'pitcherTeam' | 'batterName' 
 type ParticipantReader = (record: SourceRecord, previousRow: PitchRow | undefined, adjustments: string[]) => Participants;
 
 /** Returns a reader of the names in a record. `previousRow` is the row above, if it is from the same day. */
-export function createParticipantReader({ getCell, format }: SourceTable, { playerNameRole }: TableConventions): ParticipantReader {
+export function createParticipantReader(
+    { getCell, format, columns }: SourceTable,
+    { playerNameRole }: TableConventions
+): ParticipantReader {
     const unifyPlayerName = createNameUnifier();
     const unifyTeamName = createNameUnifier();
     const lastPitchersByTeam = new Map<string, string>();
@@ -44,15 +47,18 @@ export function createParticipantReader({ getCell, format }: SourceTable, { play
         }
         pitcherName ||= UNNAMED_PITCHER;
         if (pitcherName === UNNAMED_PITCHER) adjustments.push(`No pitcher; counted for “${UNNAMED_PITCHER}”`);
-        const samePitcherRow = previousRow?.pitcherName === pitcherName ? previousRow : undefined;
+        const isSamePitcher = previousRow?.pitcherName === pitcherName;
+        // A reliever's row continues the game of a chart that has one team, or that writes the date and teams once.
+        const isGameContinued = format.isChart && !pitcherTeam && (!columns.pitcherTeam || getCell(record, 'date') === '');
+        const sameTeamRow = isSamePitcher || isGameContinued ? previousRow : undefined;
         const batterTeam = readTeam(record, 'batterTeam', 'awayTeam', 'homeTeam');
         // One team on both sides is a scrimmage, unless the pitcher's previous row says otherwise.
-        const isMistyped = pitcherTeam === batterTeam && samePitcherRow !== undefined;
+        const isMistyped = pitcherTeam === batterTeam && isSamePitcher;
         return {
             pitcherName,
-            pitcherTeam: (!isMistyped && pitcherTeam) || (samePitcherRow?.pitcherTeam ?? ''),
+            pitcherTeam: (!isMistyped && pitcherTeam) || (sameTeamRow?.pitcherTeam ?? ''),
             batterName,
-            batterTeam: (!isMistyped && batterTeam) || (samePitcherRow?.batterTeam ?? ''),
+            batterTeam: (!isMistyped && batterTeam) || (sameTeamRow?.batterTeam ?? ''),
         };
     };
 }

@@ -9,6 +9,7 @@ import { openImportFile } from '../../../src/state/imports/importFiles';
 import { applyImport } from '../../../src/state/imports/importThunks';
 import { serializeTransfer } from '../../../src/storage/backup';
 import { GameBuilder } from '../../builders/GameBuilder';
+import * as files from '../../builders/importFiles';
 import { buildPitcher, normalizeDatabase, TEST_NOW } from '../../builders/records';
 import { createSeededStorage, readStoredDatabase, startStore } from '../../builders/stores';
 import { createPickedFile, createTestServices } from '../../fakes/testServices';
