@@ -122,3 +122,22 @@ test('a game left active overnight keeps asking for its day, and the answer move
         .poll(async () => (await readStoredLog(page)).events.at(-1))
         .toMatchObject({ date: '2027-01-09', afterPitchSeq: 1 });
 });
+
+test('a pitching change that was entered late is moved to the start of the inning from its own row', async ({ page }) => {
+    const reliever = buildPitcher({ name: 'Lee Novak' });
+    const builder = new GameBuilder().applyChanges({ upsert: { pitchers: [reliever] } });
+    builder.recordPlays('out', 'out', 'out', '1B').recordPitches('ball', 'foul');
+    await openLiveLog(page, builder.runCommand({ kind: 'changePitcher', pitcherId: reliever.id }));
+    await tapButtons(page, /Lee Novak takes the mound/, /He came in earlier/, 'Move 3 pitches');
+    await expect
+        .poll(async () => (await readStoredLog(page)).pitches.map(({ pitcherId }) => pitcherId === reliever.id))
+        .toEqual([false, false, false, true, true, true]);
+});
+
+test('suspending a game on its own day explains how to resume it', async ({ page }) => {
+    await openLiveGame(page, new GameBuilder().recordPitch('ball'));
+    await tapButtons(page, 'Game menu', 'Resume another day');
+    await expect(page.getByTestId('game-day-sheet')).toContainText('Leave the game open');
+    await tapButtons(page, 'Got it');
+    await expect(page.getByTestId('live-count')).toHaveText('1-0');
+});

@@ -8,7 +8,7 @@ export * from './logGroups';
 export type { LogProblem, ProblemFix } from './logProblem';
 export * from './logText';
 export { getEndingPlay, getInsertionPoint } from './pitchEdits';
-export { findFirstStintPitch, listStintPitches } from './pitcherEdits';
+export { findEarlierChangePitch, findFirstStintPitch, listStintPitches } from './pitcherEdits';
 export { inferPlayKind } from './propagateSituations';
 export { isOutcomeOfEnding } from './recountAppearance';
 export * from './reopenGame';

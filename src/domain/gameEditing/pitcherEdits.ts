@@ -13,7 +13,7 @@ import {
 import type { Pitch, PlateAppearance } from '../model';
 import { resolveBatterSide } from '../players';
 import { getDefaultBatterSide } from './appearanceEdits';
-import { getAppearanceSpans, getStepPosition, type AppearanceSpan } from './appearanceSpans';
+import { getAppearanceSpan, getAppearanceSpans, getStepPosition, type AppearanceSpan } from './appearanceSpans';
 import type { EditOf, LogRevision } from './gameEdit';
 
 /** A range of entry indexes; `endIndex` is exclusive. */
@@ -99,4 +99,13 @@ export function findFirstStintPitch({ log }: GameDraft, { entry }: GameStep): Pi
     if (!isEventOfKind(entry, 'pitcherChange')) return undefined;
     const pitch = log.pitches.find(({ seq }) => seq > entry.afterPitchSeq);
     return pitch?.pitcherId === entry.pitcherId ? pitch : undefined;
+}
+
+/** Returns the replaced pitcher's first pitch of his last inning: the likeliest true position of a pitching change entered late. */
+export function findEarlierChangePitch(draft: GameDraft, { entry }: GameStep): Pitch | undefined {
+    if (!isEventOfKind(entry, 'pitcherChange')) return undefined;
+    const lastPitch = draft.log.pitches.find(({ seq }) => seq === entry.afterPitchSeq);
+    if (!lastPitch || lastPitch.pitcherId === entry.pitcherId) return undefined;
+    const getInning = ({ paId }: Pitch): number => getAppearanceSpan(draft, paId).appearance.inning;
+    return listStintPitches(draft, lastPitch).find((pitch) => getInning(pitch) === getInning(lastPitch));
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatDay } from '../../../domain/calendar';
 import { formatCount } from '../../../domain/count';
 import { describeRunners, describeStep, isEventOfKind, type GameDraft, type GameState, type GameStep } from '../../../domain/game';
-import { findFirstStintPitch, getPitcherName } from '../../../domain/gameEditing';
+import { findEarlierChangePitch, findFirstStintPitch, getPitcherName } from '../../../domain/gameEditing';
 import { formatOrdinal, formatQuantity } from '../../../domain/labels';
 import { AppText, ListRow, Sheet } from '../../common';
 import { FieldFrame } from '../../form';
@@ -26,6 +26,7 @@ function describeDeletion({ database }: GameDraft, { entry, before }: GameStep):
 export function EventSheet({ editor, step, onSave, onOpenSheet, onClose }: EventSheetProps): ReactNode {
     const text = describeStep(editor.database, step);
     const stintPitch = findFirstStintPitch(editor, step);
+    const earlierPitch = findEarlierChangePitch(editor, step);
     const beforeText = describeState(step.before);
     const afterText = describeState(step.after);
     return (
@@ -36,6 +37,14 @@ export function EventSheet({ editor, step, onSave, onOpenSheet, onClose }: Event
                 </FieldFrame>
             )}
             <View>
+                {earlierPitch && (
+                    <ListRow
+                        icon="history"
+                        title="He came in earlier"
+                        description="Give him the pitches he really threw"
+                        onPress={() => onOpenSheet({ kind: 'movePitches', pitch: earlierPitch })}
+                    />
+                )}
                 {stintPitch && (
                     <ListRow
                         icon="account-switch"
