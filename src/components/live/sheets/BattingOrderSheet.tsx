@@ -1,8 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { findRecord } from '../../../domain/database';
-import { fillCurrentSlot, fillSlot, getCurrentHitterId, getCurrentHitterName, moveSlotUp, removeSlot } from '../../../domain/game';
+import {
+    createStartingOrder,
+    fillCurrentSlot,
+    fillSlot,
+    getCurrentHitterId,
+    getCurrentHitterName,
+    moveSlotUp,
+    removeSlot,
+    splitLineup,
+} from '../../../domain/game';
 import { MAX_LINEUP_SIZE, type BattingOrder } from '../../../domain/model';
+import { findLastLineup } from '../../../domain/roster';
 import { Chip, Row } from '../../common';
 import { FormSheet } from '../../form';
 import { HitterFormSheet } from '../../roster/HitterFormSheet';
@@ -17,6 +27,11 @@ export function BattingOrderSheet({ live: { database, game, state }, onSubmit, o
     // The slot at bat is listed even when it has no hitter yet.
     const order = fillCurrentSlot(editedOrder ?? state.order, getCurrentHitterId(editedOrder ?? state.order));
     const editedHitter = findRecord(database.hitters, slotEdit && order.lineup[slotEdit.slotIndex]);
+    const isLineupEmpty = !order.lineup.some(Boolean);
+    const lastLineup = useMemo(
+        () => (isLineupEmpty ? findLastLineup(database, game.opponent) : []),
+        [database, game.opponent, isLineupEmpty]
+    );
 
     function fillEditedSlot(hitterId: string): void {
         if (slotEdit) setOrder(fillSlot(order, slotEdit.slotIndex, hitterId));
@@ -48,6 +63,13 @@ export function BattingOrderSheet({ live: { database, game, state }, onSubmit, o
                     ))}
                 </View>
                 <Row wraps>
+                    {lastLineup.length > 0 && (
+                        <Chip
+                            label="Use their last lineup"
+                            icon="history"
+                            onPress={() => setOrder(createStartingOrder({ ...game, ...splitLineup(lastLineup) }))}
+                        />
+                    )}
                     {order.lineup.length < MAX_LINEUP_SIZE && (
                         <Chip
                             label="Add hitter"
