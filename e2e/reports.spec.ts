@@ -138,7 +138,7 @@ for (const [bats, viewpoint, expectedEdge] of [
             expect((await lowAway!.boundingBox())!.x < (await middle!.boundingBox())!.x ? 'left' : 'right').toBe(expectedEdge);
         }
 
-        await expect(page.getByTestId('figure-Target hit')).toContainText('100%');
+        await expect(page.getByTestId('figure-Command')).toContainText('100%');
         await expectLowAwayEdge(page, '[data-testid="location-grid-');
         await page.getByTestId('export-button').click();
         await expectLowAwayEdge(await openPdf(page), '[data-zone="');

@@ -41,7 +41,7 @@ export function listCommandFigures(pitches: readonly Pitch[]): Figure[] {
 
 function buildTypeTable(pitches: readonly Pitch[]): Table {
     return {
-        columns: ['Pitch', 'On target', 'Near miss', 'Avg mph'],
+        columns: ['Pitch', 'Command', 'Near miss', 'Avg mph'],
         rows: groupPitchesByType(pitches).map(([type, typePitches]) => [
             { value: PITCH_TYPE_LABELS[type], detail: `${typePitches.length} thrown` },
             createRateCell(computeCommandRate(typePitches)),

@@ -83,7 +83,7 @@ export function buildBullpensSummaryPdf(
     options: SummaryOptions
 ): HtmlDocument {
     const getPitcherName = ({ pitcherId }: BullpenSession): string => getRecord(database.pitchers, pitcherId).name;
-    const columns = ['Pitcher', 'Date', 'Pitches', 'Target hit', 'In the zone', 'Top mph'];
+    const columns = ['Pitcher', 'Date', 'Pitches', 'Command', 'In zone', 'Top mph'];
     const rows = sessions.map((session) => {
         const { pitches } = getOutingLog(database.outings, session.id);
         return [

@@ -45,8 +45,6 @@ const GAME_STYLES = `
 .box-score th:first-child { overflow-wrap: anywhere; }
 .box-score td { min-width: 38px; }
 .pitcher-page { margin-top: 20px; break-inside: avoid; }
-.pitcher-page.breakable { break-inside: auto; }
-.pitcher-heading { break-inside: avoid; }
 .pitcher-name { margin-bottom: 0; padding-bottom: 5px; border-bottom: 3px solid ${NAVY[700]}; font-size: 19px; color: ${NAVY[900]}; }
 .rest { margin-top: 2px; padding-left: 18px; }
 .hitter { break-inside: avoid; }
@@ -56,8 +54,8 @@ const GAME_STYLES = `
 .appearance small { display: block; }
 `;
 
-/** The takeaways of more pitchers can overflow the summary page, so their sections then follow without page breaks. */
-const MAX_PITCHER_PAGE_COUNT = 3;
+/** From `minPitcherCount` on, each pitcher's takeaways are truncated to `takeawayCount`, so that four fit the summary page. */
+const TAKEAWAY_LIMIT = { minPitcherCount: 4, takeawayCount: 3 };
 
 /** At these sizes a pitcher with six pitch types fits one page. */
 const INNING_CHART_SIZE = { width: 400, height: 135 };
@@ -75,22 +73,22 @@ function renderScore({ game, score, resultText, stageText }: GameReport): Html {
     </div>`;
 }
 
-function renderTakeaways({ pitcher, takeaways, baselineText, rest }: PitcherGameReport): Html {
+function renderTakeaways({ pitcher, takeaways, baselineText, rest }: PitcherGameReport, maxCount: number): Html {
     const restText = html`<p class="rest"><b>${rest.title}.</b> <span class="muted">${rest.detail}.</span></p>`;
-    return renderSection(`Takeaways: ${pitcher.name}`, [renderInsights(takeaways), restText], { subtitle: baselineText });
+    return renderSection(`Takeaways: ${pitcher.name}`, [renderInsights(takeaways.slice(0, maxCount)), restText], {
+        subtitle: baselineText,
+    });
 }
 
-function renderPitcherPage(report: PitcherGameReport, viewpoint: Viewpoint, isBreakable: boolean): Html {
+function renderPitcherPage(report: PitcherGameReport, viewpoint: Viewpoint): Html {
     const { pitcher, lineFigures, breakdown, inningChart, velocityChart, orderTable } = report;
     const inningSection = renderSection('Pitches by inning', renderBarChart(inningChart, INNING_CHART_SIZE));
     const orderSection = renderSection('Times through the order', renderTable(orderTable));
     const velocitySection =
         velocityChart && renderSection('Velocity by inning', renderLineChart(velocityChart, VELOCITY_CHART_SIZE));
-    return html`<div class="pitcher-page ${isBreakable && 'breakable'}">
-        <div class="pitcher-heading">
-            <h2 class="pitcher-name">${formatPlayerName(pitcher)} <span class="muted">${describePitcher(pitcher)}</span></h2>
-            ${renderSummary(lineFigures, breakdown)}
-        </div>
+    return html`<div class="pitcher-page">
+        <h2 class="pitcher-name">${formatPlayerName(pitcher)} <span class="muted">${describePitcher(pitcher)}</span></h2>
+        ${renderSummary(lineFigures, breakdown)}
         ${renderPitchTypes(breakdown)}
         ${renderLocations(breakdown.sideSplits, listTypeFilters(breakdown.mix), viewpoint)}
         ${velocitySection ? renderColumns([inningSection, orderSection], velocitySection) : renderColumns(inningSection, orderSection)}
@@ -114,9 +112,7 @@ function renderDetails({ pitchers, hitters }: GameReport, database: Database): H
     const hitterBlocks = hitters.map((hitter) => renderHitter(hitter, database.pitchers));
     const options = { subtitle: 'Each tile: count and result, pitch and mph, location', isBreakable: true };
     return [
-        pitchers.map((pitcher) =>
-            renderPitcherPage(pitcher, database.settings.viewpoint, pitchers.length > MAX_PITCHER_PAGE_COUNT)
-        ),
+        pitchers.map((pitcher) => renderPitcherPage(pitcher, database.settings.viewpoint)),
         hitters.length > 0 && renderSection('Hitter by hitter', hitterBlocks, options),
     ];
 }
@@ -126,6 +122,7 @@ export function buildGameReportPdf(database: Database, { gameId, includesNotes, 
     const game = getRecord(database.games, gameId);
     const report = buildGameReport(database, game);
     const boxScore = html`<div class="box-score">${renderTable(buildBoxTable(report.boxRows))}</div>`;
+    const maxTakeawayCount = report.pitchers.length >= TAKEAWAY_LIMIT.minPitcherCount ? TAKEAWAY_LIMIT.takeawayCount : Infinity;
     return buildPdfDocument({
         fileNameParts: listGameFileNameParts(game),
         title: `Game report: vs ${game.opponent}`,
@@ -138,7 +135,7 @@ export function buildGameReportPdf(database: Database, { gameId, includesNotes, 
             includesNotes &&
                 game.notes.trim() !== '' &&
                 renderSection('Coach’s notes', renderNotes(game.notes), { isBreakable: true }),
-            report.pitchers.map(renderTakeaways),
+            report.pitchers.map((pitcher) => renderTakeaways(pitcher, maxTakeawayCount)),
             renderDetails(report, database),
         ],
     });

@@ -42,6 +42,10 @@ export function buildPitcherReport(database: Database, pitcherId: string, range:
     const outings = listPitcherOutings(database, pitcherId, range);
     const games = outings.filter((outing) => outing.kind === 'game');
     const bullpens = outings.filter((outing) => outing.kind === 'bullpen');
+    const outingTexts = [
+        games.length > 0 && formatQuantity(games.length, 'game'),
+        bullpens.length > 0 && formatQuantity(bullpens.length, 'bullpen'),
+    ];
     const gamePitches = games.flatMap(({ pitches }) => pitches);
     const bullpenPitches = bullpens.flatMap(({ pitches }) => pitches);
     const breakdown = buildPitchBreakdown(games);
@@ -51,7 +55,7 @@ export function buildPitcherReport(database: Database, pitcherId: string, range:
         outings: [...outings].reverse(),
         gameCount: games.length,
         bullpenCount: bullpens.length,
-        scopeText: `${formatQuantity(games.length, 'game')}, ${formatQuantity(bullpens.length, 'bullpen')} · ${formatDateRange(coveredRange)}`,
+        scopeText: `${outingTexts.filter(Boolean).join(', ') || 'No outings'} · ${formatDateRange(coveredRange)}`,
         lineFigures: listTotalFigures(sumPitcherLines(games.map(getOutingLine))),
         breakdown,
         patterns: findPitchPatterns(contexts),

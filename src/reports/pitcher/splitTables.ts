@@ -56,12 +56,12 @@ export function buildSideTable(sideSplits: SideSplits): Table {
 export function listBullpenTotals(pitches: readonly Pitch[]): Figure[] {
     return [
         { label: 'Bullpen pitches', value: String(pitches.length) },
-        createRateFigure('Target hit', computeCommandRate(pitches)),
-        createRateFigure('In the zone', computeZoneRate(pitches)),
+        createRateFigure('Command', computeCommandRate(pitches)),
+        createRateFigure('In zone', computeZoneRate(pitches)),
     ];
 }
 
-/** Compares only what a bullpen measures: there is no hitter, so "In the zone" stands in for strike %. */
+/** Compares only what a bullpen measures: there is no hitter, so "In zone" stands in for strike %. */
 export function buildBullpenComparison(bullpenPitches: readonly Pitch[], gamePitches: readonly Pitch[]): Table {
     const columns = [bullpenPitches, gamePitches];
     const readingGroups = columns.map(
@@ -75,8 +75,8 @@ export function buildBullpenComparison(bullpenPitches: readonly Pitch[], gamePit
         columns: ['Measure', 'Bullpen', 'Game'],
         rows: [
             ['Pitches', ...columns.map((pitches) => String(pitches.length))],
-            createRateRow('Target hit', columns, computeCommandRate),
-            createRateRow('In the zone', columns, computeZoneRate),
+            createRateRow('Command', columns, computeCommandRate),
+            createRateRow('In zone', columns, computeZoneRate),
             ...velocityRows,
         ],
     };

@@ -14,7 +14,7 @@ import {
 import { createRateFigure, type Figure } from '../reportParts';
 
 export const RATE_GLOSSARY =
-    'Whiffs: misses per swing. Chases: swings at pitches off the plate. CSW: called strikes plus whiffs, per pitch. Target hit: pitches that went where they were called.';
+    'Whiffs: misses per swing. Chases: swings at pitches off the plate. CSW: called strikes plus whiffs, per pitch. Command: pitches that went where they were called.';
 
 export function describePitcher({ throws, teamName }: Pitcher): string {
     return [throws === 'L' ? 'Left-hander' : 'Right-hander', teamName].filter(Boolean).join(' · ');
@@ -27,7 +27,7 @@ export function listRateFigures(pitches: readonly Pitch[]): Figure[] {
         createRateFigure('Whiffs', computeWhiffRate(pitches)),
         createRateFigure('CSW', computeCswRate(pitches)),
         createRateFigure('Chases', computeChaseRate(pitches)),
-        createRateFigure('Target hit', computeCommandRate(pitches)),
+        createRateFigure('Command', computeCommandRate(pitches)),
     ];
 }
 
