@@ -100,6 +100,7 @@ test('a damaged game and bullpen are named on Home and can be deleted', async ({
     for (const outing of [season.games[0]!, season.bullpenSessions[0]!]) storage.items.set(findKey(storage, outing.id), '{"pit');
     await writeBrowserItems(page, storage.items);
     await openApp(page);
+    await expect(page.getByTestId('game-card').filter({ hasText: 'Pitches can’t be read' })).toHaveCount(1);
     for (const noticeText of ['and 1 other outing can’t be read', 'can’t be read']) {
         await expect(page.getByTestId('damaged-outings-notice')).toContainText(noticeText);
         await page.getByTestId('damaged-outings-button').click();

@@ -45,7 +45,7 @@ export function usePitcherActions(pitcher: Pitcher): MenuAction[] {
         {
             id: 'delete',
             label: 'Delete pitcher',
-            icon: 'trash-can-outline',
+            icon: 'delete-outline',
             isDestructive: true,
             onPress: async () => {
                 if (await deletePitcher(id)) goBack();

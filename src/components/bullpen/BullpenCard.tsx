@@ -12,6 +12,7 @@ import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../styles/metrics';
 import { ActionCard, type MenuAction } from '../cardList';
 import { AppText, Row } from '../common';
+import { DAMAGED_OUTING_TEXT, useIsOutingDamaged } from '../recovery/useIsOutingDamaged';
 import { RestStatusChip } from '../rest';
 import { useDeleteBullpen } from './useDeleteBullpen';
 
@@ -29,7 +30,9 @@ export function BullpenCard({ database, session, showsRestStatus }: BullpenCardP
     const { pitches } = getOutingLog(database.outings, id);
     const commandRate = computeCommandRate(pitches);
     const title = formatPlayerName(getRecord(database.pitchers, pitcherId));
-    const facts = [formatOutingDay(session.date, today), formatPitchQuantity(pitches.length), session.planName].filter(Boolean);
+    const isDamaged = useIsOutingDamaged(id);
+    const pitchText = isDamaged ? DAMAGED_OUTING_TEXT : formatPitchQuantity(pitches.length);
+    const facts = [formatOutingDay(session.date, today), pitchText, session.planName].filter(Boolean);
     const menuActions: MenuAction[] = [
         { id: 'summary', label: 'Summary', icon: 'chart-box-outline', onPress: () => router.push(`/bullpen/${id}/summary`) },
         { id: 'export', label: 'Export', icon: 'export-variant', onPress: () => router.push(`/export?report=bullpen&id=${id}`) },
@@ -53,7 +56,7 @@ export function BullpenCard({ database, session, showsRestStatus }: BullpenCardP
                     <View style={styles.command}>
                         <AppText variant="figure">{formatRate(commandRate)}</AppText>
                         <AppText variant="caption" tone="muted">
-                            {commandRate.total > 0 ? `hit ${formatSample(commandRate)}` : 'no targets'}
+                            {commandRate.total > 0 ? `hit ${formatSample(commandRate)}` : !isDamaged && 'no targets'}
                         </AppText>
                     </View>
                 </Row>

@@ -14,6 +14,7 @@ import { SPACING } from '../../styles/metrics';
 import type { StatusTone } from '../../styles/theme';
 import { ActionCard, type MenuAction } from '../cardList';
 import { AppText, StatusChip } from '../common';
+import { DAMAGED_OUTING_TEXT, useIsOutingDamaged } from '../recovery/useIsOutingDamaged';
 import { useDeleteGame } from './useDeleteGame';
 
 interface GameCardProps {
@@ -38,7 +39,8 @@ export function GameCard({ game }: GameCardProps): ReactNode {
     const scoreText = result === 'unscored' ? EMPTY_VALUE_TEXT : `${ourRuns}-${theirRuns}`;
     const title = `vs ${game.opponent}`;
     const today = useToday();
-    const facts = [formatOutingDay(game.date, today), game.level, formatPitchQuantity(pitches.length)].filter(Boolean);
+    const pitchText = useIsOutingDamaged(game.id) ? DAMAGED_OUTING_TEXT : formatPitchQuantity(pitches.length);
+    const facts = [formatOutingDay(game.date, today), game.level, pitchText].filter(Boolean);
     const pitcherIds = [...new Set(pitches.map(({ pitcherId }) => pitcherId))];
     const pitcherNames = pitcherIds.flatMap((pitcherId) => findRecord(database.pitchers, pitcherId)?.name ?? []);
     const menuActions: MenuAction[] = [

@@ -60,7 +60,7 @@ export function DamagedOutingScreen({ outingId }: DamagedOutingScreenProps): Rea
                 <RawDataRow />
                 <BackupImportRow />
                 <ListRow
-                    icon="trash-can-outline"
+                    icon="delete-outline"
                     title={`Delete this ${outing.kind}`}
                     isDestructive
                     onPress={() => deleteOuting(outing)}

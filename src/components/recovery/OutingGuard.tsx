@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useAppSelector } from '../../hooks/useStore';
 import { DamagedOutingScreen } from './DamagedOutingScreen';
+import { useIsOutingDamaged } from './useIsOutingDamaged';
 
 interface OutingGuardProps {
     outingId: string;
@@ -9,6 +9,6 @@ interface OutingGuardProps {
 
 /** Shows the recovery options in place of `children`, a whole screen, while the log of `outingId` is unreadable. */
 export function OutingGuard({ outingId, children }: OutingGuardProps): ReactNode {
-    const isDamaged = useAppSelector((state) => state.persistence.damagedOutingIds.includes(outingId));
+    const isDamaged = useIsOutingDamaged(outingId);
     return isDamaged ? <DamagedOutingScreen outingId={outingId} /> : children;
 }

@@ -53,10 +53,13 @@ export function useGameActions({ id, status }: Game): MenuAction[] {
         {
             id: 'delete',
             label: 'Delete game',
-            icon: 'trash-can-outline',
+            icon: 'delete-outline',
             isDestructive: true,
             onPress: async () => {
-                if (await deleteGame(id)) goBack();
+                if (!(await deleteGame(id))) return;
+                // Live Tracking of an active game is below the report in the stack.
+                if (status === 'active') router.dismissTo('/');
+                else goBack();
             },
         },
     ];

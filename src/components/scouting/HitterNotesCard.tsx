@@ -39,11 +39,7 @@ export function HitterNotesCard({ hitter }: HitterNotesCardProps): ReactNode {
                         {dateText}
                     </AppText>
                     <IconAction icon="pencil-outline" label={`Edit note of ${dateText}`} onPress={() => setEditedNote(note)} />
-                    <IconAction
-                        icon="trash-can-outline"
-                        label={`Delete note of ${dateText}`}
-                        onPress={() => requestDeletion(note)}
-                    />
+                    <IconAction icon="delete-outline" label={`Delete note of ${dateText}`} onPress={() => requestDeletion(note)} />
                 </Row>
                 <AppText>{note.text}</AppText>
             </View>

@@ -101,7 +101,7 @@ export function CallsEditor({ calls, types, batterSide, error, onChange }: Calls
                             disabled={selectedIndex === calls.length - 1}
                             onPress={() => moveCall(selectedCall, selectedIndex + 1)}
                         />
-                        <IconAction icon="trash-can-outline" label="Remove this pitch" onPress={removeCall} />
+                        <IconAction icon="delete-outline" label="Remove this pitch" onPress={removeCall} />
                     </>
                 )}
             </Row>

@@ -37,7 +37,7 @@ export function SequencesCard({ pitcherId = null, hitterId = null }: SequencesCa
                     <Row gap={0} style={styles.actions}>
                         <IconAction icon="pencil-outline" label={`Edit ${sequence.name}`} onPress={() => setDraft(sequence)} />
                         <IconAction
-                            icon="trash-can-outline"
+                            icon="delete-outline"
                             label={`Delete ${sequence.name}`}
                             onPress={() => requestDeletion(sequence)}
                         />

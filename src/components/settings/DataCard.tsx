@@ -49,7 +49,7 @@ export function DataCard(): ReactNode {
                 testID="settings-import-button"
             />
             <ListRow
-                icon="trash-can-outline"
+                icon="delete-outline"
                 title="Delete all data"
                 description="Erase everything Moundside has stored"
                 isDestructive

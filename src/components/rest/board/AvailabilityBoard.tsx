@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import type { Database } from '../../../domain/database';
 import type { CalendarDay, Pitcher } from '../../../domain/model';
-import { describeBoardDay, getRestStatus, listBoardDays } from '../../../domain/rest';
+import { describeBoardDay, getRestStatus, getRuleSet, listBoardDays } from '../../../domain/rest';
 import { SPACING } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
 import { AppText, Row, StatusChip, Touchable } from '../../common';
@@ -56,6 +56,7 @@ function BoardRow({ database, pitcher, today, selectedId, onSelect }: BoardRowPr
 
 /** Pitchers by the next seven days, under a fixed row of dates. */
 export function AvailabilityBoard({ pitchers, ...rowProps }: AvailabilityBoardProps): ReactNode {
+    const hasInningLimits = pitchers.some(({ restRuleSetId }) => getRuleSet(rowProps.database, restRuleSetId).inningLimits);
     const { database, today } = rowProps;
     const availableCount = useMemo(
         () => pitchers.filter(({ id }) => getRestStatus(database, id, today).allowedPitchCount > 0).length,
@@ -87,7 +88,10 @@ export function AvailabilityBoard({ pitchers, ...rowProps }: AvailabilityBoardPr
                         <Divider />
                         <View style={styles.legend}>
                             <Row wraps>
-                                <StatusChip label="Pitches allowed" tone="success" />
+                                <StatusChip
+                                    label={hasInningLimits ? 'Pitches or innings allowed' : 'Pitches allowed'}
+                                    tone="success"
+                                />
                                 <StatusChip label="With a caution" {...REST_LEVEL_STYLES.limited} />
                                 <StatusChip label="Resting" {...REST_LEVEL_STYLES.resting} />
                             </Row>

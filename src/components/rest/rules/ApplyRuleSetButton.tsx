@@ -7,7 +7,7 @@ import { filterTeamPitchers, listPitcherTeamNames } from '../../../domain/roster
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useDatabase } from '../../../hooks/useStore';
 import { useToast } from '../../../hooks/useToast';
-import { AppButton, PickerSheet } from '../../common';
+import { AppButton, Notice, PickerSheet } from '../../common';
 import { useAssignRuleSet } from '../useAssignRuleSet';
 
 interface ApplyRuleSetButtonProps {
@@ -18,14 +18,18 @@ function describePitchers(pitchers: readonly Pitcher[]): string {
     return (pitchers.length === 1 && pitchers[0]?.name) || formatQuantity(pitchers.length, 'pitcher');
 }
 
-/** Assigns `ruleSet` to every active pitcher, or to one of their teams. Renders nothing when all of them have it. */
+/** Assigns `ruleSet` to every active pitcher, or to one of their teams. A notice replaces it when all of them have it. */
 export function ApplyRuleSetButton({ ruleSet }: ApplyRuleSetButtonProps): ReactNode {
     const activePitchers = listActivePitchers(useDatabase().pitchers);
     const assignRuleSet = useAssignRuleSet();
     const confirm = useConfirm();
     const showToast = useToast();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
-    if (activePitchers.every(({ restRuleSetId }) => restRuleSetId === ruleSet.id)) return null;
+    const rosterText = activePitchers.length > 1 ? 'all pitchers' : describePitchers(activePitchers);
+    if (activePitchers.length === 0) return null;
+    if (activePitchers.every(({ restRuleSetId }) => restRuleSetId === ruleSet.id)) {
+        return <Notice tone="success" message={`In use for ${rosterText}`} />;
+    }
     const teamNames = listPitcherTeamNames({ pitchers: activePitchers }).filter(
         (teamName) => filterTeamPitchers(activePitchers, teamName).length < activePitchers.length
     );
@@ -46,11 +50,10 @@ export function ApplyRuleSetButton({ ruleSet }: ApplyRuleSetButtonProps): ReactN
         showToast({ message: `Using ${ruleSet.name} for ${describePitchers(pitchers)}` });
     }
 
-    const rosterLabel = `Use for ${activePitchers.length > 1 ? 'all pitchers' : describePitchers(activePitchers)}`;
     return (
         <>
             <AppButton
-                label={hasTeams ? 'Use for a team' : rosterLabel}
+                label={hasTeams ? 'Use for a team' : `Use for ${rosterText}`}
                 icon="account-check-outline"
                 mode="contained-tonal"
                 onPress={() => (hasTeams ? setIsPickerOpen(true) : assignToTeam(''))}
