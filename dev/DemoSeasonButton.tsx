@@ -6,6 +6,9 @@ import { useToday } from '../src/hooks/useToday';
 import { databaseReplaced } from '../src/state/changeActions';
 import { generateDemoSeason } from './demo/demoSeason';
 
+/** In this season no pitcher passes his limit. */
+const DEMO_SEED = 11;
+
 export function DemoSeasonButton(): ReactNode {
     const dispatch = useAppDispatch();
     const confirm = useConfirm();
@@ -18,7 +21,7 @@ export function DemoSeasonButton(): ReactNode {
             message: 'It replaces everything in this app.',
             confirmLabel: 'Replace',
         };
-        if (!hasPlayers || (await confirm(question))) dispatch(databaseReplaced(generateDemoSeason({ today })));
+        if (!hasPlayers || (await confirm(question))) dispatch(databaseReplaced(generateDemoSeason({ today, seed: DEMO_SEED })));
     }
 
     return (
