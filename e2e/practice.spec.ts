@@ -6,6 +6,7 @@ import { recommendForScenario } from '../src/engine';
 import { GameBuilder } from '../test/builders/GameBuilder';
 import { buildDatabase, buildPitcher } from '../test/builders/records';
 import { openApp, readBrowserDatabase } from './support/browserStorage';
+import { VIEWPORTS } from './support/chromium';
 import { expect, test } from './support/fixtures';
 
 async function submitCall(page: Page, { type, zone }: PitchCall) {
@@ -83,4 +84,12 @@ test('a pitch of a real game is practiced with its pitcher, and then shows what 
 test('a link to a deleted situation says so', async ({ page }) => {
     await openApp(page, '/practice/deleted');
     await expect(page.getByText('This situation isn’t here')).toBeVisible();
+});
+
+test('the longest situations show the whole zone panel on a compact phone', async ({ page }) => {
+    await page.setViewportSize(VIEWPORTS.compact);
+    for (const scenarioId of ['built-in-change-eye-level', 'built-in-in-then-away']) {
+        await openApp(page, `/practice/${scenarioId}`);
+        await expect(page.getByText('Pitcher’s view')).toBeInViewport({ ratio: 1 });
+    }
 });

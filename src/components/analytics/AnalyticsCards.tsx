@@ -50,7 +50,7 @@ export function AnalyticsCards({ pitcherId, range, report }: AnalyticsCardsProps
                     <LineChart chart={velocityTrend} height={240} testID="velocity-chart" />
                 ) : (
                     <AppText tone="muted">
-                        Add velocities while you chart, or afterwards from a game report, to see this trend.
+                        Add velocities while you chart, or afterward from a game report, to see this trend.
                     </AppText>
                 )}
             </SectionCard>

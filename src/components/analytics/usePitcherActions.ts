@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import type { Pitcher } from '../../domain/model';
-import { useGoBack } from '../../hooks/useGoBack';
 import type { MenuAction } from '../cardList';
 import { useDeletePitcher } from '../playerRemoval/useDeletePlayer';
 import { useArchiveAction } from '../roster/useArchiveAction';
@@ -9,7 +8,6 @@ import { useArchiveAction } from '../roster/useArchiveAction';
 export function usePitcherActions(pitcher: Pitcher): MenuAction[] {
     const { id } = pitcher;
     const router = useRouter();
-    const goBack = useGoBack();
     const deletePitcher = useDeletePitcher();
     const archiveAction = useArchiveAction(pitcher);
     return [
@@ -48,7 +46,7 @@ export function usePitcherActions(pitcher: Pitcher): MenuAction[] {
             icon: 'delete-outline',
             isDestructive: true,
             onPress: async () => {
-                if (await deletePitcher(id)) goBack();
+                if (await deletePitcher(id)) router.dismissTo('/roster/pitchers');
             },
         },
     ];

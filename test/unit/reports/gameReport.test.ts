@@ -96,3 +96,20 @@ test('any game gives three to five takeaways, totals that equal its pitches, and
     });
     await fc.assert(property, { seed: 1, numRuns: 40 });
 });
+
+test('the PDF prints every takeaway of three pitchers, and three takeaways for each of four', () => {
+    const strikes = Array<EntryResult>(18).fill('swingingStrike');
+    const builder = new GameBuilder().recordPitches(...strikes);
+    const countPrintedTakeaways = () => buildHtml(builder).match(/class="insight"/g)?.length;
+    function recordReliever(name: string) {
+        const reliever = buildPitcher({ name });
+        builder.applyChanges({ upsert: { pitchers: [reliever] } });
+        builder.runCommand({ kind: 'changePitcher', pitcherId: reliever.id }).recordPitches(...strikes);
+    }
+    ['Al Ames', 'Bo Best'].forEach(recordReliever);
+    const takeawayCount = buildReport(builder).pitchers.flatMap(({ takeaways }) => takeaways).length;
+    expect(takeawayCount).toBeGreaterThan(9);
+    expect(countPrintedTakeaways()).toBe(takeawayCount);
+    recordReliever('Cy Cole');
+    expect(countPrintedTakeaways()).toBe(12);
+});

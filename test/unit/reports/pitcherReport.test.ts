@@ -129,3 +129,7 @@ describe('pitch patterns', () => {
         expect(unknowns).toEqual([]);
     });
 });
+
+test('the scope omits a kind of outing with a count of zero', () => {
+    expect(buildReport(new GameBuilder().recordPlays('out')).scopeText).toBe('1 game · Jan 7, 2027');
+});
