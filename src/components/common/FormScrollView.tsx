@@ -4,6 +4,8 @@ import { SPACING } from '../../styles/metrics';
 
 interface FormScrollViewProps extends Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'> {
     scrollRef?: RefObject<ScrollViewInstance | null>;
+    /** The distance to keep below the focused field, for a floating button. */
+    clearance?: number;
 }
 
 /** A text field passes its frame when it gains focus, and null when it loses it. */
@@ -13,7 +15,12 @@ export const SetFocusedFieldContext = createContext<((frame: ViewInstance | null
  * Keeps the focused field in view when the keyboard shrinks the viewport or the field grows.
  * `KeyboardAvoidingView` only resizes, and iOS keeps a resized scroll view at its offset.
  */
-export function FormScrollView({ scrollRef: externalRef, children, ...scrollProps }: FormScrollViewProps): ReactNode {
+export function FormScrollView({
+    scrollRef: externalRef,
+    clearance = SPACING.inline,
+    children,
+    ...scrollProps
+}: FormScrollViewProps): ReactNode {
     const internalRef = useRef<ScrollViewInstance>(null);
     const scrollRef = externalRef ?? internalRef;
     const focusedField = useRef<ViewInstance>(null);
@@ -24,9 +31,9 @@ export function FormScrollView({ scrollRef: externalRef, children, ...scrollProp
         const viewportRect = viewport.getBoundingClientRect();
         const fieldRect = focusedField.current.getBoundingClientRect();
         // The top of a field that is taller than the viewport stays visible.
-        const distance = Math.min(fieldRect.bottom + SPACING.inline - viewportRect.bottom, fieldRect.top - viewportRect.top);
+        const distance = Math.min(fieldRect.bottom + clearance - viewportRect.bottom, fieldRect.top - viewportRect.top);
         if (distance > 0) scrollRef.current?.scrollTo({ y: viewport.scrollTop + distance, animated: false });
-    }, [scrollRef]);
+    }, [scrollRef, clearance]);
 
     const setFocusedField = useCallback(
         (frame: ViewInstance | null) => {

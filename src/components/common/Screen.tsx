@@ -47,7 +47,11 @@ export function Screen({ scrolls = true, width, scrollRef, footer, fab, children
             >
                 <View style={styles.fill}>
                     {scrolls ? (
-                        <FormScrollView scrollRef={scrollRef} contentContainerStyle={getPageStyle({ width, hasFab: Boolean(fab) })}>
+                        <FormScrollView
+                            scrollRef={scrollRef}
+                            clearance={fab && styles.fabClearance.paddingBottom}
+                            contentContainerStyle={getPageStyle({ width, hasFab: Boolean(fab) })}
+                        >
                             {children}
                         </FormScrollView>
                     ) : (
