@@ -9,13 +9,13 @@ interface MinHeightViewProps {
 
 /** Fills its parent with a fixed layout. It scrolls only in a parent lower than `minHeight`, so every control stays reachable. */
 export function MinHeightView({ minHeight, style, children }: MinHeightViewProps): ReactNode {
-    const [scrolls, setScrolls] = useState(false);
+    const [height, setHeight] = useState(Infinity);
     return (
         <ScrollView
-            scrollEnabled={scrolls}
+            scrollEnabled={height < minHeight}
             nestedScrollEnabled
             persistentScrollbar
-            onLayout={({ nativeEvent }) => setScrolls(Math.round(nativeEvent.layout.height) < minHeight)}
+            onLayout={({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))}
             contentContainerStyle={[{ flex: 1, minHeight }, style]}
         >
             {children}

@@ -3,6 +3,8 @@ import type { Table, TableCell } from '../../reports/reportParts';
 
 const VALUE_FONT_SIZE = 14;
 const CAPTION_FONT_SIZE = 12;
+/** A short text such as "0 / 1" or "top 81" counts as one word. */
+const MAX_UNBROKEN_LENGTH = 7;
 
 export function splitTableCell(cell: TableCell): { value: string; detail?: string } {
     return typeof cell === 'string' ? { value: cell } : cell;
@@ -12,11 +14,12 @@ export function splitTableCell(cell: TableCell): { value: string; detail?: strin
 function estimateCharacterWidth(character: string): number {
     if (/[mwMW]/.test(character)) return 0.9;
     if (/[A-Z%]/.test(character)) return 0.74;
-    return /[fijlrt/.,:'()-]/.test(character) ? 0.4 : 0.58;
+    return /[ fijlrt/.,:'()-]/.test(character) ? 0.4 : 0.58;
 }
 
 function estimateLongestWordWidth(text: string, fontSize: number): number {
-    return fontSize * Math.max(...text.split(' ').map((word) => sumBy([...word], estimateCharacterWidth)));
+    const words = text.length <= MAX_UNBROKEN_LENGTH ? [text] : text.split(' ');
+    return fontSize * Math.max(...words.map((word) => sumBy([...word], estimateCharacterWidth)));
 }
 
 /** Returns, for each column, the width below which one of its words or numbers would break. */

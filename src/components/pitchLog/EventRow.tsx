@@ -41,6 +41,6 @@ export function EventRow({ event, text, onPress }: EventRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.list },
+    row: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.list, paddingVertical: SPACING.tight },
     text: { flex: 1 },
 });
