@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { generateDemoSeason } from '../dev/demo/demoSeason';
 import { GameBuilder } from '../test/builders/GameBuilder';
-import { buildPitcher, TEST_TODAY } from '../test/builders/records';
+import { buildPitcher, TEST_NOW, TEST_TODAY } from '../test/builders/records';
+import { buildDemoRoutes } from '../test/builders/routeCatalog';
+import { openApp } from './support/browserStorage';
 import { VIEWPORTS } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { openLiveGame, tapPitches } from './support/liveScreen';
@@ -59,6 +61,33 @@ for (const [name, viewport] of Object.entries(VIEWPORTS)) {
             expect(await measureTargets(page)).toEqual(targets);
             expect(await listClippedTexts(page)).toEqual([]);
         }
+    });
+}
+
+for (const file of ['game/[id]/live', 'bullpen/[id]/live']) {
+    test(`${file} keeps its entry controls in view on small phones and tablets, and scrolls in a split screen`, async ({
+        page,
+    }) => {
+        const { database, routes } = buildDemoRoutes();
+        await page.clock.setSystemTime(TEST_NOW);
+        await openApp(page, routes.find((route) => route.file === file)!.url, database);
+        for (const [width, height] of [
+            [360, 568],
+            [360, 640],
+            [600, 960],
+            [960, 600],
+        ] as const) {
+            await page.setViewportSize({ width, height });
+            for (const testId of ['pitch-type-OTHER', 'zone-panel', 'batter-figure', 'undo-button', 'velocity-button'])
+                await expect(page.getByTestId(testId)).toBeInViewport({ ratio: 0.99 });
+        }
+
+        await page.setViewportSize({ width: 360, height: 400 });
+        await expect(async () => {
+            await page.mouse.move(180, 350);
+            await page.mouse.wheel(0, 300);
+            await expect(page.getByTestId('undo-button')).toBeInViewport({ ratio: 0.99, timeout: 500 });
+        }).toPass();
     });
 }
 
