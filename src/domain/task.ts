@@ -1,6 +1,9 @@
 /** Work that can be interrupted. It yields its progress, from 0 to 1, and returns its result. */
 export type Task<Result> = Generator<number, Result, void>;
 
+/** Receives the completed `fraction` of a long task, from 0 to 1. The task waits for it, so it can yield to the UI. */
+export type ProgressListener = (fraction: number) => void | Promise<void>;
+
 /** The number of rows that a task processes between two yields. */
 export const ROW_BATCH_SIZE = 500;
 
@@ -13,14 +16,11 @@ export function runTask<Result>(task: Task<Result>): Result {
 }
 
 /** Runs `task` to its end, and waits for `onProgress` at each of its yields. */
-export async function runTaskWithProgress<Result>(
-    task: Task<Result>,
-    onProgress: (fraction: number) => void | Promise<void>
-): Promise<Result> {
+export async function runTaskWithProgress<Result>(task: Task<Result>, onProgress?: ProgressListener): Promise<Result> {
     for (;;) {
         const step = task.next();
         if (step.done) return step.value;
-        await onProgress(step.value);
+        await onProgress?.(step.value);
     }
 }
 
@@ -34,9 +34,13 @@ export function* scaleProgress<Result>(task: Task<Result>, start: number, end: n
 }
 
 /** Calls `visitItem` with each of `items`, and yields after every `batchSize` calls. */
-export function* visitInBatches<Item>(items: readonly Item[], batchSize: number, visitItem: (item: Item) => void): Task<void> {
+export function* visitInBatches<Item>(
+    items: readonly Item[],
+    batchSize: number,
+    visitItem: (item: Item, index: number) => void
+): Task<void> {
     for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
-        for (const item of items.slice(startIndex, startIndex + batchSize)) visitItem(item);
+        items.slice(startIndex, startIndex + batchSize).forEach((item, offset) => visitItem(item, startIndex + offset));
         yield startIndex / items.length;
     }
 }

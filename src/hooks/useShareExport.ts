@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { HtmlDocument, Services, TextFile } from '../services/types';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Both functions resolve to whether the share sheet opened. They never reject. */
 export interface ShareExport {
@@ -26,7 +27,7 @@ export function useShareExport(): ShareExport {
         setIsSharing(true);
         try {
             // Building a large file blocks the thread, so the busy state is rendered first.
-            await new Promise<void>((resolve) => setTimeout(resolve, 0));
+            await yieldToEventLoop();
             await share();
             return true;
         } catch {

@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 import { EMPTY_DATABASE, type Database } from '../domain/database';
+import type { ProgressListener } from '../domain/task';
 import type { KeyValueStorage } from '../services/types';
 import { ChangeWriter } from './ChangeWriter';
 import { EMPTY_MANIFEST, parseManifest, type Manifest, type SnapshotInfo, type ValueLocation } from './manifest';
-import type { ProgressListener } from './progress';
 import { readDatabase, readOutings, type DatabaseReadResult, type OutingReadResult } from './readDatabase';
 import { readSnapshot, SNAPSHOT_VALUE_NAME, type Snapshot } from './snapshots';
 import { listReferencedKeys, listStoredKeys, MANIFEST_KEY } from './storageKeys';

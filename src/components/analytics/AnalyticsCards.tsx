@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { DateRange } from '../../domain/calendar';
 import type { PitcherReport } from '../../reports/pitcher/pitcherReport';
-import { CommandTrendCard } from '../bullpen';
+import { CommandTrendCard } from '../bullpen/CommandTrendCard';
 import { LineChart } from '../charts';
 import { AppText, Columns, DataTable, FigureGrid, SectionCard } from '../common';
 import { InsightList, LocationCard, PitchTypesCard, SummaryFigures } from '../pitching';

@@ -13,7 +13,7 @@ import { ActionMenuSheet } from '../cardList';
 import { EmptyState, Row, Screen, StatusChip } from '../common';
 import { DateRangeFilter } from '../form';
 import { DamagedOutingsNotice } from '../recovery/DamagedOutingsNotice';
-import { RestStatusChip } from '../rest';
+import { RestStatusChip } from '../rest/RestStatusChip';
 import { PitcherFormSheet } from '../roster/PitcherFormSheet';
 import { SequencesCard } from '../sequences/SequencesCard';
 import { AnalyticsCards } from './AnalyticsCards';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ListRow, Notice } from '../common';
-import { ProgressDialog } from './ProgressDialog';
+import { useProgress } from '../../hooks/useProgress';
+import { ListRow, Notice, ProgressDialog } from '../common';
 import { useBackupImport } from './useBackupImport';
-import { useProgress } from './useProgress';
 
 export function BackupImportRow(): ReactNode {
     const { progress, runWithProgress } = useProgress();

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { formatTimestamp } from '../../domain/calendar';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useProgress } from '../../hooks/useProgress';
 import { useAppDispatch, useAppSelector, useDatabase } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { undoRestore } from '../../state/backup/replacementThunks';
 import { describeContents } from '../../storage/backup';
-import { ListRow } from '../common';
-import { ProgressDialog } from './ProgressDialog';
-import { useProgress } from './useProgress';
+import { ListRow, ProgressDialog } from '../common';
 
 /** Keyed by the action that created the snapshot. */
 const SNAPSHOT_TEXTS = {

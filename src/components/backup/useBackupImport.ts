@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { formatTimestamp } from '../../domain/calendar';
 import { useConfirm, type ConfirmOptions } from '../../hooks/useConfirm';
+import type { ProgressRunner } from '../../hooks/useProgress';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector, useDatabase } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { readBackupFile } from '../../state/backup/backupFileThunks';
 import { restoreDatabase } from '../../state/backup/replacementThunks';
 import { BackupError, describeContents, type Backup } from '../../storage/backup';
-import type { ProgressRunner } from './useProgress';
 
 const READ_FAILURE_TEXT = 'The file couldn’t be opened. Save a copy of it on this device and pick that.';
 const WRITE_FAILURE_TEXT = 'The backup couldn’t be saved to this device. Free up some space and try again.';

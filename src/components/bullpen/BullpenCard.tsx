@@ -13,7 +13,7 @@ import { SPACING } from '../../styles/metrics';
 import { ActionCard, type MenuAction } from '../cardList';
 import { AppText, Row } from '../common';
 import { DAMAGED_OUTING_TEXT, useIsOutingDamaged } from '../recovery/useIsOutingDamaged';
-import { RestStatusChip } from '../rest';
+import { RestStatusChip } from '../rest/RestStatusChip';
 import { useDeleteBullpen } from './useDeleteBullpen';
 
 interface BullpenCardProps {

@@ -11,7 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { startBullpen } from '../../state/bullpens/bullpenThunks';
 import { AppButton, ChoiceChips, Screen, SectionCard } from '../common';
 import { createNumberTextSchema, DateField, SegmentedField, TextField } from '../form';
-import { PitcherSelectField } from '../rest';
+import { PitcherSelectField } from '../rest/PitcherSelectField';
 import { NewBullpenNotices } from './NewBullpenNotices';
 import { PlanSelectField } from './plans/PlanSelectField';
 import { PlanStepList } from './plans/PlanStepList';

@@ -4,7 +4,7 @@ import type { Pitcher } from '../../domain/model';
 import { SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppText, Touchable, useCardStyle } from '../common';
-import { RestStatusChip } from '../rest';
+import { RestStatusChip } from '../rest/RestStatusChip';
 
 interface PitcherStripProps {
     pitchers: readonly Pitcher[];

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { AppText } from './AppText';
+import { HeadingText } from './HeadingText';
 import { IconAction, type IconActionProps } from './IconAction';
 import { Row } from './Row';
 
@@ -28,16 +28,7 @@ export function SectionCard({ title, subtitle, action, style, testID, children }
             {title !== undefined && (
                 <>
                     <Row>
-                        <View style={styles.heading}>
-                            <AppText variant="title" role="heading" aria-level={2}>
-                                {title}
-                            </AppText>
-                            {subtitle ? (
-                                <AppText variant="small" tone="muted">
-                                    {subtitle}
-                                </AppText>
-                            ) : null}
-                        </View>
+                        <HeadingText title={title} subtitle={subtitle} variant="title" />
                         {action && (
                             <View style={styles.action}>
                                 <IconAction {...action} />
@@ -55,6 +46,5 @@ export function SectionCard({ title, subtitle, action, style, testID, children }
 const styles = StyleSheet.create({
     surface: { borderRadius: RADIUS.card, borderWidth: 1 },
     content: { padding: SPACING.page, gap: SPACING.list },
-    heading: { flex: 1 },
     action: { marginVertical: -11, marginRight: -10 },
 });

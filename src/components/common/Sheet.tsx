@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { SPACING } from '../../styles/metrics';
-import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
+import { HeadingText } from './HeadingText';
 import { IconAction } from './IconAction';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
@@ -26,16 +26,7 @@ export function Sheet({ title, subtitle, onClose, footer, scrolls = true, testID
     return (
         <Overlay label={title} placement={useIsTablet() ? 'center' : 'bottom'} onDismiss={onClose} testID={testID}>
             <Row style={styles.header}>
-                <View style={styles.heading}>
-                    <AppText variant="headline" role="heading" aria-level={2}>
-                        {title}
-                    </AppText>
-                    {subtitle ? (
-                        <AppText variant="small" tone="muted">
-                            {subtitle}
-                        </AppText>
-                    ) : null}
-                </View>
+                <HeadingText title={title} subtitle={subtitle} variant="headline" />
                 <IconAction icon="close" label="Close" onPress={onClose} testID="sheet-close-button" />
             </Row>
             <Divider />
@@ -53,7 +44,6 @@ export function Sheet({ title, subtitle, onClose, footer, scrolls = true, testID
 
 const styles = StyleSheet.create({
     header: { paddingLeft: SPACING.page, paddingRight: SPACING.inline, paddingVertical: SPACING.inline },
-    heading: { flex: 1 },
     body: { flexGrow: 0, flexShrink: 1 },
     content: { padding: SPACING.page, gap: SPACING.list },
     footer: { paddingHorizontal: SPACING.page, paddingTop: SPACING.inline, paddingBottom: SPACING.list, gap: SPACING.inline },

@@ -16,6 +16,7 @@ export * from './MinHeightView';
 export * from './MissingRecordScreen';
 export * from './Notice';
 export * from './PickerSheet';
+export * from './ProgressDialog';
 export * from './Row';
 export * from './RowText';
 export * from './Screen';

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { runTaskWithProgress } from '../../domain/task';
+import { useProgress } from '../../hooks/useProgress';
 import { useShareExport } from '../../hooks/useShareExport';
 import { useDatabase } from '../../hooks/useStore';
 import type { ExportPlan } from '../../reports/export';
 import { buildPitchCsv } from '../../reports/pitchCsv';
-import { ProgressDialog } from '../backup/ProgressDialog';
-import { useProgress } from '../backup/useProgress';
-import { AppButton, Row } from '../common';
+import { AppButton, ProgressDialog, Row } from '../common';
 
 interface ExportButtonsProps {
     plan: ExportPlan | undefined;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ExportSubject, ReportKind } from '../../reports/export';
 import { PickerField } from '../form';
-import { PitcherSelectField } from '../rest';
+import { PitcherSelectField } from '../rest/PitcherSelectField';
 
 interface SubjectFieldProps {
     kind: ReportKind;

@@ -1,11 +1,10 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useProgress } from '../../hooks/useProgress';
 import { SPACING } from '../../styles/metrics';
-import { ProgressDialog } from '../backup/ProgressDialog';
 import { useBackupImport } from '../backup/useBackupImport';
-import { useProgress } from '../backup/useProgress';
-import { AppButton, AppIcon, AppText, Notice, Row, type IconName } from '../common';
+import { AppButton, AppIcon, AppText, Notice, ProgressDialog, Row, type IconName } from '../common';
 import { ADD_PITCHER_HREF } from '../roster/rosterRoutes';
 import { WelcomeIllustration } from './WelcomeIllustration';
 

@@ -1,13 +1,12 @@
 import { useRef, useState, type ReactNode } from 'react';
+import { useProgress } from '../../hooks/useProgress';
 import { useServices } from '../../hooks/useServices';
 import { ImportError } from '../../importers/ImportError';
 import { ImportSession } from '../../importers/ImportSession';
 import { openPastedText, type ImportDocument } from '../../importers/openText';
 import type { PlayerRole } from '../../importers/sources/ImportSource';
 import { openImportFile } from '../../state/imports/importFiles';
-import { ProgressDialog } from '../backup/ProgressDialog';
-import { useProgress } from '../backup/useProgress';
-import { Columns, Notice, Screen } from '../common';
+import { Columns, Notice, ProgressDialog, Screen } from '../common';
 import { CompletedImportCard } from './CompletedImportCard';
 import { PasteRosterSheet } from './PasteRosterSheet';
 import { PreviewScreen, type OpenedSource } from './PreviewScreen';

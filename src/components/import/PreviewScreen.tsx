@@ -16,8 +16,7 @@ import {
 import type { PlayerRole } from '../../importers/sources/ImportSource';
 import { applyImport } from '../../state/imports/importThunks';
 import { RADIUS, SPACING } from '../../styles/metrics';
-import { ProgressDialog } from '../backup/ProgressDialog';
-import { AppButton, DetailRow, IconAction, Screen, SectionCard } from '../common';
+import { AppButton, DetailRow, IconAction, ProgressDialog, Screen, SectionCard } from '../common';
 import { describeTotals } from './importLabels';
 import { PreviewCards } from './PreviewCards';
 import { useImportPreview } from './useImportPreview';

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useProgress } from '../../hooks/useProgress';
 import { useServices } from '../../hooks/useServices';
 import { useDatabase } from '../../hooks/useStore';
 import type { ImportChoices, ImportPreview, ImportSession } from '../../importers/ImportSession';
 import { createRecordContext } from '../../state/createChangeThunk';
-import { useProgress } from '../backup/useProgress';
 
 interface PreviewOptions {
     readonly isPaused: boolean;

@@ -4,7 +4,7 @@ import { listLevels, listOpponentNames, type GameSetup } from '../../domain/rost
 import { useDatabase } from '../../hooks/useStore';
 import { SectionCard } from '../common';
 import { DateField, SelectField, SuggestionField } from '../form';
-import { PitcherSelectField } from '../rest';
+import { PitcherSelectField } from '../rest/PitcherSelectField';
 import { PitcherFormSheet } from '../roster/PitcherFormSheet';
 import { LastLineupChip } from './LastLineupChip';
 import type { LineupEditor } from './useNewGameForm';

@@ -5,7 +5,7 @@ import type { Pitcher } from '../../domain/model';
 import { DEFAULT_PITCHER } from '../../engine';
 import { SPACING } from '../../styles/metrics';
 import { AppButton, AppText, ListRow, useCardStyle } from '../common';
-import { PitcherPickerSheet } from '../rest';
+import { PitcherPickerSheet } from '../rest/PitcherPickerSheet';
 
 interface ArsenalRowProps {
     /** Null for the default arsenal. */

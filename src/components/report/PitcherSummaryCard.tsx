@@ -7,7 +7,7 @@ import { describePitcher } from '../../reports/pitching/pitchFigures';
 import { SPACING } from '../../styles/metrics';
 import { AppIcon, Chip, Row, RowText, SectionCard } from '../common';
 import { SummaryFigures } from '../pitching';
-import { OfficialCountSheet } from '../rest';
+import { OfficialCountSheet } from '../rest/OfficialCountSheet';
 
 interface PitcherSummaryCardProps {
     gameId: string;

@@ -8,7 +8,7 @@ import { SPACING } from '../../styles/metrics';
 import { ActionCard, CardBadge, type MenuAction } from '../cardList';
 import { AppText, StatusChip } from '../common';
 import { useDeletePitcher } from '../playerRemoval/useDeletePlayer';
-import { RestStatusChip } from '../rest';
+import { RestStatusChip } from '../rest/RestStatusChip';
 import { ArsenalTags } from './ArsenalTags';
 import { useArchiveAction } from './useArchiveAction';
 

@@ -17,7 +17,7 @@ import {
     TextField,
     THROWS_OPTIONS,
 } from '../form';
-import { RuleSetSelectField } from '../rest';
+import { RuleSetSelectField } from '../rest/RuleSetSelectField';
 
 interface PitcherFormSheetProps {
     /** The pitcher to edit; without it the sheet adds one. */

@@ -4,7 +4,7 @@ import type { Hitter, Pitcher } from '../../domain/model';
 import type { SequenceOwners } from '../../domain/sequences';
 import { IconAction, Row } from '../common';
 import { SelectField } from '../form';
-import { PitcherPickerSheet } from '../rest';
+import { PitcherPickerSheet } from '../rest/PitcherPickerSheet';
 import { HitterPickerSheet } from '../roster/HitterPickerSheet';
 
 interface SequenceOwnerFieldsProps {

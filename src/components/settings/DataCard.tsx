@@ -1,14 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useProgress } from '../../hooks/useProgress';
 import { useAppDispatch, useDatabase } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { deleteAllData, type DeletionResult } from '../../state/backup/replacementThunks';
 import { describeContents } from '../../storage/backup';
-import { ProgressDialog } from '../backup/ProgressDialog';
 import { useBackupExport } from '../backup/useBackupExport';
-import { useProgress } from '../backup/useProgress';
-import { ListRow, SectionCard } from '../common';
+import { ListRow, ProgressDialog, SectionCard } from '../common';
 
 const DELETION_MESSAGES: Record<DeletionResult, string> = {
     complete: 'All data deleted',

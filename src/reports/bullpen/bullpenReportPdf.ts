@@ -1,5 +1,5 @@
 import type { Database } from '../../domain/database';
-import type { BullpenSession, CalendarDay, Pitcher } from '../../domain/model';
+import type { BullpenSession, Pitcher } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
 import { describeDatedRest, getRuleSet } from '../../domain/rest';
 import { GRAY, NAVY, TARGET_COLORS } from '../../styles/palette';
@@ -15,14 +15,13 @@ import {
     renderTable,
     type Html,
     type HtmlDocument,
+    type PdfOptions,
 } from '../html';
 import { buildBullpenReport } from './bullpenReport';
 import { MISS_DIAGRAM_FRAME, type MissDiagram } from './missDiagram';
 
-interface BullpenPdfOptions {
+interface BullpenPdfOptions extends PdfOptions {
     readonly sessionId: string;
-    readonly includesNotes: boolean;
-    readonly today: CalendarDay;
 }
 
 const GRID_OPTIONS = { width: 205 };

@@ -1,6 +1,6 @@
 import { findRecord, getRecord, type Database } from '../../domain/database';
 import { formatShortPitchCall } from '../../domain/labels';
-import { MAX_LINEUP_SIZE, type CalendarDay, type Hitter, type Pitcher } from '../../domain/model';
+import { MAX_LINEUP_SIZE, type Hitter, type Pitcher } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
 import {
     describeStrength,
@@ -16,17 +16,15 @@ import { listHitterAppearances } from '../../domain/statistics';
 import { VIEWPOINT_LABELS } from '../../domain/zoneGeometry';
 import { FIRST_PITCH_SITUATION, getMatchup, recommendPitches, type Matchup, type Situation } from '../../engine';
 import { buildWeaknessHeatCells, formatBattingLine } from '../hitter';
-import { buildPdfDocument, html, renderHeatGrid, type Html, type HtmlDocument } from '../html';
+import { buildPdfDocument, html, renderHeatGrid, type Html, type HtmlDocument, type PdfOptions } from '../html';
 import { computeDugoutLayout, formatDugoutStyles, type DugoutLayout } from './dugoutStyles';
 
-export interface DugoutCardOptions {
+export interface DugoutCardOptions extends PdfOptions {
     readonly teamName: string;
     /** In batting order; 1 to `MAX_LINEUP_SIZE` ids. */
     readonly hitterIds: readonly string[];
     /** Null plans for the engine's default pitcher. */
     readonly pitcherId: string | null;
-    readonly includesNotes: boolean;
-    readonly today: CalendarDay;
 }
 
 interface CardContext {

@@ -4,7 +4,7 @@ import { formatDay, type DateRange } from '../../domain/calendar';
 import { getOutingLog, getRecord, type Database } from '../../domain/database';
 import { getGameScore } from '../../domain/game';
 import { formatQuantity } from '../../domain/labels';
-import type { BullpenSession, CalendarDay, Game } from '../../domain/model';
+import type { BullpenSession, Game } from '../../domain/model';
 import { formatWinLossRecord, GAME_RESULT_LABELS, getGameResult } from '../../domain/roster';
 import {
     collectPitcherIds,
@@ -19,18 +19,16 @@ import {
     type GameOuting,
 } from '../../domain/statistics';
 import { formatDateRange } from '../dateRanges';
-import { buildPdfDocument, renderSection, renderTable, type HtmlDocument } from '../html';
+import { buildPdfDocument, renderSection, renderTable, type HtmlDocument, type PdfOptions } from '../html';
 import { buildBoxTable, listBoxRows } from '../pitching/boxScore';
 import { renderOutingNotes } from '../pitching/outingNotes';
 import { formatPitcherLine } from '../pitching/pitchFigures';
 import { PITCHING_STYLES } from '../pitching/pitchingHtml';
 import { createRateCell, type TableCell } from '../reportParts';
 
-interface SummaryOptions {
+interface SummaryOptions extends PdfOptions {
     readonly fileNameParts: readonly string[];
     readonly range: DateRange;
-    readonly includesNotes: boolean;
-    readonly today: CalendarDay;
 }
 
 function listGameOutings(database: Database, game: Game): GameOuting[] {

@@ -1,5 +1,5 @@
 import { getRecord, type Database } from '../../domain/database';
-import type { CalendarDay, Game, Pitcher, Viewpoint } from '../../domain/model';
+import type { Game, Pitcher, Viewpoint } from '../../domain/model';
 import { formatPlayerName } from '../../domain/players';
 import { GRAY, NAVY } from '../../styles/palette';
 import { describeAppearance, formatAppearanceTitle } from '../hitter';
@@ -16,6 +16,7 @@ import {
     type Html,
     type HtmlContent,
     type HtmlDocument,
+    type PdfOptions,
 } from '../html';
 import { buildBoxTable } from '../pitching/boxScore';
 import { describePitcher } from '../pitching/pitchFigures';
@@ -31,10 +32,8 @@ import { buildGameReport, type GameReport } from './gameReport';
 import type { HitterSequences } from './hitterSequences';
 import type { PitcherGameReport } from './pitcherGameReport';
 
-interface GamePdfOptions {
+interface GamePdfOptions extends PdfOptions {
     readonly gameId: string;
-    readonly includesNotes: boolean;
-    readonly today: CalendarDay;
 }
 
 const GAME_STYLES = `

@@ -31,18 +31,17 @@ import {
     type Html,
     type HtmlContent,
     type HtmlDocument,
+    type PdfOptions,
 } from '../html';
 import { buildHitterFigures } from './hitterFigures';
 import { describeAppearance, describeHitterProfile, formatAppearanceTitle, NO_TENDENCY_TEXT } from './hitterText';
 import { renderLocationOverview, renderTypeHeatSections } from './locationSections';
 import { buildCountTable, buildTypeTable } from './resultTables';
 
-export interface HitterReportOptions {
+export interface HitterReportOptions extends PdfOptions {
     readonly hitterId: string;
     /** Limits the appearances. Notes and sequences describe the hitter, so they are not limited. */
     readonly range: DateRange;
-    readonly includesNotes: boolean;
-    readonly today: CalendarDay;
 }
 
 const STYLES = `

@@ -7,6 +7,12 @@ import { html, type Html, type HtmlContent } from './template';
 
 export type { HtmlDocument };
 
+/** The options of every report's PDF. */
+export interface PdfOptions {
+    readonly includesNotes: boolean;
+    readonly today: CalendarDay;
+}
+
 interface DocumentOptions {
     /** The arguments of `createFileName`: the kind of report first. */
     readonly fileNameParts: readonly string[];

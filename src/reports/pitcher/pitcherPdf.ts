@@ -14,6 +14,7 @@ import {
     type Html,
     type HtmlContent,
     type HtmlDocument,
+    type PdfOptions,
 } from '../html';
 import type { LocationFilter } from '../pitching/locationGrid';
 import { renderOutingNotes } from '../pitching/outingNotes';
@@ -30,11 +31,9 @@ import {
 import { formatOutingName, summarizeOuting } from './outingLog';
 import { buildPitcherReport, type PitcherReport } from './pitcherReport';
 
-interface PitcherPdfOptions {
+interface PitcherPdfOptions extends PdfOptions {
     readonly pitcherId: string;
     readonly range: DateRange;
-    readonly includesNotes: boolean;
-    readonly today: CalendarDay;
 }
 
 const MAX_LOGGED_OUTING_COUNT = 100;

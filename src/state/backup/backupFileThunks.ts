@@ -1,8 +1,8 @@
 import { toCalendarDay } from '../../domain/calendar';
+import type { ProgressListener } from '../../domain/task';
 import { createJsonFile } from '../../reports/fileNames';
 import type { PickedFile, TextFile } from '../../services/types';
 import { BackupError, MAX_BACKUP_MEGABYTES, parseBackup, serializeBackup, type Backup } from '../../storage/backup';
-import type { ProgressListener } from '../../storage/progress';
 import { serializeRawData } from '../../storage/rawData';
 import { selectDatabase } from '../selectDatabase';
 import type { AppThunk } from '../store';

@@ -1,6 +1,6 @@
 import type { Database } from '../../domain/database';
+import type { ProgressListener } from '../../domain/task';
 import type { DatabaseRepository, StoredState } from '../../storage/DatabaseRepository';
-import type { ProgressListener } from '../../storage/progress';
 import { applyStoredState, saveDatabase } from '../persistence/persistenceThunks';
 import { selectDatabase } from '../selectDatabase';
 import type { AppThunk } from '../store';

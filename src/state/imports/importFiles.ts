@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import type { ProgressListener } from '../../domain/task';
 import { ImportError } from '../../importers/ImportError';
 import { assertFileSize, openFileText, type ImportDocument } from '../../importers/openText';
 import type { PickedFile } from '../../services/types';
 import { BackupError, parseBackup, TRANSFER_FILE_KIND } from '../../storage/backup';
-import type { ProgressListener } from '../../storage/progress';
 
 const envelopeSchema = z.object({ kind: z.unknown(), records: z.unknown(), schemaVersion: z.unknown() }).partial();
 

@@ -1,11 +1,19 @@
+import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 import { COLLECTION_NAMES, createOutingTable, type Database, type OutingLog } from '../../domain/database';
 import { settingsSchema, timestampSchema } from '../../domain/model';
+import {
+    ROW_BATCH_SIZE,
+    runTaskWithProgress,
+    scaleProgress,
+    visitInBatches,
+    type ProgressListener,
+    type Task,
+} from '../../domain/task';
 import { isJsonObject, type JsonObject } from '../jsonValues';
 import { SCHEMA_VERSION } from '../manifest';
-import type { ProgressListener } from '../progress';
 import { BackupError, createSchemaError } from './backupErrors';
 import { TRANSFER_FILE_KIND } from './backupFile';
 import {
@@ -29,11 +37,7 @@ export interface Backup {
 }
 
 type AnyRecord = BackupRecord<BackupCollectionName>;
-type ItemVisitor = <Item>(items: readonly Item[], visitItem: (item: Item, index: number) => void, weight?: number) => Promise<void>;
-
-/** The work between two progress reports, in units of one integrity check. */
-const BATCH_WEIGHT = 4000;
-const SCHEMA_CHECK_WEIGHT = 4;
+type RecordLists<Item> = Readonly<Record<BackupCollectionName, readonly Item[]>>;
 
 const FOREIGN_FILE_TEXT = 'This file isn’t a Moundside backup.';
 
@@ -69,71 +73,66 @@ function getCollection(file: JsonObject, name: BackupCollectionName): readonly u
     throw new BackupError(`The file’s ${RECORD_LABELS[name]} list ${collection === null ? 'is missing' : 'can’t be read'}.`);
 }
 
-function parseRecord(file: JsonObject, name: BackupCollectionName, index: number, exportedAt: string): AnyRecord {
-    const record = getCollection(file, name)[index];
+function parseRecord(collections: RecordLists<unknown>, name: BackupCollectionName, index: number, exportedAt: string): AnyRecord {
+    const record = collections[name][index];
     const { data } = BACKUP_SCHEMAS[name].safeParse(record);
     if (data) return data;
     const completedRecord = completeRecord(name, record, exportedAt);
     const result = BACKUP_SCHEMAS[name].safeParse(completedRecord);
     if (result.success) return result.data;
-    throw createSchemaError(describeRecord(file, name, index), record, result.error.issues);
+    throw createSchemaError(describeRecord(collections, name, index), record, result.error.issues);
 }
 
-/** Returns a `forEach` that reports its share of `totalWeight` after each batch. */
-function createItemVisitor(totalWeight: number, onProgress?: ProgressListener): ItemVisitor {
-    let completedWeight = 0;
-    let reportedWeight = 0;
-    return async (items, visitItem, weight = 1) => {
-        for (const [index, item] of items.entries()) {
-            visitItem(item, index);
-            completedWeight += weight;
-            if (completedWeight - reportedWeight < BATCH_WEIGHT) continue;
-            reportedWeight = completedWeight;
-            await onProgress?.(Math.min(1, completedWeight / totalWeight));
-        }
-    };
-}
-
-async function parseRecords(file: JsonObject, exportedAt: string, visitItems: ItemVisitor): Promise<BackupRecords> {
-    const collections: Partial<Record<BackupCollectionName, AnyRecord[]>> = {};
+/** Calls `visitRecord` with every record of every collection. */
+function* visitRecords<Item>(
+    collections: RecordLists<Item>,
+    visitRecord: (name: BackupCollectionName, index: number, record: Item) => void
+): Task<void> {
+    const recordCount = sumBy(BACKUP_COLLECTION_NAMES, (name) => collections[name].length);
+    let start = 0;
     for (const name of BACKUP_COLLECTION_NAMES) {
-        const recordsById = new Map<string, AnyRecord>();
-        const addRecord = (_value: unknown, index: number): void => {
-            const record = parseRecord(file, name, index, exportedAt);
-            if (recordsById.has(record.id)) {
-                const subject = describeRecord(file, name, index);
-                throw new BackupError(`${subject}: it is a duplicate, with the same id as an earlier ${RECORD_LABELS[name]}.`);
-            }
-            recordsById.set(record.id, record);
-        };
-        await visitItems(getCollection(file, name), addRecord, SCHEMA_CHECK_WEIGHT);
-        collections[name] = [...recordsById.values()];
+        const end = start + collections[name].length / recordCount;
+        const task = visitInBatches(collections[name], ROW_BATCH_SIZE, (record, index) => visitRecord(name, index, record));
+        yield* scaleProgress(task, start, end);
+        start = end;
     }
-    return collections as BackupRecords;
 }
 
-/** Validates the whole of a backup file's `text`. Rejects with a `BackupError` at the first fault. */
-export async function parseBackup(text: string, onProgress?: ProgressListener): Promise<Backup> {
+function* parseRecords(collections: RecordLists<unknown>, exportedAt: string): Task<BackupRecords> {
+    const recordsById = mapValues(collections, () => new Map<string, AnyRecord>());
+    yield* visitRecords(collections, (name, index) => {
+        const record = parseRecord(collections, name, index, exportedAt);
+        if (recordsById[name].has(record.id)) {
+            const subject = describeRecord(collections, name, index);
+            throw new BackupError(`${subject}: it is a duplicate, with the same id as an earlier ${RECORD_LABELS[name]}.`);
+        }
+        recordsById[name].set(record.id, record);
+    });
+    return mapValues(recordsById, (records) => [...records.values()]) as BackupRecords;
+}
+
+function checkIntegrity(collections: RecordLists<unknown>, records: BackupRecords): Task<void> {
+    return visitRecords<AnyRecord>(records, (name, index, record) => {
+        const fault = findIntegrityFault(name, record, records);
+        if (fault) throw new BackupError(`${describeRecord(collections, name, index)}: ${fault}.`);
+    });
+}
+
+function* createParseTask(text: string): Task<Backup> {
     const file = parseFile(text);
-    const recordCount = sumBy(BACKUP_COLLECTION_NAMES, (name) => getCollection(file, name).length);
+    const collections = mapValues(BACKUP_SCHEMAS, (_schema, name) => getCollection(file, name as BackupCollectionName));
     const header = headerSchema.safeParse(file);
     if (!header.success) throw createSchemaError('The file’s date and settings', file, header.error.issues);
     const { exportedAt, settings } = header.data;
-    const visitItems = createItemVisitor(recordCount * (SCHEMA_CHECK_WEIGHT + 2), onProgress);
-
-    const records = await parseRecords(file, exportedAt, visitItems);
-    for (const name of BACKUP_COLLECTION_NAMES) {
-        await visitItems<AnyRecord>(records[name], (record, index) => {
-            const fault = findIntegrityFault(name, record, records);
-            if (fault) throw new BackupError(`${describeRecord(file, name, index)}: ${fault}.`);
-        });
-    }
+    const records = yield* scaleProgress(parseRecords(collections, exportedAt), 0, 0.65);
+    yield* scaleProgress(checkIntegrity(collections, records), 0.65, 0.85);
 
     const outings = [...records.games, ...records.bullpenSessions];
     const gameEvents = file.gameEvents ? records.gameEvents : listImpliedEvents(records, exportedAt);
     const buildLog = createLogBuilder({ ...records, gameEvents }, exportedAt);
     const logs: Record<string, OutingLog> = {};
-    await visitItems(outings, (outing) => (logs[outing.id] = buildLog(outing)), recordCount / outings.length);
+    const logTask = visitInBatches(outings, 1, (outing) => (logs[outing.id] = buildLog(outing)));
+    yield* scaleProgress(logTask, 0.85, 1);
     return {
         exportedAt,
         database: {
@@ -142,4 +141,9 @@ export async function parseBackup(text: string, onProgress?: ProgressListener): 
             settings: { ...settings, lastBackupAt: exportedAt },
         },
     };
+}
+
+/** Validates the whole of a backup file's `text`. Rejects with a `BackupError` at the first fault. */
+export function parseBackup(text: string, onProgress?: ProgressListener): Promise<Backup> {
+    return runTaskWithProgress(createParseTask(text), onProgress);
 }

@@ -12,7 +12,7 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
 import { AppText, Row, Touchable } from '../../common';
 import { LiveButton } from '../../pitch';
-import { PitcherPickerSheet } from '../../rest';
+import { PitcherPickerSheet } from '../../rest/PitcherPickerSheet';
 
 interface BullpenSwitcherProps {
     session: BullpenSession;

@@ -6,7 +6,7 @@ import { formatPitchCall } from '../../../domain/labels';
 import { sortByName } from '../../../domain/players';
 import { useDatabase } from '../../../hooks/useStore';
 import { ListRow, Notice, PickerSheet, Sheet } from '../../common';
-import { PitcherPickerSheet } from '../../rest';
+import { PitcherPickerSheet } from '../../rest/PitcherPickerSheet';
 
 interface NewPlanSheetProps {
     onCreate: (draft: PlanDraft) => void;

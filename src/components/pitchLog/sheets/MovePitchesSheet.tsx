@@ -14,7 +14,7 @@ import { formatPitchQuantity } from '../../../domain/labels';
 import type { Pitch } from '../../../domain/model';
 import { AppButton, ChoiceChips, Notice, Sheet, Stepper } from '../../common';
 import { FieldFrame } from '../../form';
-import { PitcherSelectField } from '../../rest';
+import { PitcherSelectField } from '../../rest/PitcherSelectField';
 import type { LogSheetProps } from './logSheet';
 
 interface MovePitchesSheetProps extends LogSheetProps {

@@ -6,7 +6,7 @@ import { useToday } from '../../../hooks/useToday';
 import { buildDugoutCardPdf, getDugoutLineup } from '../../../reports/dugout';
 import { AppButton, AppText, Columns, Screen, SectionCard, SwitchRow } from '../../common';
 import { PickerField } from '../../form';
-import { PitcherSelectField } from '../../rest';
+import { PitcherSelectField } from '../../rest/PitcherSelectField';
 import { LineupChecklist } from './LineupChecklist';
 
 export type DugoutCardParams = { team?: string; pitcherId?: string };

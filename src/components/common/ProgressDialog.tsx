@@ -2,11 +2,12 @@ import noop from 'lodash/noop';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatPercent } from '../../domain/rate';
+import type { Progress } from '../../hooks/useProgress';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
-import { AppText, Row } from '../common';
-import { Overlay } from '../common/Overlay';
-import type { Progress } from './useProgress';
+import { AppText } from './AppText';
+import { Overlay } from './Overlay';
+import { Row } from './Row';
 
 interface ProgressDialogProps {
     progress: Progress | null;

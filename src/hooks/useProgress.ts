@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import type { ProgressListener } from '../../storage/progress';
+import type { ProgressListener } from '../domain/task';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 export interface Progress {
     readonly title: string;
@@ -11,10 +12,6 @@ export type ProgressRunner = <Result>(title: string, task: (onProgress: Progress
 
 /** How long a task may hold the thread before the screen gets a turn. */
 const YIELD_INTERVAL_MS = 40;
-
-function yieldToEventLoop(): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Returns the progress of the running task, for `ProgressDialog`, and the function that runs one. */
 export function useProgress(): { progress: Progress | null; runWithProgress: ProgressRunner } {
