@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { ANDROID_MAX_VALUE_BYTES } from '../../../dev/memoryStorage';
 import { createOutingTable, EMPTY_OUTING_LOG } from '../../../src/domain/database';
 import { deleteAllData, restoreDatabase } from '../../../src/state/backup/replacementThunks';
