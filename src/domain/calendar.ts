@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import memoize from 'lodash/memoize';
 import type { CalendarDay } from './model';
 
 /** Inclusive bounds; null leaves that end open. */
@@ -25,18 +26,27 @@ export function parseCalendarDay(day: CalendarDay): Date {
     return parseISO(day);
 }
 
-export function addCalendarDays(day: CalendarDay, dayCount: number): CalendarDay {
-    return toCalendarDay(addDays(parseCalendarDay(day), dayCount));
+/** The three functions below are memoised, because the rest rules repeat them on the same few days for every pitch. */
+function getCacheKey(day: CalendarDay, argument: string | number): string {
+    return `${day} ${argument}`;
 }
+
+export const addCalendarDays = memoize(
+    (day: CalendarDay, dayCount: number): CalendarDay => toCalendarDay(addDays(parseCalendarDay(day), dayCount)),
+    getCacheKey
+);
 
 /** Positive when `laterDay` is after `earlierDay`. */
-export function countDaysBetween(earlierDay: CalendarDay, laterDay: CalendarDay): number {
-    return differenceInCalendarDays(parseCalendarDay(laterDay), parseCalendarDay(earlierDay));
-}
+export const countDaysBetween = memoize(
+    (earlierDay: CalendarDay, laterDay: CalendarDay): number =>
+        differenceInCalendarDays(parseCalendarDay(laterDay), parseCalendarDay(earlierDay)),
+    getCacheKey
+);
 
-export function formatDay(day: CalendarDay, style: keyof typeof DAY_PATTERNS): string {
-    return format(parseCalendarDay(day), DAY_PATTERNS[style]);
-}
+export const formatDay = memoize(
+    (day: CalendarDay, style: keyof typeof DAY_PATTERNS): string => format(parseCalendarDay(day), DAY_PATTERNS[style]),
+    getCacheKey
+);
 
 /** Formats "Thu, Jan 7" within the year of `today`, and "Jan 7, 2026" otherwise. */
 export function formatOutingDay(day: CalendarDay, today: CalendarDay): string {

@@ -1,4 +1,5 @@
 import { findRecord, type Database } from '../domain/database';
+import { memoizeByIdentity } from '../domain/memoize';
 import type { Hitter } from '../domain/model';
 import type { KeyValueStorage } from '../services/types';
 import type { Manifest } from './manifest';
@@ -8,11 +9,12 @@ import type { TransactionalStorage } from './TransactionalStorage';
 import { findValue, getOutingValueName, listChangedValueNames, parseOutingId } from './valueNames';
 import { serializeParts } from './valueParts';
 
-/** Returns the hitters appended to `listedHitters`, or null when `hitters` differs from it in any other way. */
-function findAppendedHitters(listedHitters: readonly Hitter[] | null, hitters: readonly Hitter[]): readonly Hitter[] | null {
-    if (listedHitters === hitters) return [];
-    return listedHitters?.every((hitter, index) => hitter === hitters[index]) ? hitters.slice(listedHitters.length) : null;
-}
+/** The returned function finds the hitters appended to `listedHitters`, or null when `hitters` differs from it in any other way. */
+const getAppendedHitterLookup = memoizeByIdentity((listedHitters: readonly Hitter[]) =>
+    memoizeByIdentity((hitters: readonly Hitter[]) =>
+        listedHitters.every((hitter, index) => hitter === hitters[index]) ? hitters.slice(listedHitters.length) : null
+    )
+);
 
 /**
  * Writes the difference between the stored database and a later one. A change to one key overwrites it, and any other change
@@ -61,7 +63,8 @@ export class ChangeWriter {
         const location = manifest.values[name];
         const value = findValue(database, name);
         if (names.size > 1 || location?.[1] !== 1 || !value) return false;
-        const newHitters = name === 'hitters' ? [] : findAppendedHitters(this.listedHitters, database.hitters);
+        const newHitters =
+            name === 'hitters' ? [] : this.listedHitters && getAppendedHitterLookup(this.listedHitters)(database.hitters);
         if (!newHitters || (newHitters.length > 0 && parseOutingId(name) === null)) return false;
         const [part, secondPart] = serializeParts(newHitters.length > 0 ? { ...value, newHitters } : value);
         if (part === undefined || secondPart !== undefined) return false;

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../services/types';
 import type { ValueLocation } from './manifest';
-import { listValueKeys } from './storageKeys';
+import { getPartKey } from './storageKeys';
 
 /** Android cannot read back a value over about 2 MB. */
 export const MAX_ITEM_BYTES = 1_800_000;
@@ -26,8 +26,12 @@ export function serializeParts(value: unknown): string[] {
     return parts;
 }
 
-export async function readValue(storage: KeyValueStorage, name: string, location: ValueLocation): Promise<unknown> {
-    const parts = await Promise.all(listValueKeys(name, location).map((key) => storage.getItem(key)));
-    if (parts.includes(null)) throw new Error(`Part ${parts.indexOf(null)} of stored value "${name}" is missing.`);
-    return JSON.parse(parts.join(''));
+export async function readValue(storage: KeyValueStorage, name: string, [generation, partCount]: ValueLocation): Promise<unknown> {
+    let json = '';
+    for (let partIndex = 0; partIndex < partCount; partIndex += 1) {
+        const part = await storage.getItem(getPartKey(name, generation, partIndex));
+        if (part === null) throw new Error(`Part ${partIndex} of stored value "${name}" is missing.`);
+        json += part;
+    }
+    return JSON.parse(json);
 }

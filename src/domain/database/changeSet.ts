@@ -1,5 +1,5 @@
 import type { Settings } from '../model';
-import { COLLECTION_NAMES, type CollectionName, type Collections, type Identified } from './collections';
+import { COLLECTION_NAMES, findRecord, type CollectionName, type Collections, type Identified } from './collections';
 import type { Database } from './database';
 import { applyOutingChanges, type OutingLog } from './outingTable';
 
@@ -23,6 +23,8 @@ export function applyCollectionChanges(
     const upserts: readonly Identified[] = changes.upsert?.[name] ?? [];
     const removedIds = changes.remove?.[name] ?? [];
     if (upserts.length === 0 && removedIds.length === 0) return records;
+    const [firstUpsert] = upserts;
+    if (upserts.length === 1 && removedIds.length === 0 && !findRecord(records, firstUpsert?.id)) return [...records, ...upserts];
     const recordsById = new Map([...records, ...upserts].map((record) => [record.id, record]));
     for (const id of removedIds) recordsById.delete(id);
     return [...recordsById.values()];

@@ -1,3 +1,4 @@
+import forOwn from 'lodash/forOwn';
 import sortBy from 'lodash/sortBy';
 import takeWhile from 'lodash/takeWhile';
 import { isDayInRange, UNBOUNDED_RANGE, type DateRange } from '../calendar';
@@ -38,12 +39,12 @@ function createOutingLookup(
 ): (table: OutingTable, playerId: string) => string[] {
     const getIndex = memoizeByIdentity((logs: OutingLogs) => {
         const index = new Map<string, string[]>();
-        for (const [outingId, log] of Object.entries(logs)) {
+        forOwn(logs, (log, outingId) => {
             for (const playerId of collectPlayerIds(log)) {
                 if (!index.has(playerId)) index.set(playerId, []);
                 index.get(playerId)?.push(outingId);
             }
-        }
+        });
         return index;
     });
     return ({ base, recent }, playerId) => [
@@ -54,6 +55,7 @@ function createOutingLookup(
 
 /** Returns every pitcher who threw a pitch in `log` or is charged with one of its appearances. */
 export function collectPitcherIds({ pitches, plateAppearances, events }: OutingLog): ReadonlySet<string> {
+    if (pitches[0]?.bullpenSessionId) return new Set([pitches[0].pitcherId]);
     const pitcherIds = new Set<string>();
     let lastPitcherId: string | undefined;
     // This runs for every stored pitch at start-up, so a run of one pitcher is added once.
