@@ -28,7 +28,7 @@ describe('a failed write', () => {
 
         app.storage.shouldFail = () => false;
         app.dispatch(changeSettings({ theme: 'dark' }));
-        await setTimeout(0);
+        await new Promise((resolve) => setTimeout(resolve, 0));
         expect(app.getStatus().hasUnsavedChanges).toBe(false);
         expect((await restartApp(app)).getContents()).toEqual(app.getContents());
     });
