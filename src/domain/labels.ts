@@ -71,6 +71,8 @@ export const BATTED_BALL_LABELS: Record<BattedBallType, string> = {
 
 export const HAND_LABELS: Record<Bats, string> = { L: 'Left', R: 'Right', S: 'Switch' };
 
+export const VERSUS_SIDE_LABELS: Record<Side, string> = { L: 'vs Left', R: 'vs Right' };
+
 export function describeBats(bats: Bats): string {
     return bats === 'S' ? 'Switch hitter' : `Bats ${HAND_LABELS[bats].toLowerCase()}`;
 }

@@ -1,4 +1,6 @@
 import { applyChangeSet, type Database } from '../../src/domain/database';
+import type { PitchCommand } from '../../src/domain/game';
+import type { EntryResult } from '../../src/domain/labels';
 import { upsertExternalOuting, type ExternalOutingInput } from '../../src/domain/rest';
 import type { GameBuilder } from './GameBuilder';
 import { createTestContext } from './records';
@@ -28,6 +30,10 @@ export function addExternalOutings(
 
 /** Adds `pitchCount` pitches without ending the plate appearance. */
 export function recordFouls(builder: GameBuilder, pitchCount: number, velocity: number | null = null) {
-    for (let index = 0; index < pitchCount; index += 1) builder.recordPitch('foul', { velocity });
+    return repeatPitch(builder, pitchCount, 'foul', { velocity });
+}
+
+export function repeatPitch(builder: GameBuilder, pitchCount: number, result: EntryResult, overrides: Partial<PitchCommand> = {}) {
+    for (let index = 0; index < pitchCount; index += 1) builder.recordPitch(result, overrides);
     return builder;
 }

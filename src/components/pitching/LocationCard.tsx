@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { formatPitchQuantity } from '../../domain/labels';
+import { formatPitchQuantity, VERSUS_SIDE_LABELS } from '../../domain/labels';
 import type { PitchType, Side } from '../../domain/model';
 import { buildLocationGrid } from '../../reports/pitching/locationGrid';
 import type { PitchBreakdown } from '../../reports/pitching/pitchBreakdown';
@@ -12,8 +12,8 @@ interface LocationCardProps {
 
 const SIDE_OPTIONS: readonly ChoiceOption<Side | null>[] = [
     { value: null, label: 'All hitters' },
-    { value: 'L', label: 'vs Left' },
-    { value: 'R', label: 'vs Right' },
+    { value: 'L', label: VERSUS_SIDE_LABELS.L },
+    { value: 'R', label: VERSUS_SIDE_LABELS.R },
 ];
 
 export function LocationCard({ breakdown: { mix, sideSplits } }: LocationCardProps): ReactNode {

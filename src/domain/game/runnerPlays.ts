@@ -1,3 +1,4 @@
+import type { GameCommand } from './gameCommand';
 import { createPlayEffect, type PlayEffect } from './plays';
 import { countRunners, getBaseMask, type Base } from './runners';
 
@@ -18,4 +19,9 @@ export function retireRunner(runners: number, base: Base): PlayEffect {
 /** Completes a play among `playerCount` batters and runners: whoever is neither out nor on base has scored. */
 export function balancePlayEffect(playerCount: number, { outsOnPlay, runnersAfter }: Omit<PlayEffect, 'runsOnPlay'>): PlayEffect {
     return { outsOnPlay, runnersAfter, runsOnPlay: Math.max(0, playerCount - outsOnPlay - countRunners(runnersAfter)) };
+}
+
+/** Returns the command for runners who are moved by hand between pitches. */
+export function createRunnerCommand(effect: PlayEffect): GameCommand {
+    return { kind: 'moveRunners', cause: effect.outsOnPlay > 0 ? 'thrownOut' : 'correction', effect };
 }

@@ -1,5 +1,5 @@
 import { COUNT_BUCKET_LABELS, COUNTS, formatCount, getCountBucket } from '../../domain/count';
-import { PITCH_TYPE_LABELS } from '../../domain/labels';
+import { PITCH_TYPE_LABELS, VERSUS_SIDE_LABELS } from '../../domain/labels';
 import { PITCH_TYPES, type Pitch } from '../../domain/model';
 import type { Rate } from '../../domain/rate';
 import {
@@ -40,7 +40,7 @@ export function buildSideTable(sideSplits: SideSplits): Table {
         ...outcomes.map((counts) => createRateCell({ count: counts[key], total: counts.completedCount })),
     ];
     return {
-        columns: ['Result', 'vs Left', 'vs Right'],
+        columns: ['Result', VERSUS_SIDE_LABELS.L, VERSUS_SIDE_LABELS.R],
         rows: [
             createOutcomeRow('Hits per batter', 'hitCount'),
             createOutcomeRow('Walks per batter', 'walkCount'),

@@ -1,5 +1,5 @@
 import zipWith from 'lodash/zipWith';
-import { formatPitchQuantity, PITCH_TYPE_LABELS } from '../../domain/labels';
+import { formatPitchQuantity, PITCH_TYPE_LABELS, VERSUS_SIDE_LABELS } from '../../domain/labels';
 import type { Viewpoint } from '../../domain/model';
 import type { SideSplits } from '../../domain/statistics';
 import { GRAY, NAVY, OUTCOME_GROUP_COLORS, PITCH_TYPE_COLORS } from '../../styles/palette';
@@ -45,7 +45,7 @@ const TONE_MARKERS: Record<Insight['tone'], { symbol: string; color: string }> =
 
 /** A hexadecimal alpha that lightens the bars, so that their labels stay legible in gray. */
 const MIX_FILL_ALPHA = 'aa';
-const SIDE_TITLES = { L: 'vs Left', R: 'vs Right' };
+
 /** CSS pixels. */
 const GRID_LAYOUT = { rowWidth: 718, gap: 12, maxWidth: 150, maxCountPerRow: 6 };
 
@@ -104,7 +104,7 @@ export function renderLocations(sideSplits: SideSplits, filters: readonly Locati
     const { rowWidth, gap, maxWidth, maxCountPerRow } = GRID_LAYOUT;
     const width = selections.length > maxCountPerRow ? maxWidth : Math.min(maxWidth, (rowWidth + gap) / selections.length - gap);
     const grids = selections.map(({ type, side, cells, batterSide, locatedCount }) => {
-        const name = [type && PITCH_TYPE_LABELS[type], side && SIDE_TITLES[side]].filter(Boolean).join(' ');
+        const name = [type && PITCH_TYPE_LABELS[type], side && VERSUS_SIDE_LABELS[side]].filter(Boolean).join(' ');
         return renderHeatGrid(cells, { batterSide, viewpoint }, { title: `${name} (${locatedCount})`, width });
     });
     const subtitle = 'Pitches in each zone. In and away are relative to the hitter.';

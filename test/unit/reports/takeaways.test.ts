@@ -1,14 +1,8 @@
-import type { PitchCommand } from '../../../src/domain/game';
-import type { EntryResult } from '../../../src/domain/labels';
 import { removeHitter } from '../../../src/domain/playerRemoval';
 import { buildGameReport } from '../../../src/reports/game/gameReport';
 import { GameBuilder } from '../../builders/GameBuilder';
 import { createTestContext } from '../../builders/records';
-
-function repeatPitch(builder: GameBuilder, count: number, result: EntryResult, overrides: Partial<PitchCommand> = {}) {
-    for (let index = 0; index < count; index += 1) builder.recordPitch(result, overrides);
-    return builder;
-}
+import { repeatPitch } from '../../builders/workloads';
 
 function startNextGame(previous: GameBuilder) {
     return new GameBuilder({ database: previous.endGame().database, pitcher: previous.pitcher });

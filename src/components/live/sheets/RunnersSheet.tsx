@@ -2,20 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 import {
     countRunners,
+    createRunnerCommand,
     describeOutcome,
     findCorrectablePlay,
     getPlayEffect,
-    type GameCommand,
     type PlayEffect,
 } from '../../../domain/game';
 import { AppButton, Sheet } from '../../common';
 import { PlayEffectFields } from '../../pitch';
 import type { LiveSheetProps } from './liveSheet';
 import { RunnerPlayChips } from './RunnerPlayChips';
-
-function createMoveCommand(effect: PlayEffect): GameCommand {
-    return { kind: 'moveRunners', cause: effect.outsOnPlay > 0 ? 'thrownOut' : 'correction', effect };
-}
 
 /** Corrects the runners of the play just recorded, or moves runners between pitches. */
 export function RunnersSheet({ live: { state, steps }, onSubmit, onClose }: LiveSheetProps): ReactNode {
@@ -36,7 +32,7 @@ export function RunnersSheet({ live: { state, steps }, onSubmit, onClose }: Live
                 <AppButton
                     label="Save"
                     disabled={!editedEffect}
-                    onPress={() => onSubmit(lastPlay ? { kind: 'correctPlay', effect } : createMoveCommand(effect))}
+                    onPress={() => onSubmit(lastPlay ? { kind: 'correctPlay', effect } : createRunnerCommand(effect))}
                     testID="save-button"
                 />
             }
