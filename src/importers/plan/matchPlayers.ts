@@ -1,6 +1,7 @@
 import { findRecord, type Database, type RecordContext } from '../../domain/database';
+import { memoizeByIdentity } from '../../domain/memoize';
 import { PITCH_TYPES, type Bats } from '../../domain/model';
-import { createHitter, hasGeneratedName } from '../../domain/roster';
+import { createHitter, findSharedRuleSetId, hasGeneratedName } from '../../domain/roster';
 import { ROW_BATCH_SIZE, visitInBatches, type Task } from '../../domain/task';
 import { shortenName } from '../names';
 import type { SourcePlayer } from '../sources/ImportSource';
@@ -36,6 +37,8 @@ export function setHand(player: StoredPlayer, hand: Bats): StoredPlayer {
     return 'throws' in player ? { ...player, throws: hand === 'L' ? 'L' : 'R' } : { ...player, bats: hand };
 }
 
+const getSharedRuleSetId = memoizeByIdentity(findSharedRuleSetId);
+
 function createPlayer(database: Database, source: SourcePlayer, context: RecordContext): StoredPlayer {
     const { teamName, jerseyNumber, arsenal, pitchLimit = database.settings.defaultPitchLimit } = source;
     const isIdTaken = findRecord(database.pitchers, source.id) ?? findRecord(database.hitters, source.id);
@@ -52,7 +55,7 @@ function createPlayer(database: Database, source: SourcePlayer, context: RecordC
         arsenal: arsenal.length > 0 ? [...arsenal] : ['FB4'],
         active: true,
         createdAt: context.timestamp,
-        restRuleSetId: null,
+        restRuleSetId: getSharedRuleSetId(database.pitchers),
     };
 }
 

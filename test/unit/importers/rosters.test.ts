@@ -2,7 +2,7 @@ import { runTask } from '../../../src/domain/task';
 import { openPastedText } from '../../../src/importers/openText';
 import { readRosterLines } from '../../../src/importers/roster/readRosterLines';
 import { UNNAMED_OPPONENT } from '../../../src/importers/sources/ImportSource';
-import { buildDatabase, buildHitter } from '../../builders/records';
+import { buildDatabase, buildHitter, buildPitcher } from '../../builders/records';
 import { runImport } from './runImport';
 
 const GAMECHANGER_EXPORT = `"","","","Batting","","Pitching","","","",""
@@ -74,4 +74,10 @@ test('GameChanger’s season export gives its players without the totals and glo
         { name: 'Eli Park', jerseyNumber: '00' },
     ]);
     expect(runImport(GAMECHANGER_EXPORT, { omitsNonPitchers: true }).database.pitchers).toMatchObject([{ name: 'Sam Lee' }]);
+});
+
+test('an imported pitcher takes the rule set that the whole roster shares', () => {
+    const pitchers = ['Eli Park', 'Max Cole'].map((name) => buildPitcher({ name, restRuleSetId: 'league-rules' }));
+    const { database } = runImport(openPastedText('12 Sam Lee L'), { role: 'pitcher', database: buildDatabase({ pitchers }) });
+    expect(database.pitchers[2]).toMatchObject({ name: 'Sam Lee', restRuleSetId: 'league-rules' });
 });
