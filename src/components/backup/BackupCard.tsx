@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
 import { formatTimestamp } from '../../domain/calendar';
 import type { Database } from '../../domain/database';
 import { formatQuantity } from '../../domain/labels';
@@ -31,6 +32,7 @@ export function BackupCard(): ReactNode {
                 icon="export-variant"
                 title="Export a backup"
                 description={isExporting ? 'Preparing the file…' : 'One file, to keep off this device'}
+                trailing={isExporting ? <ActivityIndicator aria-label="Preparing the file" /> : undefined}
                 onPress={() => void exportBackup()}
                 testID="backup-export-button"
             />
