@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { formatDay, parseCalendarDay, toCalendarDay } from '../../domain/calendar';
 import type { CalendarDay } from '../../domain/model';
+import { useAppTheme } from '../../styles/theme';
 import { Sheet } from '../common';
 import { SelectField } from './SelectField';
 
@@ -18,6 +20,7 @@ interface DateFieldProps {
 registerTranslation('en', en);
 
 export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): ReactNode {
+    const theme = useAppTheme();
     const [isOpen, setIsOpen] = useState(false);
 
     function selectDate({ date }: { date: Date | undefined }): void {
@@ -36,7 +39,10 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
                     onClose={() => setIsOpen(false)}
                 >
                     <View style={styles.calendar}>
-                        <Calendar locale="en" mode="single" date={parseCalendarDay(value)} onChange={selectDate} />
+                        {/* The month's name has 70% opacity, which leaves the muted colour below 4.5:1. */}
+                        <ThemeProvider theme={{ ...theme, colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface } }}>
+                            <Calendar locale="en" mode="single" date={parseCalendarDay(value)} onChange={selectDate} />
+                        </ThemeProvider>
                     </View>
                 </Sheet>
             )}
