@@ -95,6 +95,7 @@ test('the date range filters analytics and carries over to the export', async ({
     const builder = new GameBuilder({ database, pitcher, date: '2027-01-01' }).recordPitch('foul', { velocity: 70 }).endGame();
     await openApp(page, `/pitcher/${pitcher.id}`, builder.database);
     await expect(page.getByTestId('strike-chart-readout')).toContainText('vs OwlsStrikes 100% · 1 of 1');
+    await page.getByTestId('strike-chart-plot').locator('svg').waitFor();
     await page.getByTestId('strike-chart-plot').click({ position: { x: 80, y: 100 } });
     await expect(page.getByTestId('strike-chart-readout')).toContainText('vs HawksStrikes 43% · 3 of 7');
 
