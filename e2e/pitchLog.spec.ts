@@ -34,7 +34,9 @@ test('a live pitch is corrected from the latest at-bat, and undoing that keeps t
         .toMatchObject({ type: 'SL', zone: 9, intendedZone: 8, velocity: 74, result: 'calledStrike' });
 
     await tapPitches(page, 'foul');
-    await tapButtons(page, /^Pitch log/, 'Undo', 'Back');
+    await tapButtons(page, /^Pitch log/);
+    await expect(page.getByTestId('pitch-row-23')).toBeVisible();
+    await tapButtons(page, 'Undo', 'Back');
     await expect(page.getByTestId('live-count')).toHaveText('2-1');
     await expect(page.getByTestId('pitch-count-chip')).toHaveText('23/85');
 });
