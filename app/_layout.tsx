@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActiveGameRedirect } from '../src/components/live/ActiveGameRedirect';
 import { AppProviders } from '../src/components/shell/AppProviders';
+import { NavigationProgress } from '../src/components/shell/NavigationProgress';
 import { RenderErrorScreen } from '../src/components/shell/RenderErrorScreen';
 import { StartupGate } from '../src/components/shell/StartupGate';
 import { useOrientationLock } from '../src/components/shell/useOrientationLock';
@@ -24,6 +25,7 @@ export default function RootLayout(): ReactNode {
                     screenOptions={({ route }) => ({ headerShown: false, gestureEnabled: !LIVE_ROUTE_NAMES.includes(route.name) })}
                 />
                 <ActiveGameRedirect />
+                <NavigationProgress />
             </StartupGate>
         </AppProviders>
     );

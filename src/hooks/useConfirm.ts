@@ -7,6 +7,8 @@ export interface ConfirmOptions {
     readonly confirmLabel: string;
     readonly cancelLabel?: string;
     readonly isDestructive?: boolean;
+    /** Paints a spinner on the confirm button before resolving, for a caller whose next step blocks the thread. */
+    readonly showsProgress?: boolean;
     /** A safer choice, offered first. Choosing it resolves the confirmation to false. */
     readonly alternative?: { readonly label: string; readonly onPress: () => void };
 }

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ConfirmOptions } from '../../hooks/useConfirm';
+import { yieldToEventLoop } from '../../hooks/yieldToEventLoop';
 import { SPACING } from '../../styles/metrics';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
@@ -13,6 +14,15 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps): ReactNode {
     const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, alternative } = options;
+    const [isBusy, setIsBusy] = useState(false);
+
+    async function confirmAction(): Promise<void> {
+        if (options.showsProgress) {
+            setIsBusy(true);
+            await yieldToEventLoop();
+        }
+        onAnswer(true);
+    }
 
     function chooseAlternative(): void {
         onAnswer(false);
@@ -34,7 +44,8 @@ export function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps): ReactN
                         label={confirmLabel}
                         mode={alternative ? 'outlined' : 'contained'}
                         isDestructive={isDestructive}
-                        onPress={() => onAnswer(true)}
+                        isBusy={isBusy}
+                        onPress={() => void confirmAction()}
                         testID="confirm-button"
                     />
                     <AppButton label={cancelLabel} mode="text" onPress={() => onAnswer(false)} testID="cancel-button" />

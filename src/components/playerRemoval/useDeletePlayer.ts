@@ -37,6 +37,7 @@ function useRequestDeletion(): (request: DeletionRequest) => Promise<boolean> {
             message: `${lossText} This can’t be undone.${archiveText}`,
             confirmLabel: 'Delete',
             isDestructive: true,
+            showsProgress: recordsText !== null,
             alternative: alternative ?? undefined,
         });
         if (!isConfirmed || !dispatch(deleteThunk)) return false;
